@@ -1,0 +1,5 @@
+export default {
+  singleQuote: true,
+  trailingComma: 'all',
+  printWidth: 100,
+};

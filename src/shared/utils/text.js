@@ -1,0 +1,11 @@
+import { deburr } from 'es-toolkit/string';
+
+/** Trims `text` and replaces each run of white space with one space. */
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Folds case, accents (including ł) and white space. */
+export function normalizeSearchText(text) {
+  return collapseWhitespace(deburr(text.toLowerCase()));
+}

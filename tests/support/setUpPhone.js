@@ -1,0 +1,15 @@
+// Hermes lacks both constructors, so the app must work without them.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
