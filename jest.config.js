@@ -24,8 +24,8 @@ const COMMON_OPTIONS = {
 // Components, hooks, adapters and the whole app run on both phone presets.
 const PHONE_TEST_PATTERNS = [
   '<rootDir>/tests/**/*.test.js',
-  '<rootDir>/src/adapters/**/*.test.js',
-  '<rootDir>/{src,dev}/**/@([A-Z]|use[A-Z])*.test.js',
+  '**/src/adapters/**/*.test.js',
+  '**/{src,dev}/**/@([A-Z]|use[A-Z])*.test.js',
 ];
 
 function createPhoneProject(platform) {
