@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+import {
+  categorySchema,
+  CONTENT_SCHEMA_VERSION,
+  contentMetaSchema,
+  cruiseSchema,
+  municipalitySchema,
+  poiSchema,
+  questSchema,
+  trailSchema,
+} from '../../src/content/contentSchema.js';
+import { addMediaKeys } from '../media/mediaKeys.js';
+import { ContentError } from './ContentError.js';
+import { createOverview, readGeometry } from './geometry.js';
+import { buildCategories, buildMunicipalities, buildPois } from './pois.js';
+import { buildCruises } from './routes/cruises.js';
+import { buildNarrations } from './routes/narrations.js';
+import { buildTrails } from './routes/trails.js';
+import { createRecordSchema, omitFields } from './sourceFields.js';
+import { createSourceReader } from './sourceReader.js';
+import { parseRecord } from './validation.js';
+
+const metaSourceSchema = createRecordSchema(omitFields(contentMetaSchema, ['schema_version']));
+
+// Parsing with the app's schemas proves that the app accepts the result, and drops the fields
+// that only the build reads.
+const contentSchema = v.object({
+  meta: contentMetaSchema,
+  categories: v.array(categorySchema),
+  municipalities: v.array(municipalitySchema),
+  pois: v.array(poiSchema),
+  trails: v.array(trailSchema),
+  cruises: v.array(cruiseSchema),
+  quests: v.array(questSchema),
+});
+
+function readSources(reader) {
+  return {
+    meta: reader.readFile('meta'),
+    categories: reader.readFile('categories'),
+    municipalities: reader.readFile('municipalities'),
+    pois: reader.readDirectory('pois'),
+    narrations: reader.readDirectory('narrations'),
+    trails: reader.readDirectory('trails'),
+    cruises: reader.readDirectory('cruises'),
+    quests: reader.readDirectory('quests'),
+  };
+}
+
+/** Returns the ids in a list file, or undefined when the file holds no list. */
+function listItemIds({ data }) {
+  return Array.isArray(data) ? data.map((item) => String(item?.id)) : undefined;
+}
+
+// Includes the ids of invalid records, so that one error does not also break every reference.
+function listIds(sources) {
+  return {
+    categories: listItemIds(sources.categories),
+    municipalities: listItemIds(sources.municipalities),
+    pois: sources.pois.map(({ id }) => id),
+    trails: sources.trails.map(({ id }) => id),
+  };
+}
+
+/**
+ * Reads, validates and derives the content in `contentDirectory`, and writes nothing.
+ * Returns `{ content, overview }`, or throws a ContentError that lists every issue.
+ */
+export function compileContent({ contentDirectory }) {
+  const issues = [];
+  const reader = createSourceReader(contentDirectory, issues);
+  const sources = readSources(reader);
+  const ids = listIds(sources);
+  const geometry = readGeometry(reader, ids);
+
+  const meta = parseRecord(sources.meta, metaSourceSchema);
+  const categories = buildCategories(sources.categories, { ids });
+  const municipalities = buildMunicipalities(sources.municipalities);
+  const pois = buildPois(sources.pois, { ids, categories });
+  const narrations = buildNarrations(sources.narrations, { ids, geometry });
+  const trails = buildTrails(sources.trails, { ids, geometry, pois, narrations });
+  const cruises = buildCruises(sources.cruises, { ids, geometry, pois, narrations });
+  const quests = [];
+  if (issues.length > 0) throw new ContentError(issues);
+
+  const content = {
+    meta: { schema_version: CONTENT_SCHEMA_VERSION, ...meta },
+    categories,
+    municipalities,
+    pois,
+    trails,
+    cruises,
+    quests,
+  };
+  return {
+    content: v.parse(contentSchema, addMediaKeys(content, { contentDirectory })),
+    overview: createOverview(geometry),
+  };
+}

@@ -1,0 +1,83 @@
+import { isMap, isScalar, isSeq, LineCounter, parseDocument, Scalar, visit } from 'yaml';
+import { collapseWhitespace } from '../../src/shared/utils/text.js';
+
+const QUOTE_HINT = 'Put a text in quotes if it contains ": " or starts with a symbol.';
+const INDENT_HINT = 'Check the indentation of this line and the previous one.';
+const SYNTAX_HINTS = {
+  BAD_INDENT: INDENT_HINT,
+  BAD_SCALAR_START: QUOTE_HINT,
+  BLOCK_AS_IMPLICIT_KEY: `${QUOTE_HINT} ${INDENT_HINT}`,
+  DUPLICATE_KEY: 'This field appears twice; remove one.',
+  MULTILINE_IMPLICIT_KEY: `A field name needs ": " after it. ${INDENT_HINT}`,
+  MULTIPLE_DOCS: 'Remove the "---" line.',
+  TAB_AS_INDENT: 'Indent with spaces.',
+  TAG_RESOLVE_FAILED: QUOTE_HINT,
+  UNEXPECTED_TOKEN: `${QUOTE_HINT} ${INDENT_HINT}`,
+};
+
+// YAML keeps every line break of a `|` block, and turns a blank line into one break elsewhere.
+function normalizeParagraphs({ type, value }) {
+  const paragraphBreak = type === Scalar.BLOCK_LITERAL ? /\n\s*\n/ : '\n';
+  return value.split(paragraphBreak).map(collapseWhitespace).filter(Boolean).join('\n\n');
+}
+
+function normalizeScalar(_key, scalar) {
+  if (typeof scalar.value === 'string') scalar.value = normalizeParagraphs(scalar);
+  // A field without a value is equivalent to an absent field.
+  if (scalar.value === null) scalar.value = undefined;
+}
+
+function findChild(node, key) {
+  if (isSeq(node)) return { keyNode: node.items[key], valueNode: node.items[key] };
+  const pair = isMap(node)
+    ? node.items.find((item) => isScalar(item.key) && String(item.key.value) === key)
+    : undefined;
+  return { keyNode: pair?.key, valueNode: pair?.value };
+}
+
+/** Returns the text offset of the deepest part of `fieldPath` that exists under `node`. */
+function findOffset(node, fieldPath) {
+  if (fieldPath.length === 0) return undefined;
+  const { keyNode, valueNode } = findChild(node, fieldPath[0]);
+  return keyNode && (findOffset(valueNode, fieldPath.slice(1)) ?? keyNode.range[0]);
+}
+
+function findSyntaxError(document) {
+  // Later errors are usually consequences of the first.
+  const [error] = [...document.errors, ...document.warnings];
+  if (error) {
+    const hint = SYNTAX_HINTS[error.code] ?? '';
+    return { offset: error.pos[0], message: `${error.message}. ${hint}`.trim() };
+  }
+  let aliasError;
+  visit(document, {
+    Alias(_key, alias) {
+      if (alias.resolve(document)) return;
+      aliasError ??= { offset: alias.range[0], message: `Unresolved alias. ${QUOTE_HINT}` };
+    },
+  });
+  return aliasError;
+}
+
+/**
+ * Parses `text` and normalises the white space of its strings.
+ * Returns `{ data, findLine(fieldPath) }`, or `{ syntaxIssue: { line, message } }`.
+ */
+export function parseYaml(text) {
+  const lineCounter = new LineCounter();
+  const trimmedText = text.replace(/\r\n?/g, '\n').replace(/[ \t]+$/gm, '');
+  const document = parseDocument(trimmedText, { lineCounter, prettyErrors: false });
+  const error = findSyntaxError(document);
+  if (error) {
+    const { line } = lineCounter.linePos(error.offset);
+    return { syntaxIssue: { line, message: `YAML syntax error. ${error.message}` } };
+  }
+  visit(document, { Scalar: normalizeScalar });
+  return {
+    data: document.toJS() ?? undefined,
+    findLine(fieldPath) {
+      const offset = findOffset(document.contents, fieldPath);
+      return offset === undefined ? undefined : lineCounter.linePos(offset).line;
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { categorySchema, municipalitySchema, poiSchema } from '../../src/content/contentSchema.js';
+import {
+  createRecordSchema,
+  createReferenceSchema,
+  createUniqueListSchema,
+  omitFields,
+  sourceListSchema,
+} from './sourceFields.js';
+import { parseRecord, parseRecords } from './validation.js';
+
+const DERIVED_POI_FIELDS = ['id', 'audio_pl', 'audio_en', 'photo_keys', 'media_credits'];
+
+function parseList(record, entries) {
+  const schema = createUniqueListSchema(createRecordSchema(entries), (item) => item.id);
+  return parseRecord(record, schema) ?? [];
+}
+
+export function buildCategories(record, { ids }) {
+  const artwork = createReferenceSchema(ids.scenes, 'illustration');
+  return parseList(record, { ...categorySchema.entries, artwork });
+}
+
+export function buildMunicipalities(record) {
+  return parseList(record, municipalitySchema.entries);
+}
+
+/** Returns the valid places, without their media keys. */
+export function buildPois(records, { ids, categories }) {
+  const keyFigureSchema = createRecordSchema(poiSchema.entries.key_figures.item.entries);
+  const schema = createRecordSchema({
+    ...omitFields(poiSchema, DERIVED_POI_FIELDS),
+    category_id: createReferenceSchema(ids.categories, 'category'),
+    municipality_id: createReferenceSchema(ids.municipalities, 'municipality'),
+    is_approximate: v.optional(v.boolean(), false),
+    key_figures: v.optional(v.array(keyFigureSchema), []),
+    artwork: v.optional(createReferenceSchema(ids.scenes, 'illustration')),
+    sources: sourceListSchema,
+  });
+  return parseRecords(records, schema).map(({ id, data }) => ({
+    id,
+    ...data,
+    artwork: data.artwork ?? categories.find(({ id }) => id === data.category_id)?.artwork,
+  }));
+}

@@ -1,0 +1,21 @@
+import path from 'node:path';
+import { writeAppArtwork } from '../media/artwork.js';
+import { writeFileAtomically } from '../media/fileCache.js';
+import { compileContent } from './compileContent.js';
+
+/**
+ * Compiles `contentDirectory`, writes the result to `outputDirectory` and returns the content.
+ * A ContentError leaves the previous output unchanged.
+ */
+export async function buildContent({ contentDirectory, outputDirectory }) {
+  const { content, overview } = compileContent({ contentDirectory });
+  const writeJson = (file, value) =>
+    writeFileAtomically(path.join(outputDirectory, file), JSON.stringify(value));
+  await writeAppArtwork({ content, outputDirectory });
+  await writeJson('app/overview.json', overview);
+  await writeJson('app/content.data', content);
+  await writeJson('content.json', content);
+  // Last, so that a client that reads a new version always finds its content.
+  await writeJson('version.json', content.meta);
+  return content;
+}
