@@ -1,0 +1,26 @@
+title_pl: Czulpa, siedziba Steenkego
+title_en: Czulpa, Steenke’s home
+type_pl: Miejsce historyczne
+type_en: Historic site
+category_id: monument
+municipality_id: maldyty
+locality: Małdyty
+lat: 53.90346
+lon: 19.74668
+accuracy_m: 500
+is_approximate: true
+address: Czulpa, gmina Małdyty
+artwork: bridge
+description_pl: >-
+  W Czulpie nad Rudą Wodą, tuż pod Małdytami, Georg Jacob Steenke mieszkał i pracował aż do
+  emerytury w 1875 roku. Stąd zarządzano kanałem do początku dwudziestego wieku, kiedy inspekcję
+  wodną przeniesiono do Ostródy.
+description_en: >-
+  Georg Jacob Steenke lived and worked at Czulpa, on Lake Ruda Woda just outside Małdyty, until he
+  retired in 1875. The canal was run from here until the early twentieth century, when its
+  inspectorate moved to Ostróda.
+sources:
+  - oberlandkanal.info.pl/willa-georga-jacoba-steenke-w-czulpie
+  - kanalelblaski.eu, article 1566
+  - kanalelblaski.eu/?start=45
+  - GUGiK PRNG

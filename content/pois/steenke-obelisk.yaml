@@ -1,0 +1,43 @@
+title_pl: Obelisk Georga Jacoba Steenkego
+title_en: Georg Jacob Steenke obelisk
+type_pl: Pomnik
+type_en: Memorial
+category_id: monument
+municipality_id: paslek
+locality: Buczyniec
+lat: 53.97753
+lon: 19.61831
+accuracy_m: 80
+artwork: memorial
+description_pl: >-
+  Georg Jacob Steenke doczekał się pomnika za życia. W lipcu 1872 roku wdzięczni mieszkańcy
+  okolicy postawili mu na szczycie pochylni Buczyniec granitowy obelisk na trzystopniowym cokole.
+
+  Twórca kanału urodził się w 1801 roku w Królewcu, a zmarł w 1884 roku w Elblągu. Po drugiej
+  wojnie światowej pomnik usunięto. Wrócił w 1986 roku, z dodanymi napisami po polsku i po
+  niderlandzku, choć Steenke, wbrew często powtarzanej opinii, nie był Holendrem, lecz pruskim
+  inżynierem.
+description_en: >-
+  Georg Jacob Steenke lived to see his own monument. In July 1872 the grateful people of the
+  district set up this granite obelisk, on a base of three steps, at the top of the Buczyniec
+  plane.
+
+  The canal’s creator was born in Königsberg in 1801 and died in Elbląg in 1884. The obelisk was
+  removed after the Second World War. It came back in 1986 with inscriptions added in Polish and
+  Dutch, although Steenke, whatever you may hear, was no Dutchman. He was Prussian.
+key_figures:
+  - label_pl: Odsłonięty
+    label_en: Unveiled
+    value_pl: '1872'
+    value_en: '1872'
+  - label_pl: Wysokość
+    label_en: Height
+    value_pl: 2,1 m
+    value_en: 2.1 m
+sources:
+  - oberlandkanal.info.pl/pomnik-gj-steenke-na-pochylni-buczyniec
+  - oberlandkanal.info.pl, "Kanał Elbląski, opis wiarygodny"
+  - oberlandkanal.info.pl/rejs-kanalowy-zachodnich-studentow-w-1957-r
+  - ksiega-cesarska.pl/438556040/438609555
+  - mojemazury.pl, article 436992
+  - OpenStreetMap
