@@ -13,6 +13,7 @@ import { addMediaKeys } from '../media/mediaKeys.js';
 import { ContentError } from './ContentError.js';
 import { createOverview, readGeometry } from './geometry.js';
 import { buildCategories, buildMunicipalities, buildPois } from './pois.js';
+import { buildQuests } from './quests/buildQuests.js';
 import { buildCruises } from './routes/cruises.js';
 import { buildNarrations } from './routes/narrations.js';
 import { buildTrails } from './routes/trails.js';
@@ -80,7 +81,7 @@ export function compileContent({ contentDirectory }) {
   const narrations = buildNarrations(sources.narrations, { ids, geometry });
   const trails = buildTrails(sources.trails, { ids, geometry, pois, narrations });
   const cruises = buildCruises(sources.cruises, { ids, geometry, pois, narrations });
-  const quests = [];
+  const quests = buildQuests(sources.quests, { ids, pois, trails });
   if (issues.length > 0) throw new ContentError(issues);
 
   const content = {
