@@ -16,7 +16,7 @@ text_en: >-
   of a plane and into a tight lock, so it can be little more than three metres wide. Yet it may be
   twenty-five metres long. Those are the proportions of a cucumber.
 
-  The series of passenger boats that became the canal's trademark was built in the
+  The series of passenger boats that became the canal’s trademark was built in the
   nineteen-sixties, far away in Kraków. They were given names such as Łabędź and Pingwin, the Swan
   and the Penguin, and so were nicknamed the Birds. The Penguin suits the place best: it cannot
   fly, it swims beautifully, and on land it moves slowly and with dignity.

@@ -14,7 +14,7 @@ text_pl: >-
 text_en: >-
   For birds, Druzno is an airport, a hotel and a canteen in one. In spring and autumn more than
   ten thousand ducks and geese rest here, and up to two thousand cranes gather. Notes on the
-  lake's wildlife go back to 1844. We owe many of them to teachers from Elbląg and Gdańsk, who
+  lake’s wildlife go back to 1844. We owe many of them to teachers from Elbląg and Gdańsk, who
   spent their weekends here counting birds.
 
   Try it yourself. A huge bird with broad wings and a pale tail is a white-tailed eagle. A small,

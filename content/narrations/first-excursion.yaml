@@ -17,7 +17,7 @@ text_en: >-
   an outing to the planes himself, and even published a booklet for visitors from Königsberg. On
   that single day, four hundred and forty-eight people took the trip.
 
-  So the canal's builder was also its tour guide. The idea caught on: in 2019 the main operator's
+  So the canal’s builder was also its tour guide. The idea caught on: in 2019 the main operator’s
   boats carried eighty-five thousand passengers. The clothes and the hats have changed, but the
   moment when a boat climbs out of the water is as surprising as ever.
 sources:

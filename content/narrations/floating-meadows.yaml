@@ -3,22 +3,21 @@ title_en: A meadow on the water
 lat: 54.06726
 lon: 19.47997
 text_pl: >-
-  Gdzie kończy się jezioro, a zaczyna ląd? Na Druznie trudno to rozstrzygnąć. Otwarta woda
-  przechodzi w dywany liści, te w trzcinowiska, a trzciny w podmokły las olchowy. Niektóre kępy
-  tylko udają wyspy, bo naprawdę pływają.
+  Druzno jest ogrodem, którego nikt nie sadził. Otwarta woda przechodzi w dywany liści, te w
+  trzcinowiska, a trzciny w podmokły las olchowy. Niektóre kępy tylko udają wyspy, bo naprawdę
+  pływają.
 
   Po kolorze wody można tu poznać miesiąc. W czerwcu jezioro jest biało-żółte od grzybieni i
-  grążeli. W lipcu żółknie, bo zakwita grzybieńczyk, rzadka roślina o strzępiastych płatkach i
-  jeden z symboli Druzna. Ta plątanina jest ptakom bardzo na rękę: obok siebie mieszkają tu
-  gatunki wodne, błotne, trzcinowe i leśne. Kwiaty zostawiamy więc na miejscu, a zabieramy tylko
-  zdjęcia.
+  grążeli. W lipcu żółknie, bo zakwita grzybieńczyk, rzadka roślina i jeden z symboli Druzna. Ta
+  plątanina jest ptakom bardzo na rękę, a raczej na skrzydło: obok siebie mieszkają tu gatunki
+  wodne, błotne, trzcinowe i leśne. Kwiaty zostawiamy więc na miejscu, a zabieramy tylko zdjęcia.
 text_en: >-
-  Where does the lake end and the land begin? On Druzno it is hard to say. Open water turns into
-  carpets of leaves, the leaves into reed beds, and the reeds into swampy alder woods. Some clumps
-  only pretend to be islands: they are really afloat.
+  Druzno is a garden that nobody planted. Open water turns into carpets of leaves, the leaves into
+  reed beds, and the reeds into swampy alder woods. Some clumps only pretend to be islands: they are
+  really afloat.
 
   You can tell the month by the colour of the water. In June it is white and yellow with water
-  lilies. In July it turns golden with the fringed water lily, a rarity and one of the lake's
+  lilies. In July it turns golden with the fringed water lily, a rarity and one of the lake’s
   emblems. The tangle suits the birds perfectly, and those of water, marsh, reed and forest live
   here as neighbours. So the flowers stay where they are, and we take only pictures.
 sources:

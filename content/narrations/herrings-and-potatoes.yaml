@@ -16,7 +16,7 @@ text_en: >-
   towards the lakes went coal, bricks, glass and furniture, along with salt, cheese and herrings.
   Down to Elbląg came potatoes, beets, grain and timber.
 
-  The golden age was short. In 1872 the railway reached Ostróda and began to take the barges'
+  The golden age was short. In 1872 the railway reached Ostróda and began to take the barges’
   loads. Eight years later the canal earned thirteen thousand marks and cost sixty thousand to
   maintain. Help came from an entirely new kind of cargo: one that walks on board by itself, is in
   no hurry, and is actually pleased to go slowly. In other words, you.

@@ -12,7 +12,7 @@ text_pl: >-
   Tetzlaff. Poznał szlak tak dobrze, że w końcu kupił własną łódź i zaczął wozić turystów.
 text_en: >-
   A canal needs looking after, so its managers had a steamer of their own. She was built in Elbląg
-  in 1881, the year the canal's creator turned eighty, and was named Steenke in his honour.
+  in 1881, the year the canal’s creator turned eighty, and was named Steenke in his honour.
 
   Steamers of the day usually wore their paddle wheels at the sides. Such a boat would have stuck
   in the first lock here, so this one had her wheel at the back. Sixteen metres long, with a crew

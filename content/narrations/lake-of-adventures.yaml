@@ -15,7 +15,7 @@ text_en: >-
   Many Polish readers knew these waters before they ever saw them. Zbigniew Nienacki lived for
   over a quarter of a century at Jerzwałd, near the northern end of Jeziorak. He wrote the
   adventures of Pan Samochodzik, or Mister Little Car, a hunter of lost treasures. Everyone laughs
-  at the hero's ugly vehicle, until it drives into a lake and swims.
+  at the hero’s ugly vehicle, until it drives into a lake and swims.
 
   The author did not have to go far for his scenery. In one of the novels, the characters camp in
   a real clearing on neighbouring Lake Płaskie. There are enough islands, bays and narrows here

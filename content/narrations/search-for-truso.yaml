@@ -3,24 +3,27 @@ title_en: A four-hundred-year search
 lat: 54.10091
 lon: 19.45844
 text_pl: >-
-  Król Alfred Wielki był ciekaw świata, więc kazał spisać opowieść żeglarza Wulfstana. Ten płynął
-  przez Bałtyk siedem dni i siedem nocy, cały czas pod żaglem, aż dotarł do portu Truso. Potem
-  port zniknął i została po nim tylko ta relacja.
+  Jak zgubić całe miasto? Wystarczy przesunąć brzeg. Przez tysiąc lat woda cofała się tu tak bardzo,
+  że wikiński port Truso został na łące, a na łące nikt portu nie szukał. Pierwszy spróbował pewien
+  angielski geograf w 1589 roku i umieścił go koło Gdańska. Inni stawiali na Tczew albo Elbląg.
+  Truso porównywano już do Atlantydy.
 
-  Uczeni szukali go od szesnastego wieku. Wskazywali Gdańsk, Tczew i Elbląg, a Truso nazywano
-  bałtycką Troją. Dopiero w 1981 roku archeolog Marek Jagodziński trafił na jego ślady w Janowie,
-  przy wschodnim brzegu tego jeziora. Leżały tuż pod trawą. Podpowiedź cały czas była na mapie.
-  Powiedzcie na głos: Truso, Druzno.
+  Tymczasem podpowiedź cały czas była na mapie. Powiedzcie na głos: Truso, Druzno. Jezioro
+  przechowało dawną nazwę, tylko trochę wytartą od używania. Osada czekała przy jego wschodnim
+  brzegu. Archeolodzy nie znaleźli w niej studni, za to trafili na okrągłe ślady, prawdopodobnie po
+  beczkach na wodę.
 text_en: >-
-  King Alfred the Great was curious about the world, so he had the tale of a sailor named Wulfstan
-  written down. Wulfstan had crossed the Baltic in seven days and seven nights, under sail all the
-  way, to a port called Truso. Then the port vanished, and only his account was left.
+  How do you lose a whole town? Just move the shore. In a thousand years the water here drew back so
+  far that the Viking port of Truso was left in a meadow, and nobody looks for a port in a meadow.
+  An English geographer had the first try in 1589, and put it near Gdańsk. Others backed Tczew or
+  Elbląg. People began comparing it to Atlantis.
 
-  Scholars hunted for it from the sixteenth century on. They tried Gdańsk, Tczew and Elbląg, and
-  people compared it to Troy. Only in 1981 did the archaeologist Marek Jagodziński find it at
-  Janów, by the eastern shore of this lake, just under the grass. The clue had been on the map all
-  along. Say them aloud: Truso, Druzno.
+  Yet the clue was on the map all along. Say them aloud: Truso, Druzno. The lake had kept the old
+  name, a little worn with use, and the town was waiting by its eastern shore. Archaeologists found
+  no wells there, only round marks, probably left by water barrels.
 sources:
   - https://ciekawostkihistoryczne.pl/2025/10/14/truso-port-wikingow-na-polskich-ziemiach
   - https://www.portalmorski.pl/inne/20417-wikingowiespodelblaga
   - https://wnet.fm/tag/truso/
+  - https://www.portel.pl/kultura/osada-truso-wciaz-zaskakuje-badaczy/137970
+  - rmf24.pl, article 8060503

@@ -1,5 +1,5 @@
 title_pl: Najwyższe piętro kanału
-title_en: The canal's top floor
+title_en: The canal’s top floor
 lat: 53.95059
 lon: 19.65223
 text_pl: >-
@@ -12,7 +12,7 @@ text_pl: >-
   posłużył mu Jeziorak. Wyobraźcie sobie wannę tak długą, że z jednego końca na drugi płynie się
   cały dzień. Właśnie w niej jesteście.
 text_en: >-
-  You are on the canal's top floor, almost a hundred metres above the Baltic. Between Buczyniec
+  You are on the canal’s top floor, almost a hundred metres above the Baltic. Between Buczyniec
   and Miłomłyn, for more than thirty kilometres, there is not a single lock or plane. The same
   flat sheet of water runs along a side branch all the way to Iława.
 

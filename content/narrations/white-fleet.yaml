@@ -1,5 +1,5 @@
 title_pl: Biała flota pana Tetzlaffa
-title_en: Mr Tetzlaff's white fleet
+title_en: Mr Tetzlaff’s white fleet
 lat: 53.69843
 lon: 19.91308
 text_pl: >-
