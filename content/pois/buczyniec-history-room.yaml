@@ -35,5 +35,5 @@ key_figures:
     value_en: '2016'
 sources:
   - portel.pl/spoleczenstwo/izba-pelna-skarbow/130002
-  - kanalelblaski.eu, article 1553
+  - kanalelblaski.eu, art. 1553
   - github.com/TomashWCH/atrakcje-polska

@@ -53,9 +53,9 @@ key_figures:
 sources:
   - odtur.pl/atrakcje/buczyniec-kanal-elblaski-pochylnia-buczyniec-53062.html
   - iczarter.pl/pl/region/petla-zulawska-i-kanal-elblaski/pochylnia-buczyniec.html
-  - kanalelblaski.eu, article 1557
+  - kanalelblaski.eu, art. 1557
   - oberlandkanal.info.pl/parametry-odcinka-pochylniowego
   - hueddersen.photography/essays/der-oberlaendische-kanal/
   - oberlandkanal.info.pl/pomnik-gj-steenke-na-pochylni-buczyniec
-  - kanalelblaski.eu, article 1561
+  - kanalelblaski.eu, art. 1561
   - OpenStreetMap

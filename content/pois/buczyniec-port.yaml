@@ -21,5 +21,5 @@ description_en: >-
   is on the operator’s website.
 sources:
   - zalewwislany.pl/node/2380/137
-  - dziennikelblaski.pl, article 1145579
+  - dziennikelblaski.pl, art. 1145579
   - OpenStreetMap

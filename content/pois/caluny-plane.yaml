@@ -49,7 +49,7 @@ key_figures:
     value_pl: '5'
     value_en: '5'
 sources:
-  - kanalelblaski.eu, article 1557
+  - kanalelblaski.eu, art. 1557
   - cyfrowewm.pl/obiekt/731/pochylnia-caluny-nowe
   - oberlandkanal.info.pl/parametry-odcinka-pochylniowego
   - czarter-zalew-wislany.pl/pochylenie-kanalu-elblaskiego/

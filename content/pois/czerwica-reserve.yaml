@@ -21,5 +21,5 @@ description_en: >-
   this way.
 sources:
   - zpk.warmia.mazury.pl/przystanek-7-rezerwat-czerwica
-  - szlaki.mazury.pl, trail 111
+  - szlaki.mazury.pl, szlak-111
   - pl.wikipedia.org/wiki/Rezerwat_przyrody_Czerwica

@@ -21,6 +21,6 @@ description_en: >-
   inspectorate moved to Ostróda.
 sources:
   - oberlandkanal.info.pl/willa-georga-jacoba-steenke-w-czulpie
-  - kanalelblaski.eu, article 1566
+  - kanalelblaski.eu, art. 1566
   - kanalelblaski.eu/?start=45
   - GUGiK PRNG

@@ -9,20 +9,30 @@ lat: 53.8115
 lon: 19.59316
 accuracy_m: 30
 description_pl: >-
-  Najstarszy żeglowny kanał w Polsce przekopano w latach trzydziestych czternastego wieku, ponad
-  pięćset lat przed Kanałem Elbląskim. Ma około dwóch i pół kilometra długości i łączy Jeziorak z
-  jeziorem Ewingi, a tym samym Iławę z Zalewem. Oba miasta otrzymały prawa miejskie w tym samym,
-  1305 roku.
+  Ten niepozorny przekop to najstarszy żeglowny kanał w Polsce. Powstał w latach trzydziestych
+  czternastego wieku, ponad pięćset lat przed rozpoczęciem budowy Kanału Elbląskiego.
 
-  Dziś jest najstarszą częścią systemu Kanału Elbląskiego. W Dobrzykach można zobaczyć replikę
-  kamiennego mostu, zbudowaną w 2009 roku.
+  Pomysł nasuwał się sam. Iława i Zalewo otrzymały prawa miejskie w tym samym, 1305 roku, a ich
+  jeziora, Jeziorak i Ewingi, dzieliło wtedy zaledwie 750 metrów lądu. Wystarczyło go przeciąć, by
+  kupcy z Zalewa zyskali drogę wodną do Iławy, a dalej Iławką i Drwęcą do Wisły i nad Bałtyk.
+
+  W dziewiętnastym wieku średniowieczny przekop stał się częścią nowego systemu wodnego, a lustro
+  jeziora Ewingi obniżono o około 30 centymetrów, do poziomu Jezioraka. Dziś kanał ma nieco ponad
+  dwa i pół kilometra i służy żeglarzom oraz kajakarzom. W Dobrzykach warto zobaczyć
+  czternastowieczny kościół i replikę kamiennego mostu, zbudowaną w 2009 roku.
 description_en: >-
-  Poland’s oldest navigable canal was dug in the 1330s, more than five hundred years before the
-  Elbląg Canal. About two and a half kilometres long, it joins Lake Jeziorak to Lake Ewingi, and
-  so Iława to Zalewo. Both towns received their charters in the same year, 1305.
+  This modest cut is the oldest navigable canal in Poland. It was dug in the 1330s, more than five
+  hundred years before work began on the Elbląg Canal.
 
-  Today it is by far the oldest part of the Elbląg Canal system. At Dobrzyki, look out for the
-  replica of a stone bridge, built in 2009.
+  The idea suggested itself. Iława and Zalewo had received their charters in the same year, 1305,
+  and their lakes, Jeziorak and Ewingi, were then separated by just 750 metres of land. Cut
+  through that, and the merchants of Zalewo had a waterway to Iława, and from there down the
+  Iławka and Drwęca rivers to the Vistula and the Baltic.
+
+  In the nineteenth century the medieval channel became part of the new canal system, and Lake
+  Ewingi was lowered by about 30 centimetres to the level of Jeziorak. Today the canal is a little
+  over two and a half kilometres long, and belongs to sailors and paddlers. At Dobrzyki, look for
+  the fourteenth-century church and the replica of a stone bridge, built in 2009.
 key_figures:
   - label_pl: Długość
     label_en: Length
@@ -31,10 +41,12 @@ key_figures:
   - label_pl: Powstał
     label_en: Dug
     value_pl: XIV w.
-    value_en: 14th century
+    value_en: 14th c.
 sources:
   - dobrzyki.pl/dobrzyki/113.html
   - historia.bibliotekaelblaska.pl/haslo/zalewo
+  - docplayer.pl/53349583-Rys-1-polozenie-kanalu-dobrzyckiego-wsrod-jezior-oberlandu.html
   - zalewo.pl/index.php/component/k2/itemlist/category/18-turystyka
   - cyfrowewm.pl/obiekt/731/pochylnia-caluny-nowe
+  - petlazulawska.pl/2023/04/25/komunikat-nawigacyjny-nr-12-2023/
   - OpenStreetMap

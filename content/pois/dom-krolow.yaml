@@ -15,8 +15,8 @@ description_pl: >-
   Restauracja Hotelu Elbląg na Starym Mieście. W tym miejscu stała niegdyś kamienica zwana Domem
   Królewskim.
 description_en: >-
-  The restaurant of Hotel Elbląg in the Old Town. Its name, House of Kings, recalls the Royal
-  House that once stood here.
+  The restaurant of Hotel Elbląg in the Old Town. A town house known as the Royal House once stood
+  on this spot.
 sources:
   - hotelelblag.eu/popup/restauracja/
-  - info.elblag.pl, article 35614
+  - info.elblag.pl, art. 35614

@@ -25,7 +25,7 @@ description_en: >-
   A walking trail round the Old Town is named after him. It has fifteen information boards, and
   shovel marks in the paving show the way.
 sources:
-  - dziennikelblaski.pl, article 703439
-  - portel.pl, article 127442
-  - elblag.net, article 4586
+  - dziennikelblaski.pl, art. 703439
+  - portel.pl, art. 127442
+  - elblag.net, art. 4586
   - pl.wikipedia.org/wiki/Brama_Targowa_w_Elblągu

@@ -18,6 +18,6 @@ description_en: >-
   The Old Town’s quay on the Elbląg river runs between two drawbridges, a few steps from the
   cathedral. Close by, boats set off across Lake Druzno for the inclined planes.
 sources:
-  - odtur.pl, article 53066
+  - odtur.pl, art. 53066
   - erasmuspoland.pl/2020/03/18/5-unknown-poland-kanal-elblaski/
   - OpenStreetMap

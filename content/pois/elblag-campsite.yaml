@@ -18,5 +18,5 @@ description_en: >-
   from the passenger port. The Old Town is a short walk away.
 sources:
   - ulrikeunddieterunterwegs.com/post/2019/07/12/juli-2019
-  - portel.pl, article 118895
-  - biznes.elblag.net, article 7469
+  - portel.pl, art. 118895
+  - biznes.elblag.net, art. 7469

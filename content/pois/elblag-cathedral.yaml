@@ -9,7 +9,7 @@ lat: 54.15864
 lon: 19.39542
 accuracy_m: 30
 description_pl: >-
-  Wieżę świętego Mikołaja widać na długo przed tym, zanim dotrze się do Elbląga. Ma 97 metrów i
+  Wieżę świętego Mikołaja widać z daleka, na długo zanim dotrze się do Elbląga. Ma 97 metrów i
   należy do najwyższych wież kościelnych w Polsce. Na taras widokowy prowadzi 365 stopni, po
   jednym na każdy dzień roku.
 
@@ -49,7 +49,7 @@ key_figures:
     value_en: '365'
 sources:
   - elblag.net/niezbednik/zabytki-elblaga,73
-  - portel.pl, article 128732
+  - portel.pl, art. 128732
   - visitaro.pl/atrakcja/katedra-sw-mikolaja-w-elblagu/
   - gazeta.mazury.pl/zabytek-na-dzis-katedra-p-w-sw-mikolaja-z-miry-w-elblagu/
   - tropter.com/en/poland/elblag/cathedral-of-st-nicholas

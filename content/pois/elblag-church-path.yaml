@@ -12,7 +12,7 @@ is_approximate: true
 address: ul. Świętego Ducha, Elbląg
 artwork: town-gate
 description_pl: >-
-  Wąskie przejście między kamienicami, rozparte ceglanymi łukami, to jeden z nielicznych
+  Wąskie przejście między kamienicami, rozparte gotyckimi łukami, to jeden z nielicznych
   oryginalnych fragmentów średniowiecznego Elbląga. Było najkrótszą drogą między trzema
   kościołami: Świętego Ducha, świętego Mikołaja i dominikańskim, w którym dziś działa galeria
   sztuki.

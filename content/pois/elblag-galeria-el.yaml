@@ -26,6 +26,6 @@ description_en: >-
   Exhibitions continue on a glass gallery, added in 2011. In the courtyard stand abstract
   sculptures from the biennales that the city first held in 1965.
 sources:
-  - portel.pl, article 127442
+  - portel.pl, art. 127442
   - turystyka.elblag.eu/szczegoly/16,68,galeria-el-art-center
-  - info.elblag.pl, article 37296
+  - info.elblag.pl, art. 37296

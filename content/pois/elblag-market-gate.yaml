@@ -51,7 +51,7 @@ key_figures:
     value_en: '1639'
 sources:
   - pl.wikipedia.org/wiki/Brama_Targowa_w_Elblągu
-  - portel.pl, article 127442
-  - dziennikelblaski.pl, article 703439
-  - doczz.net, article 5875701
-  - elblag.net, article 4586
+  - portel.pl, art. 127442
+  - dziennikelblaski.pl, art. 703439
+  - doczz.net, art. 5875701
+  - elblag.net, art. 4586

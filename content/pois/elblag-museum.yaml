@@ -24,5 +24,5 @@ description_en: >-
   tell of a city whose merchants traded far across Europe.
 sources:
   - elblag.net/niezbednik/zabytki-elblaga,73
-  - portel.pl, article 139555
+  - portel.pl, art. 139555
   - pl.wikipedia.org/wiki/Muzeum_Archeologiczno-Historyczne_w_Elblągu

@@ -17,5 +17,5 @@ description_en: >-
   The rebuilt town hall faces the cathedral across the Old Market. Its predecessor, lost in the
   great fire of 1777, held a cloth hall and an armoury, and had a pillory outside the door.
 sources:
-  - info.elblag.pl, article 35614
+  - info.elblag.pl, art. 35614
   - OpenStreetMap

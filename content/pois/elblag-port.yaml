@@ -12,8 +12,8 @@ address: ul. Wodna 1b, Elbląg
 website: https://www.zegluga.com.pl
 description_pl: >-
   Z przystani na Starym Mieście statki Żeglugi Ostródzko-Elbląskiej wyruszają przez jezioro Druzno
-  i pięć pochylni do Buczyńca. Rejs trwa ponad cztery i pół godziny, a z powrotem wraca się
-  autobusem. Latem bilety warto kupić z wyprzedzeniem.
+  i pięć pochylni do Buczyńca. Rejs trwa ponad cztery i pół godziny, a wraca się autobusem. Latem
+  bilety warto kupić z wyprzedzeniem.
 description_en: >-
   From this landing in the Old Town, the boats of Żegluga Ostródzko-Elbląska set off across Lake
   Druzno and up the five inclined planes to Buczyniec. The trip takes over four and a half hours,
@@ -21,6 +21,6 @@ description_en: >-
 sources:
   - erasmuspoland.pl/2020/03/18/5-unknown-poland-kanal-elblaski/
   - findpenguins.com/6erpqgcb04bnp/footprint/664a013fc45f72-53009614
-  - dziennikelblaski.pl, article 1145579
+  - dziennikelblaski.pl, art. 1145579
   - ulrikeunddieterunterwegs.com/post/2019/07/12/juli-2019
   - github.com/TomashWCH/atrakcje-polska

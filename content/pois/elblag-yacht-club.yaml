@@ -15,5 +15,5 @@ description_en: >-
   A marina on the Elbląg river, about two kilometres north of the Old Town, on the way to the
   Vistula Lagoon.
 sources:
-  - polskieszlakiwodne.pl, article of 10 September 2024
+  - polskieszlakiwodne.pl/2024/09/10
   - OpenStreetMap

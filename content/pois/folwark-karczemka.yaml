@@ -15,5 +15,5 @@ description_pl: >-
 description_en: >-
   A place to stay in the hamlet of Karczemka, between Małdyty and the Buczyniec inclined plane.
 sources:
-  - podrozepokulturze.pl, "Kraina Kanału Elbląskiego", August 2019
+  - podrozepokulturze.pl/2019/08, "Kraina Kanału Elbląskiego"
   - GUGiK PRNG

@@ -15,5 +15,5 @@ description_pl: >-
 description_en: >-
   A hotel in Stare Jabłonki, a holiday village on Lake Szeląg Mały.
 sources:
-  - gazetaolsztynska.pl, article 1011793
+  - gazetaolsztynska.pl, art. 1011793
   - GUGiK PRNG

@@ -17,5 +17,5 @@ description_en: >-
   A hotel in Elbląg’s Old Town, with the Dom Królów restaurant. It held four stars in 2016.
 sources:
   - hotelelblag.eu/popup/restauracja/
-  - info.elblag.pl, article 46202
-  - info.elblag.pl, article 35614
+  - info.elblag.pl, art. 46202
+  - info.elblag.pl, art. 35614

@@ -5,8 +5,8 @@ type_en: Hotel
 category_id: hotel
 municipality_id: ilawa
 locality: Iława
-lat: 53.5978
-lon: 19.5555
+lat: 53.5985
+lon: 19.5525
 accuracy_m: 1000
 is_approximate: true
 address: Hotel Stary Tartak, Iława

@@ -20,5 +20,5 @@ sources:
   - kochamywarmie.pl/2017/08/ilawa-w-dwa-dni-15-miejsc-ktore-warto_27.html
   - poznajmazury.pl/ilawa/opis/
   - encyklopedia.warmia.mazury.pl, "Szlak pieszy Iława - Siemiany"
-  - szlaki.mazury.pl, trail 111
+  - szlaki.mazury.pl, szlak-111
   - PLRailMap

@@ -39,8 +39,8 @@ key_figures:
     value_pl: '1860'
     value_en: '1860'
 sources:
-  - portel.pl, article 119035
-  - kanalelblaski.eu, article 1557
+  - portel.pl, art. 119035
+  - kanalelblaski.eu, art. 1557
   - hueddersen.photography/essays/der-oberlaendische-kanal/
-  - dziennikelblaski.pl, article 1145579
+  - dziennikelblaski.pl, art. 1145579
   - OpenStreetMap

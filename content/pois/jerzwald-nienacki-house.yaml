@@ -19,5 +19,5 @@ description_en: >-
   from 1967 to 1994. Nearby Lake Jeziorak is a setting in the series.
 sources:
   - nienacki.com
-  - gazetaolsztynska.pl, article 847056
+  - gazetaolsztynska.pl, art. 847056
   - GUGiK PRNG

@@ -45,7 +45,7 @@ key_figures:
     value_pl: '1807'
     value_en: '1807'
 sources:
-  - szlaki.mazury.pl, trail 111
+  - szlaki.mazury.pl, szlak-111
   - mojemazury.pl/323579,Kamieniec-Cien-pani-Walewskiej.html
   - dobrzyki.pl/dobrzyki/13.html
   - mazury.com.pl/atrakcje/kamieniec/

@@ -11,8 +11,9 @@ accuracy_m: 250
 is_approximate: true
 address: Karnity, gmina Miłomłyn
 description_pl: >-
-  Pod Karnitami płynie się ponad jeziorem. Po obu stronach kanału widać w dole taflę wody, leżącą
-  około dwóch metrów niżej niż ta pod kilem. To jedyna taka droga wodna w Polsce.
+  Pod Karnitami płynie się ponad jeziorem. Po obu stronach kanału rozciąga się tafla wody,
+  położona mniej więcej dwa metry niżej niż ta, po której sunie łódź. To jedyna taka droga wodna w
+  Polsce.
 
   Budowniczowie odnogi z Miłomłyna do Jezioraka natrafili na Jezioro Karnickie, położone niżej niż
   reszta szlaku. Zamiast stawiać kosztowne śluzy, usypali w poprzek jeziora wał: długi na 484
@@ -24,7 +25,7 @@ description_pl: >-
   wrota Ligowo i Zagadka. Gdyby nasyp kiedyś puścił, ich zamknięcie zatrzyma wody Jezioraka.
 description_en: >-
   Near Karnity you sail above a lake. On both sides of the canal there is open water, about two
-  metres lower than the water under your keel. No other waterway in Poland does this.
+  metres lower than the water you are floating on. No other waterway in Poland does this.
 
   The builders of the branch from Miłomłyn to Jeziorak found Lake Karnickie in their way, lying
   lower than the rest of the route. Rather than pay for locks, they heaped a bank right across it,
@@ -49,7 +50,7 @@ key_figures:
     value_pl: 6 m
     value_en: 6 m
 sources:
-  - kanalelblaski.eu, article 1545
+  - kanalelblaski.eu, art. 1545
   - kanalelblaski.eu/?start=45
   - oberlandkanal.info.pl/odcinek-akweduktowo-syfonowy-na-kanale-elblaskim
   - zalewwislany.pl/kanal-elblaski/budowle-hydrotechniczne/wrota-bezpieczenstwa

@@ -17,7 +17,7 @@ description_pl: >-
   w klinkierowej cegle, z dwiema różnymi wieżami: ośmioboczną od strony podjazdu i czworoboczną od
   strony wody.
 
-  Majątek jest znacznie starszy, bo wspominano o nim już w czternastym wieku. We wnętrzach
+  Sam majątek jest znacznie starszy: wspominano o nim już w czternastym wieku. We wnętrzach
   zachowały się belkowe stropy, stolarka i kominek. Dziś działa tu hotel.
 description_en: >-
   Though known as a castle, this is really a neo-Gothic country house of 1856. It stands by Lake

@@ -11,7 +11,7 @@ accuracy_m: 30
 artwork: inclined-plane
 description_pl: >-
   Kąty to druga pochylnia od góry i jedna z czterech, które ruszyły w 1860 roku. Statek pokonuje
-  tu blisko 19 metrów wysokości, jadąc około 400 metrów po szynach. Siły dostarcza koło wodne.
+  tu blisko 19 metrów wysokości, jadąc około 400 metrów po szynach. Napęd zapewnia koło wodne.
 
   Nikt się nie spieszy: wózek, długi na mniej więcej 20 metrów i szeroki na trzy, toczy się
   wolniej, niż idzie piechur. Odcinek kanału między Kątami a Buczyńcem upodobały sobie swego czasu
@@ -39,9 +39,9 @@ key_figures:
 sources:
   - odtur.pl/atrakcje/buczyniec-kanal-elblaski-pochylnia-buczyniec-53062.html
   - pochylnie.pl/olesnica
-  - odtur.pl, article 53066
-  - kanalelblaski.eu, article 1557
-  - kanalelblaski.eu, article 1561
+  - odtur.pl, art. 53066
+  - kanalelblaski.eu, art. 1557
+  - kanalelblaski.eu, art. 1561
   - skipper-bootshandel.de/?p=15520
-  - portel.pl, article 119035
+  - portel.pl, art. 119035
   - OpenStreetMap

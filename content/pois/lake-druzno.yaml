@@ -12,10 +12,10 @@ is_approximate: true
 address: Żółwiniec, gmina Markusy
 artwork: wetland
 description_pl: >-
-  Na Druznie trudno powiedzieć, gdzie kończy się woda, a zaczyna ląd. Jezioro ma średnio niewiele
-  ponad metr głębokości i powoli zarasta, więc statki płyną przez nie wyznaczonym torem, pośród
-  trzcin i mokradeł. Przy silnym północnym wietrze rzeka Elbląg potrafi zawrócić i wtłoczyć tu
-  wodę z Zalewu Wiślanego.
+  Na jeziorze Druzno trudno powiedzieć, gdzie kończy się woda, a zaczyna ląd. Akwen ma średnio
+  niewiele ponad metr głębokości i powoli zarasta, więc statki płyną przez nie wyznaczonym torem,
+  pośród trzcin i mokradeł. Przy silnym północnym wietrze rzeka Elbląg potrafi zawrócić i wtłoczyć
+  tu wodę z Zalewu Wiślanego.
 
   To królestwo ptaków. Naliczono ich około 210 gatunków, a wśród nich bielika, żurawia, rybitwę
   czarną i bąka, którego łatwiej usłyszeć, niż zobaczyć. Od 1966 roku jezioro wraz z bagnami
@@ -55,7 +55,7 @@ key_figures:
 sources:
   - elblag.gdansk.lasy.gov.pl/rezerwaty-przyrody
   - przyroda.mazury.pl/index.php?page=nature&id=347
-  - odtur.pl, article 53066
+  - odtur.pl, art. 53066
   - greenvelo.pl/en/detal/1402-greenvelo-around-druzno-lake
   - ciekawostkihistoryczne.pl/2025/10/14/truso-port-wikingow-na-polskich-ziemiach
   - en.wikipedia.org/wiki/Drużno

@@ -31,5 +31,5 @@ key_figures:
 sources:
   - esencjamazur.pl/szlak/kanal-ostrodzko-elblaski/12
   - zegluga.com.pl/de/oferta/der-weg-des-oberlaendisches-kanals-ostroda-milomlyn/
-  - dziennikelblaski.pl, article 1045323
+  - dziennikelblaski.pl, art. 1045323
   - OpenStreetMap

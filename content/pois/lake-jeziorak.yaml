@@ -43,8 +43,8 @@ key_figures:
     label_en: Length
     value_pl: 27,45 km
     value_en: 27.45 km
-  - label_pl: Powierzchnia
-    label_en: Area rank
+  - label_pl: Co do wielkości
+    label_en: By area
     value_pl: 6. w Polsce
     value_en: 6th in Poland
 sources:
@@ -52,5 +52,5 @@ sources:
   - cyfrowewm.pl/obiekt/731/pochylnia-caluny-nowe
   - dobrzyki.pl/dobrzyki/113.html
   - nienacki.com
-  - gazetaolsztynska.pl, article 847056
+  - gazetaolsztynska.pl, art. 847056
   - pl.wikipedia.org/wiki/Jeziorak

@@ -30,5 +30,5 @@ key_figures:
     value_en: 15.2 m
 sources:
   - zajacepoznajaswiat.blogspot.com/2020/06/stare-jabonki-ostroda.html
-  - gazetaolsztynska.pl, article 1011793
+  - gazetaolsztynska.pl, art. 1011793
   - OpenStreetMap

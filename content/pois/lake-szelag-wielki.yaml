@@ -27,7 +27,7 @@ key_figures:
     value_pl: 35 m
     value_en: 35 m
 sources:
-  - krynica.naszemiasto.pl, article c7-9595673
+  - krynica.naszemiasto.pl, art. c7-9595673
   - odtur.pl/atrakcje/miedzylesie-kanal-elblaski-sluza-mala-rus-27353.html
-  - dziennikelblaski.pl, article 1145579
+  - dziennikelblaski.pl, art. 1145579
   - OpenStreetMap

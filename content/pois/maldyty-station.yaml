@@ -15,5 +15,5 @@ description_en: >-
   The station is a few hundred metres from the waterway, in a village between lakes Sambród and
   Ruda Woda. Małdyty was first mentioned in 1346.
 sources:
-  - kanalelblaski.eu, article 1562
+  - kanalelblaski.eu, art. 1562
   - PLRailMap

@@ -11,7 +11,7 @@ accuracy_m: 400
 is_approximate: true
 address: Śluza Miłomłyn, Miłomłyn
 description_pl: >-
-  Jedne z czterech wrót bezpieczeństwa na kanale: drewniane, zamykane ręcznie i zwykle otwarte. W
+  Jedne z czworga wrót bezpieczeństwa na kanale: drewniane, zamykane ręcznie i zwykle otwarte. W
   razie awarii lub remontu śluzy Miłomłyn zatrzymują wodę napływającą z jezior na północy.
 description_en: >-
   One of the canal’s four guard gates: made of timber, worked by hand and normally open. If

@@ -13,8 +13,8 @@ opening_text_en: In the 2023 season the lock worked every half hour, from 10:00 
 artwork: lock
 description_pl: >-
   Tutaj wszystko się zaczęło. Właśnie w tym miejscu 28 października 1844 roku wbito pierwszą
-  łopatę pod budowę Kanału Elbląskiego. Pięć lat później gotowa była drewniana śluza, którą w
-  latach dwudziestych ubiegłego wieku zastąpiła betonowa.
+  łopatę pod budowę Kanału Elbląskiego. Pięć lat później gotowa była drewniana śluza, którą do
+  1926 roku przebudowano na betonową.
 
   Miłomłyn to wodne rozdroże i zarazem kilometr zerowy, od którego liczy się odległości na całym
   kanale. Na północ szlak prowadzi przez jeziora i pochylnie do Elbląga, na zachód do Jezioraka i
@@ -35,8 +35,8 @@ description_en: >-
 
   Of the canal’s four locks this one has the greatest lift, close to three metres. The chamber is
   almost 34 metres long but little more than three and a half wide, so a passenger boat slides in
-  with barely a hand’s breadth to spare. An oak and a memorial on the bank honour Karol Wojtyła,
-  who paddled these waters by kayak before he became pope.
+  with very little room to spare. An oak and a memorial on the bank honour Karol Wojtyła, who
+  paddled these waters by kayak before he became pope.
 key_figures:
   - label_pl: Różnica poziomów
     label_en: Lift
@@ -54,7 +54,7 @@ sources:
   - oberlandkanal.info.pl, "Śluzy Miłomłyn i Zielona, 175 lat"
   - petlazulawska.pl/2023/04/25/komunikat-nawigacyjny-nr-12-2023/
   - variustur.pl/turystyka-przyjazdowa/kanal-elblaski/
-  - reisenachpolen.de, article 1147
+  - reisenachpolen.de, art. 1147
   - zegluga.com.pl/de/oferta/der-weg-des-oberlaendisches-kanals-ostroda-milomlyn/
   - kanalelblaski.eu/?start=30
   - OpenStreetMap

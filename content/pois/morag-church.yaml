@@ -9,8 +9,8 @@ lat: 53.9108
 lon: 19.92746
 accuracy_m: 50
 description_pl: >-
-  W tym gotyckim kościele z czternastego wieku warto spojrzeć w górę, na sklepienia kryształowe. Z
-  tego samego stulecia co mury pochodzi krucyfiks.
+  W tym gotyckim kościele z czternastego wieku warto spojrzeć w górę, na sklepienia kryształowe.
+  Tutejszy krucyfiks pochodzi z tego samego stulecia co mury.
 description_en: >-
   In this fourteenth-century Gothic church, look up at the crystal vaults. The crucifix dates from
   the same century as the walls.

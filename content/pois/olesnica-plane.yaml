@@ -51,7 +51,7 @@ key_figures:
 sources:
   - pochylnie.pl/olesnica
   - cyfrowewm.pl/drukuj?from=resource&id=729
-  - kanalelblaski.eu, article 1557
+  - kanalelblaski.eu, art. 1557
   - pojezierzeilawskie.pl/steenke-georg/
   - oberlandkanal.info.pl, "Kanał Elbląski, opis wiarygodny"
   - hueddersen.photography/essays/der-oberlaendische-kanal/

@@ -19,10 +19,10 @@ description_pl: >-
   i most zwodzony. Spalili ją Litwini, a po bitwie pod Grunwaldem na krótko przeszła w polskie
   ręce.
 
-  Pamiętny okazał się też rok 1788. Pożar miasta dosięgnął wtedy zamkowego składu prochu, a wybuch
-  zniszczył całe skrzydło wschodnie. Nigdy go nie odbudowano, dlatego dziedziniec otaczają tylko
-  trzy skrzydła. Po zniszczeniach ostatniej wojny zamek odrestaurowano. Dziś gospodarzą w nim
-  muzeum, centrum kultury, galeria i biblioteka.
+  Kolejne nieszczęście przyszło w 1788 roku. Pożar miasta dosięgnął wtedy zamkowego składu prochu,
+  a wybuch zniszczył całe skrzydło wschodnie. Nigdy go nie odbudowano, dlatego dziedziniec jest
+  zabudowany tylko z trzech stron. Po zniszczeniach drugiej wojny światowej zamek odrestaurowano.
+  Dziś gospodarzą w nim muzeum, centrum kultury, galeria i biblioteka.
 description_en: >-
   For a few weeks, half of Europe was ruled from this castle. Napoleon came here after the bloody
   battle of Eylau, and stayed from 21 February to 1 April 1807. A painting of his time in Ostróda
@@ -33,15 +33,15 @@ description_en: >-
   four brick wings, a courtyard and a drawbridge. The Lithuanians burned it, and after the battle
   of Grunwald it was briefly in Polish hands.
 
-  Another year to remember was 1788, when a fire in the town reached the castle’s gunpowder store
-  and the blast destroyed the entire east wing. It was never rebuilt, which is why only three
-  wings enclose the courtyard. Restored after the Second World War, the castle is now home to a
-  museum, a cultural centre, a gallery and a library.
+  Disaster struck in 1788, when a fire in the town reached the castle’s gunpowder store and the
+  blast destroyed the entire east wing. It was never rebuilt, which is why only three wings
+  enclose the courtyard. Restored after the Second World War, the castle is now home to a museum,
+  a cultural centre, a gallery and a library.
 key_figures:
-  - label_pl: Lata budowy
-    label_en: Built
-    value_pl: 1350–1370
-    value_en: 1350–1370
+  - label_pl: Ukończony
+    label_en: Completed
+    value_pl: ok. 1370
+    value_en: c. 1370
   - label_pl: Pobyt Napoleona
     label_en: Napoleon’s stay
     value_pl: '1807'

@@ -17,4 +17,4 @@ description_en: >-
   Ostróda’s tourist information office has moved several times. A floating kiosk at the Lake
   Drwęckie quay was planned for 2025, so check where it is before you go.
 sources:
-  - wiadomosciturystyczne.pl, article 9031
+  - wiadomosciturystyczne.pl, art. 9031

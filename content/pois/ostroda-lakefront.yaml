@@ -19,5 +19,5 @@ description_en: >-
   boats and cruise boats, or the water-skiers, who have their own cableway on the lake.
 sources:
   - trolleygirl.de/tipps-fuer-den-urlaub-in-masuren-und-ermland/
-  - doczz.pl, article 90846
+  - doczz.pl, art. 90846
   - OpenStreetMap

@@ -37,6 +37,6 @@ sources:
   - zalewwislany.pl/pojezierze-ilawskie/pauzeńskie
   - odtur.pl/atrakcje/miedzylesie-kanal-elblaski-sluza-mala-rus-27353.html
   - variustur.pl/turystyka-przyjazdowa/kanal-elblaski/
-  - kanalelblaski.eu, article 1566
+  - kanalelblaski.eu, art. 1566
   - robsonczarter.pl/kajakiem-lub-jachtem-po-mazurach-czesc-pierwsza/
   - OpenStreetMap

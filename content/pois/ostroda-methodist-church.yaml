@@ -22,7 +22,7 @@ description_en: >-
   a design by the Berlin architect Oskar Hossfeld. The interior, with its wooden galleries, holds
   more than 1,400 people, and the organ was built in Elbląg.
 
-  The massive tower with its twin spires can be seen from afar, and has a viewpoint over Ostróda
+  The massive tower with its double spire can be seen from afar, and has a viewpoint over Ostróda
   and Lake Drwęckie.
 sources:
   - mazury.travel/rowery/miejsce/ostroda/

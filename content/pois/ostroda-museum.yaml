@@ -19,5 +19,5 @@ description_en: >-
 sources:
   - muzeumwostrodzie.pl/zamek-w-ostrodzie/
   - wyprawomaniak.pl/?p=96939
-  - ostroda.pl, article 1703
+  - ostroda.pl, art. 1703
   - pl.wikipedia.org/wiki/Muzeum_w_Ostródzie

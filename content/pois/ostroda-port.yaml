@@ -25,6 +25,6 @@ description_en: >-
   Seerose, or water lily, and she carried 79 passengers.
 sources:
   - zegluga.com.pl/de/oferta/der-weg-des-oberlaendisches-kanals-ostroda-milomlyn/
-  - dziennikelblaski.pl, article 1145579
-  - dziennikelblaski.pl, article 1045323
-  - kanalelblaski.eu, article 1519
+  - dziennikelblaski.pl, art. 1145579
+  - dziennikelblaski.pl, art. 1045323
+  - kanalelblaski.eu, art. 1519

@@ -15,5 +15,5 @@ description_en: >-
   A club marina on the south shore of Lake Drwęckie, about two hundred metres from the railway
   station.
 sources:
-  - oberlandkanal.info.pl, account of a cruise from Ostróda to Krynica Morska and Frombork
+  - oberlandkanal.info.pl, "Rejs Ostróda - Krynica Morska - Frombork"
   - OpenStreetMap

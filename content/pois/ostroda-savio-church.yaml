@@ -13,7 +13,7 @@ description_pl: >-
   roku należał do ewangelików, a w dziewiętnastym wieku nabożeństwa po polsku odprawiał w nim
   pastor Gustaw Gizewiusz.
 
-  Spalony w 1945 roku, został odbudowany dopiero w latach osiemdziesiątych. Obok zachował się
+  Świątynię spalono w 1945 roku i odbudowano dopiero w latach osiemdziesiątych. Obok zachował się
   fragment średniowiecznych murów miejskich.
 description_en: >-
   Ostróda’s oldest church was built in the Gothic style in the fourteenth century. It was

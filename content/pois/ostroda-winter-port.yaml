@@ -20,5 +20,5 @@ description_en: >-
   from Czulpa to Ostróda, and a dry dock was built here too. The former waterway office stands
   nearby, at the lock.
 sources:
-  - kanalelblaski.eu, article 1566
+  - kanalelblaski.eu, art. 1566
   - OpenStreetMap

@@ -13,10 +13,10 @@ description_pl: >-
   Zamek wznieśli Krzyżacy, a później przebudowano go w stylu renesansowym. Dziś mieści urzędy oraz
   izbę pamięci.
 
-  Miasto u jego boku otrzymało prawa miejskie 29 września 1297 roku. Zasiedlili je przybysze z
-  Holandii, dlatego przez stulecia nazywało się Preußisch Holland, czyli Pruska Holandia. Spod
-  zamku jest tylko kilka kroków do gotyckiego kościoła świętego Bartłomieja i średniowiecznych
-  murów miejskich.
+  Pasłęk otrzymał prawa miejskie 29 września 1297 roku. Zasiedlili go przybysze z Holandii,
+  dlatego przez stulecia nazywał się Preußisch Holland, czyli Pruska Holandia. Spod zamku jest
+  tylko kilka kroków do gotyckiego kościoła świętego Bartłomieja i średniowiecznych murów
+  miejskich.
 description_en: >-
   The Teutonic Knights built this castle, and it was later remodelled in Renaissance style. Today
   it holds offices and a memorial room.

@@ -15,5 +15,5 @@ description_en: >-
   The treasure of the Gothic church beside the castle is its Baroque organ, completed by Andreas
   Hildebrandt in 1719 and restored in 2013.
 sources:
-  - mojemazury.pl, article 160931
+  - mojemazury.pl, art. 160931
   - github.com/TomashWCH/atrakcje-polska

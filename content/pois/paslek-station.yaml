@@ -10,9 +10,9 @@ lon: 19.65647
 accuracy_m: 30
 description_pl: >-
   Stacja w południowej części Pasłęka, ponad kilometr od zamku i starówki. Do najbliższych
-  pochylni jest stąd około pięciu kilometrów w linii prostej.
+  pochylni jest stąd ponad pięć kilometrów w linii prostej.
 description_en: >-
   The station is on the south side of Pasłęk, over a kilometre from the castle and the old town.
-  The nearest inclined planes are about five kilometres away as the crow flies.
+  The nearest inclined planes are a little over five kilometres away as the crow flies.
 sources:
   - PLRailMap

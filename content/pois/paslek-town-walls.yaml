@@ -25,8 +25,8 @@ key_figures:
   - label_pl: Powstały
     label_en: Built
     value_pl: XIV w.
-    value_en: 14th century
+    value_en: 14th c.
 sources:
   - wyprawomaniak.pl/?p=97025
-  - rp.pl, article 301119855
+  - rp.pl, art. 301119855
   - GUGiK PRNG

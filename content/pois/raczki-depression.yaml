@@ -31,6 +31,6 @@ key_figures:
     value_pl: 1,8 m
     value_en: 1.8 m
 sources:
-  - portel.pl, article 131168
+  - portel.pl, art. 131168
   - elblag.eu/index.php/turystyka/59-turystyka/okolice-elblaga
   - en.wikitrps.com/wiki/Raczki_Elbląskie

@@ -19,6 +19,6 @@ description_en: >-
   A golf course outside Pasłęk, laid out through forest, over sand dunes and along a river. Guests
   stay in Scandinavian-style villas.
 sources:
-  - rp.pl, article 301119855
+  - rp.pl, art. 301119855
   - sandvalley.pl/en/polish-perfection-pole-star/
   - GUGiK PRNG

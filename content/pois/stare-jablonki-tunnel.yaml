@@ -22,7 +22,7 @@ description_en: >-
   tunnel joins them, with kayaks, boats and the passenger ship passing below while trains cross
   overhead. It is the finale of the Szeląg cruise from Ostróda to Stare Jabłonki.
 sources:
-  - dziennikelblaski.pl, article 1145579
+  - dziennikelblaski.pl, art. 1145579
   - zajacepoznajaswiat.blogspot.com/2020/06/stare-jabonki-ostroda.html
   - robsonczarter.pl/kajakiem-lub-jachtem-po-mazurach-czesc-pierwsza/
   - OpenStreetMap

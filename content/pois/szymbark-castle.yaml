@@ -47,8 +47,8 @@ key_figures:
     value_en: 75 × 92 m
 sources:
   - zamkipolskie.com/szymb/szymb.html
-  - mojemazury.pl, article 1140560
+  - mojemazury.pl, art. 1140560
   - cro.pl/teraz-polska-czyli-ceglanym-szlakiem-przez-pomorze-i-warmie-t46993-60.html
   - discover.pl/zamek-w-szymbarku/
-  - szlaki.mazury.pl, trail 111
+  - szlaki.mazury.pl, szlak-111
   - pl.wikipedia.org/wiki/Zamek_w_Szymbarku

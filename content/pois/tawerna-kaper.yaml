@@ -5,8 +5,8 @@ type_en: Tavern
 category_id: food
 municipality_id: ilawa
 locality: Iława
-lat: 53.5978
-lon: 19.5555
+lat: 53.5977
+lon: 19.5572
 accuracy_m: 700
 is_approximate: true
 address: Tawerna Kaper, Iława

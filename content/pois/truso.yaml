@@ -13,7 +13,7 @@ address: Janów, gmina Elbląg
 artwork: village
 description_pl: >-
   Około 890 roku anglosaski żeglarz Wulfstan wypłynął z duńskiego Hedeby i po siedmiu dniach i
-  nocach pod żaglami dotarł do portu zwanego Truso. Jego relację kazał spisać król Alfred Wielki.
+  nocach pod żaglami dotarł do portu zwanego Truso. Jego relację utrwalił król Alfred Wielki.
   Potem port zniknął i przez całe stulecia nikt nie umiał wskazać, gdzie właściwie leżał.
 
   Zagadkę rozwiązał w 1981 roku archeolog Marek Jagodziński. Na łąkach pod Janowem, nad dawnym
@@ -26,9 +26,8 @@ description_pl: >-
   Archeologiczno-Historycznym w Elblągu.
 description_en: >-
   Around the year 890 an Anglo-Saxon seafarer named Wulfstan left Hedeby in Denmark, and after
-  seven days and nights under sail reached a port called Truso. King Alfred the Great had his
-  account written down. Then the port vanished, and for centuries nobody could say where it had
-  been.
+  seven days and nights under sail reached a port called Truso. King Alfred the Great preserved
+  his account. Then the port vanished, and for centuries nobody could say where it had been.
 
   The riddle was solved in 1981 by the archaeologist Marek Jagodziński. In the meadows near Janów,
   on the old shore of Lake Druzno, he came upon the traces of a large settlement founded by
@@ -49,8 +48,8 @@ key_figures:
     value_en: '1981'
 sources:
   - ciekawostkihistoryczne.pl/2025/10/14/truso-port-wikingow-na-polskich-ziemiach
-  - portel.pl, article 139825
-  - pradzieje.pl, "Truso" by Marek Jagodziński
+  - portel.pl, art. 139825
+  - pradzieje.pl, Marek Jagodziński, "Truso"
   - portalmorski.pl/inne/20417-wikingowiespodelblaga
   - slonecznapolska.pl/info/miejsca/janow
   - GUGiK PRNG

@@ -17,6 +17,6 @@ description_en: >-
   This inn serves regional food in the former offices of Georg Jacob Steenke, the creator of the
   Elbląg Canal.
 sources:
-  - kanalelblaski.eu, article 1562
-  - podrozepokulturze.pl, "Kraina Kanału Elbląskiego", August 2019
+  - kanalelblaski.eu, art. 1562
+  - podrozepokulturze.pl/2019/08, "Kraina Kanału Elbląskiego"
   - GUGiK PRNG

@@ -15,8 +15,7 @@ description_pl: >-
 
   Należy do najstarszych budowli kanału: ukończono ją w 1849 roku, a rok później przepuszczała już
   statki, całą dekadę przed uruchomieniem pochylni. Z początku była drewniana, betonową komorę
-  dostała w połowie lat dwudziestych ubiegłego wieku. Zieleń miała w nazwie także po niemiecku,
-  jako Grünort.
+  dostała w połowie lat dwudziestych ubiegłego wieku. Po niemiecku nazywała się Grünort.
 description_en: >-
   Zielona lock lies just under five kilometres from Miłomłyn, on the way to Lake Drwęckie and
   Ostróda. It raises or lowers boats by a little less than a metre and a half.
@@ -36,7 +35,7 @@ key_figures:
 sources:
   - oberlandkanal.info.pl, "Śluzy Miłomłyn i Zielona, 175 lat"
   - petlazulawska.pl/2023/04/25/komunikat-nawigacyjny-nr-12-2023/
-  - oberlandkanal.info.pl, account of a cruise from Ostróda to Gdynia, Hel and Gdańsk
+  - oberlandkanal.info.pl, "Rejs Ostróda - Gdynia - Hel - Gdańsk"
   - oberlandkanal.info.pl/historia-statkow-kanalowych-konrad
   - zegluga.com.pl/de/oferta/der-weg-des-oberlaendisches-kanals-ostroda-milomlyn/
   - OpenStreetMap
