@@ -1,0 +1,5 @@
+import { buczyniecPlane } from './buczyniecPlane.js';
+
+export const STRUCTURE_SCENES = {
+  'buczyniec-plane': buczyniecPlane,
+};
