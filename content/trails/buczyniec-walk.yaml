@@ -24,14 +24,15 @@ description_en: >-
   cables, even where the map’s line runs right beside them. Hold children by the hand.
 artwork: steenke-obelisk
 is_devised: true
+# The positions keep the line east of the canal and off the tracks, on the History Room's side.
 stops:
-  - buczyniec-guard-gate
-  - buczyniec-port
+  - { name: Bank, lat: 53.97516, lon: 19.6183, object_id: buczyniec-guard-gate }
+  - { name: Bank, lat: 53.9769, lon: 19.61865, object_id: buczyniec-port }
   - buczyniec-bar
   - buczyniec-history-room
-  - steenke-obelisk
-  - buczyniec-plane
-  - buczyniec-campsite
+  - { name: Top of the plane, lat: 53.9777, lon: 19.6188, object_id: steenke-obelisk }
+  - { name: Beside the tracks, lat: 53.97926, lon: 19.6191, object_id: buczyniec-plane }
+  - { name: Lower station, lat: 53.981, lon: 19.61945, object_id: buczyniec-campsite }
 sources:
   - https://iczarter.pl/pl/region/petla-zulawska-i-kanal-elblaski/pochylnia-buczyniec.html
   - https://odtur.pl/atrakcje/buczyniec-kanal-elblaski-pochylnia-buczyniec-53062.html

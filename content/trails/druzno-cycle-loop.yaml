@@ -29,9 +29,10 @@ is_loop: true
 stops:
   - elblag-station
   - raczki-depression
+  - { name: Żółwiniec, lat: 54.06864, lon: 19.4353, object_id: lake-druzno }
   - zolwiniec-tower
   - dzierzgonka-bridge
-  - { name: Bend that keeps the line off the lake, lat: 54.045, lon: 19.52 }
+  - { name: South-east of the lake, lat: 54.045, lon: 19.52 }
   - { name: Komorowo Żuławskie, lat: 54.10705, lon: 19.51109 }
   - truso
 sources:

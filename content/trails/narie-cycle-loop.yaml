@@ -31,7 +31,7 @@ stops:
   - morag-dohna-palace
   - morag-castle
   - morag-church
-  - { name: Kretowiny, lat: 53.88582, lon: 20.02228 }
+  - { name: Kretowiny, lat: 53.88582, lon: 20.02228, object_id: lake-narie }
   - { name: Wilnowo, lat: 53.89741, lon: 20.06017 }
   - { name: Boguchwały, lat: 53.91874, lon: 20.0742 }
   - { name: Ponary, lat: 53.93956, lon: 20.02728 }

@@ -57,6 +57,6 @@ const DESCRIBERS_BY_TYPE = {
 export function describeIssue(issue) {
   if (!issue.message.startsWith('Invalid ')) return issue.message;
   const fieldName = issue.path?.at(-1).key;
-  if (issue.input === undefined || issue.input === '') return describeMissingValue(fieldName);
+  if ([undefined, null, ''].includes(issue.input)) return describeMissingValue(fieldName);
   return DESCRIBERS_BY_TYPE[issue.type]?.(issue, fieldName) ?? issue.message;
 }

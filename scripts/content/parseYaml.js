@@ -3,6 +3,7 @@ import { collapseWhitespace } from '../../src/shared/utils/text.js';
 
 const QUOTE_HINT = 'Put a text in quotes if it contains ": " or starts with a symbol.';
 const INDENT_HINT = 'Check the indentation of this line and the previous one.';
+const HASH_HINT = '"#" starts a comment. Put the text in quotes, or a space after the "#".';
 const SYNTAX_HINTS = {
   BAD_INDENT: INDENT_HINT,
   BAD_SCALAR_START: QUOTE_HINT,
@@ -23,8 +24,12 @@ function normalizeParagraphs({ type, value }) {
 
 function normalizeScalar(_key, scalar) {
   if (typeof scalar.value === 'string') scalar.value = normalizeParagraphs(scalar);
-  // A field without a value is equivalent to an absent field.
-  if (scalar.value === null) scalar.value = undefined;
+}
+
+// `address:` is equivalent to an absent field. A key without a colon has no value node and stays,
+// so that the rest of `{ name: Port, north }` is reported as an unknown field.
+function removeEmptyField(_key, { value }) {
+  return isScalar(value) && value.value === null ? visit.REMOVE : undefined;
 }
 
 function findChild(node, key) {
@@ -42,6 +47,11 @@ function findOffset(node, fieldPath) {
   return keyNode && (findOffset(valueNode, fieldPath.slice(1)) ?? keyNode.range[0]);
 }
 
+// `Pier #2` parses as `Pier` and a comment. An intended comment has a space after its `#`.
+function isTruncatedText({ type, value, comment }) {
+  return type === Scalar.PLAIN && typeof value === 'string' && /^\S/.test(comment ?? '');
+}
+
 function findSyntaxError(document) {
   // Later errors are usually consequences of the first.
   const [error] = [...document.errors, ...document.warnings];
@@ -49,14 +59,17 @@ function findSyntaxError(document) {
     const hint = SYNTAX_HINTS[error.code] ?? '';
     return { offset: error.pos[0], message: `${error.message}. ${hint}`.trim() };
   }
-  let aliasError;
+  const nodeErrors = [];
   visit(document, {
     Alias(_key, alias) {
       if (alias.resolve(document)) return;
-      aliasError ??= { offset: alias.range[0], message: `Unresolved alias. ${QUOTE_HINT}` };
+      nodeErrors.push({ offset: alias.range[0], message: `Unresolved alias. ${QUOTE_HINT}` });
+    },
+    Scalar(_key, scalar) {
+      if (isTruncatedText(scalar)) nodeErrors.push({ offset: scalar.range[0], message: HASH_HINT });
     },
   });
-  return aliasError;
+  return nodeErrors[0];
 }
 
 /**
@@ -65,16 +78,19 @@ function findSyntaxError(document) {
  */
 export function parseYaml(text) {
   const lineCounter = new LineCounter();
-  const trimmedText = text.replace(/\r\n?/g, '\n').replace(/[ \t]+$/gm, '');
+  const trimmedText = text
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ')
+    .replace(/[ \t]+$/gm, '');
   const document = parseDocument(trimmedText, { lineCounter, prettyErrors: false });
   const error = findSyntaxError(document);
   if (error) {
     const { line } = lineCounter.linePos(error.offset);
     return { syntaxIssue: { line, message: `YAML syntax error. ${error.message}` } };
   }
-  visit(document, { Scalar: normalizeScalar });
+  visit(document, { Pair: removeEmptyField, Scalar: normalizeScalar });
   return {
-    data: document.toJS() ?? undefined,
+    data: document.toJS(),
     findLine(fieldPath) {
       const offset = findOffset(document.contents, fieldPath);
       return offset === undefined ? undefined : lineCounter.linePos(offset).line;

@@ -12,7 +12,7 @@ import { parseRecord, parseRecords } from './validation.js';
 const DERIVED_POI_FIELDS = ['id', 'audio_pl', 'audio_en', 'photo_keys', 'media_credits'];
 
 function parseList(record, entries) {
-  const schema = createUniqueListSchema(createRecordSchema(entries), (item) => item.id);
+  const schema = createUniqueListSchema(createRecordSchema(entries), (item) => item?.id);
   return parseRecord(record, schema) ?? [];
 }
 

@@ -24,10 +24,18 @@ export const DERIVED_ROUTE_FIELDS = [
   'municipality_ids',
 ];
 
-/** A place id, or a position `{ name, lat, lon }` that is no place of the guide. */
+/**
+ * A place id, or a position `{ name, lat, lon }`. A position with an `object_id` is the point from
+ * which that place is seen, for a place that the route must not enter, such as a lake.
+ */
 export function createStopSchema(ids) {
   const poiIdSchema = createReferenceSchema(ids.pois, 'place');
-  const positionSchema = createRecordSchema({ name: v.string(), lat: v.number(), lon: v.number() });
+  const positionSchema = createRecordSchema({
+    name: v.string(),
+    lat: v.number(),
+    lon: v.number(),
+    object_id: v.optional(poiIdSchema),
+  });
   return v.lazy((input) => (typeof input === 'object' ? positionSchema : poiIdSchema));
 }
 
@@ -49,7 +57,10 @@ export function createRouteSourceEntries({ ids, geometry }) {
 
 /** Returns the place or position that `stop` names; undefined for a place whose file is invalid. */
 export function resolveStop(stop, pois) {
-  return typeof stop === 'string' ? pois.find((poi) => poi.id === stop) : stop;
+  if (typeof stop === 'string') return pois.find((poi) => poi.id === stop);
+  if (!stop.object_id) return stop;
+  const poi = resolveStop(stop.object_id, pois);
+  return poi && { ...poi, lat: stop.lat, lon: stop.lon };
 }
 
 /** Returns the part of a line that the record's `line` field selects; undefined after an issue. */

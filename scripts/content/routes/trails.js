@@ -20,7 +20,10 @@ function createTrailSourceSchema(context) {
   return createRecordSchema({
     ...omitFields(trailSchema, [...DERIVED_ROUTE_FIELDS, 'object_ids']),
     ...createRouteSourceEntries(context),
-    stops: v.pipe(createUniqueListSchema(createStopSchema(context.ids)), v.minLength(2)),
+    stops: v.pipe(
+      createUniqueListSchema(createStopSchema(context.ids), (stop) => stop?.object_id ?? stop),
+      v.minLength(2),
+    ),
     length_km: v.optional(trailSchema.entries.length_km),
     is_loop: v.optional(v.boolean()),
     is_devised: v.optional(v.boolean(), false),
