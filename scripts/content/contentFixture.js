@@ -43,6 +43,18 @@ function createTexts(...fieldNames) {
   );
 }
 
+export function createCategory(overrides) {
+  return {
+    id: 'monument',
+    ...createTexts('name'),
+    icon: 'cog',
+    color: 'orange',
+    kind: 'monument',
+    artwork: 'canal',
+    ...overrides,
+  };
+}
+
 export function createPoi(overrides) {
   return {
     category_id: 'monument',
@@ -98,16 +110,7 @@ const MUNICIPALITY_IDS = ['south', 'middle', 'north'];
 
 const DEFAULT_FILES = {
   'meta.yaml': { version: 3, published_at: '2026-05-01T00:00:00Z', media_pack_bytes: 0 },
-  'categories.yaml': [
-    {
-      id: 'monument',
-      ...createTexts('name'),
-      icon: 'cog',
-      color: 'orange',
-      kind: 'monument',
-      artwork: 'canal',
-    },
-  ],
+  'categories.yaml': [createCategory()],
   'municipalities.yaml': MUNICIPALITY_IDS.map((id) => ({
     id,
     name: id,

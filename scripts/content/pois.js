@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import * as v from 'valibot';
 import { categorySchema, municipalitySchema, poiSchema } from '../../src/content/contentSchema.js';
 import {
@@ -9,6 +10,10 @@ import {
 } from './sourceFields.js';
 import { parseRecord, parseRecords } from './validation.js';
 
+const require = createRequire(import.meta.url);
+const ICON_NAMES = Object.keys(
+  require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json'),
+);
 const DERIVED_POI_FIELDS = ['id', 'audio_pl', 'audio_en', 'photo_keys', 'media_credits'];
 
 function parseList(record, entries) {
@@ -17,8 +22,11 @@ function parseList(record, entries) {
 }
 
 export function buildCategories(record, { ids }) {
-  const artwork = createReferenceSchema(ids.scenes, 'illustration');
-  return parseList(record, { ...categorySchema.entries, artwork });
+  return parseList(record, {
+    ...categorySchema.entries,
+    icon: createReferenceSchema(ICON_NAMES, 'icon'),
+    artwork: createReferenceSchema(ids.scenes, 'illustration'),
+  });
 }
 
 export function buildMunicipalities(record) {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { stringify } from 'yaml';
 import {
   compileFixture,
+  createCategory,
   createPoi,
   createPosition,
   createTrail,
@@ -82,6 +83,11 @@ test('reports a duplicate id in a list file', () => {
     ...createPosition(0),
   }));
   expectIssue({ 'municipalities.yaml': municipalities }, 'item 4', /Duplicate id "south"/);
+});
+
+test('reports an icon that Ionicons lacks', () => {
+  const files = { 'categories.yaml': [createCategory({ icon: 'binocular' })] };
+  expectIssue(files, 'item 1 > icon', /Did you mean "binoculars"/);
 });
 
 test('lists the allowed values of a choice', () => {
