@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+import { createThemedStyles, useTheme } from '../theme/useTheme.js';
+import { BackButton } from './BackButton.js';
+import { Text } from './Text.js';
+import { useBottomInset } from './useBottomInset.js';
+
+const HERO_HEIGHT = 260;
+const BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
+
+/**
+ * The page of a place, trail, cruise or quest. `hero` fills the top, under the status bar; the back
+ * button and `actions` (overlay `IconButton`s) lie on it, and gain a title bar once it scrolls away.
+ */
+export function DetailLayout({ hero, eyebrow, eyebrowColor, title, actions, footer, children }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isFocused = useIsFocused();
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsHeroHidden(nativeEvent.contentOffset.y > HERO_HEIGHT - BAR_HEIGHT);
+  }
+
+  return (
+    <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+      {isFocused && !isHeroHidden && <StatusBar style="light" />}
+      <View style={[styles.bar, { paddingTop: top + spacing.sm }, isHeroHidden && styles.solidBar]}>
+        {!isHeroHidden && (
+          <LinearGradient
+            colors={[colors.scrim, 'transparent']}
+            style={[styles.statusBarShade, { height: top * 1.6 }]}
+          />
+        )}
+        <BackButton variant="overlay" />
+        <Text variant="strong" numberOfLines={1} aria-hidden style={styles.barTitle}>
+          {isHeroHidden ? title : ''}
+        </Text>
+        {actions}
+      </View>
+      <ScrollView onScroll={handleScroll} scrollEventThrottle={32}>
+        <View style={[styles.hero, { height: HERO_HEIGHT + top }]}>{hero}</View>
+        <View style={styles.content}>
+          <View style={styles.heading}>
+            <Text variant="label" color={eyebrowColor ?? 'accentText'}>
+              {eyebrow}
+            </Text>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          </View>
+          {children}
+        </View>
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gap,
+    paddingBottom: spacing.sm,
+  },
+  solidBar: { backgroundColor: colors.background, boxShadow: `0 1px 0 ${colors.border}` },
+  statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0 },
+  barTitle: { flex: 1 },
+  hero: { overflow: 'hidden', backgroundColor: colors.card },
+  content: { gap: spacing.page, padding: spacing.page, paddingBottom: spacing.lg },
+  heading: { gap: 2 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens.js';
+import { Text } from './Text.js';
+
+/** Key figures side by side. `figures` is `[{ value, label }]`. */
+export function FigureRow({ figures }) {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ value, label }) => (
+        <View key={label} accessible style={styles.figure}>
+          <Text variant="heading">{value}</Text>
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 80 },
+});

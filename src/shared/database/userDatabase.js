@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+import { createDatabase, isCorruptionError } from './database.js';
+import { migrateDatabase } from './migrateDatabase.js';
+import { USER_MIGRATIONS } from './userMigrations.js';
+
+const FILE_NAME = 'user.db';
+
+/**
+ * user.db, opened and migrated on first use. A failed open is repeated by the next statement, and
+ * no error resets the file: `isDamaged` lets the user decide.
+ */
+export function createUserDatabase({ sqlite, clock }) {
+  const store = createStore(() => ({ isDamaged: false }));
+  let databasePromise = null;
+
+  async function openDatabase() {
+    const database = createDatabase(await sqlite.openDatabase(FILE_NAME));
+    try {
+      await database.execute('PRAGMA foreign_keys = ON');
+      await migrateDatabase(database, USER_MIGRATIONS);
+      return database;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  function getDatabase() {
+    databasePromise ??= openDatabase().catch((error) => {
+      databasePromise = null;
+      throw error;
+    });
+    return databasePromise;
+  }
+
+  async function runOperation(operation) {
+    try {
+      return await operation(await getDatabase());
+    } catch (error) {
+      if (isCorruptionError(error)) {
+        store.setState({ isDamaged: true });
+      }
+      throw error;
+    }
+  }
+
+  async function closeDatabase() {
+    const [{ value: database }] = await Promise.allSettled([databasePromise]);
+    databasePromise = null;
+    await database?.close();
+  }
+
+  return {
+    store,
+    query: (sql, parameters) => runOperation((database) => database.query(sql, parameters)),
+    execute: (sql, parameters) => runOperation((database) => database.execute(sql, parameters)),
+    runTransaction: (task) => runOperation((database) => database.runTransaction(task)),
+
+    /** Keeps the damaged file under another name; the next statement creates an empty database. */
+    async archiveDamagedFile() {
+      await closeDatabase();
+      await sqlite.renameDatabase(FILE_NAME, `user-damaged-${clock.getTime()}.db`);
+      store.setState({ isDamaged: false });
+    },
+  };
+}
