@@ -1,0 +1,89 @@
+const NEARBY_RANGE_DEGREES = 0.1;
+
+// One JSON array crosses the native bridge much faster than one object per row.
+function selectAsArray(rowsSql) {
+  return `(SELECT json_group_array(json(summary)) FROM (${rowsSql}))`;
+}
+
+function selectAllAsArray(collectionName) {
+  return selectAsArray(`SELECT summary FROM ${collectionName} ORDER BY rowid`);
+}
+
+function selectLinkedAsArray(collectionName) {
+  return selectAsArray(
+    `SELECT summary FROM ${collectionName} WHERE id IN (
+       SELECT record_id FROM poi_links WHERE collection = '${collectionName}' AND poi_id = ?1
+     ) ORDER BY rowid`,
+  );
+}
+
+/** Runs a statement whose one row has a JSON value, or NULL, in each column. */
+async function queryJson(database, sql, parameters) {
+  const [row] = await database.query(sql, parameters);
+  return Object.fromEntries(Object.entries(row).map(([name, text]) => [name, JSON.parse(text)]));
+}
+
+/** Reads the small collections that stay in memory. */
+export function readCatalog(database) {
+  return queryJson(
+    database,
+    `SELECT (SELECT record FROM meta) AS meta,
+            ${selectAllAsArray('categories')} AS categories,
+            ${selectAllAsArray('municipalities')} AS municipalities`,
+  );
+}
+
+/** `collectionName` is a name in `CONTENT_COLLECTIONS`, never user input. */
+export async function listSummaries(database, collectionName) {
+  const { summaries } = await queryJson(
+    database,
+    `SELECT ${selectAllAsArray(collectionName)} AS summaries`,
+  );
+  return summaries;
+}
+
+/** Resolves with the full record, or null if the installed content has no such id. */
+export async function findRecord(database, collectionName, id) {
+  const { record } = await queryJson(
+    database,
+    `SELECT (SELECT record FROM ${collectionName} WHERE id = ?) AS record`,
+    [id],
+  );
+  return record;
+}
+
+/** Resolves with a Map from id to summary; ids that no longer exist are absent. */
+export async function findPoiSummaries(database, ids) {
+  const { pois } = await queryJson(
+    database,
+    `SELECT ${selectAsArray('SELECT summary FROM pois WHERE id IN (SELECT value FROM json_each(?))')} AS pois`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(pois.map((poi) => [poi.id, poi]));
+}
+
+/** Resolves with the summaries of the `{ trails, cruises }` that pass a place. */
+export function listRoutesThroughPoi(database, poiId) {
+  return queryJson(
+    database,
+    `SELECT ${selectLinkedAsArray('trails')} AS trails, ${selectLinkedAsArray('cruises')} AS cruises`,
+    [poiId],
+  );
+}
+
+/** Resolves with up to `limit` other places within about 11 km, nearest first. */
+export async function listNearbyPois(database, { id, lat, lon }, limit) {
+  const longitudeScale = Math.cos((lat * Math.PI) / 180);
+  const { pois } = await queryJson(
+    database,
+    `SELECT ${selectAsArray(
+      `SELECT summary FROM (
+         SELECT id, summary, (summary ->> 'lat') - ?1 AS dy, ((summary ->> 'lon') - ?2) * ?3 AS dx
+         FROM pois WHERE summary ->> 'lat' BETWEEN ?1 - ?4 AND ?1 + ?4
+       ) WHERE id <> ?5 AND dx * dx + dy * dy <= ?4 * ?4
+       ORDER BY dx * dx + dy * dy LIMIT ?6`,
+    )} AS pois`,
+    [lat, lon, longitudeScale, NEARBY_RANGE_DEGREES, id, limit],
+  );
+  return pois;
+}

@@ -1,0 +1,52 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useRuntime } from '../shared/runtime/useRuntime.js';
+import { findPoiSummaries, findRecord, listSummaries } from './contentRepository.js';
+
+/** Selects from `{ status, progress, error, catalog }`. */
+export function useContentState(selector) {
+  return useStore(useRuntime().content.store, selector);
+}
+
+/** Returns `{ meta, categories, municipalities }`. */
+export function useCatalog() {
+  return useContentState((state) => state.catalog);
+}
+
+/** A cached list can name a category that an update has just removed, hence the first as default. */
+export function useCategory(categoryId) {
+  const { categories } = useCatalog();
+  return categories.find((category) => category.id === categoryId) ?? categories[0];
+}
+
+/** Runs `read(contentDatabase)` as a query that a content update refreshes. */
+export function useContentQuery(key, read, options) {
+  const { content } = useRuntime();
+  return useQuery({
+    queryKey: ['content', ...key],
+    queryFn: read ? () => read(content) : skipToken,
+    ...options,
+  });
+}
+
+/** `collectionName` is 'pois', 'trails', 'cruises' or 'quests'. */
+export function useSummaries(collectionName) {
+  return useContentQuery([collectionName], (database) => listSummaries(database, collectionName));
+}
+
+/** The query's data is null if the record no longer exists. It is idle while `id` is missing. */
+export function useRecord(collectionName, id) {
+  return useContentQuery(
+    [collectionName, id],
+    id && ((database) => findRecord(database, collectionName, id)),
+  );
+}
+
+/** The query's data is a Map from id to summary. It is idle while `ids` is missing. */
+export function usePoiSummaries(ids) {
+  return useContentQuery(
+    ['poiSummaries', ids],
+    ids && ((database) => findPoiSummaries(database, ids)),
+    { placeholderData: keepPreviousData },
+  );
+}
