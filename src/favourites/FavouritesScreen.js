@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../shared/components/Screen.js';
+import { BackHeader } from '../shared/components/ScreenHeader.js';
+import { SegmentedControl } from '../shared/components/SegmentedControl.js';
+import { spacing } from '../shared/theme/tokens.js';
+import { SavedList } from './components/SavedList.js';
+import { useDeleteFavourite, useFavourites } from './hooks/useFavourites.js';
+import { useDeleteNote, useNotes } from './hooks/useNotes.js';
+
+export function FavouritesScreen({ navigation }) {
+  const { t } = useTranslation('favourites');
+  const [segmentName, setSegmentName] = useState('favourites');
+  const segments = {
+    favourites: { icon: 'heart-outline', query: useFavourites(), mutation: useDeleteFavourite() },
+    notes: { icon: 'create-outline', query: useNotes(), mutation: useDeleteNote() },
+  };
+  const segment = segments[segmentName];
+
+  return (
+    <Screen isScrollable={false} header={<BackHeader title={t('title')} />}>
+      <SegmentedControl
+        label={t('title')}
+        options={Object.keys(segments).map((name) => ({ value: name, label: t(`${name}.title`) }))}
+        value={segmentName}
+        onChange={setSegmentName}
+        style={styles.segments}
+      />
+      <SavedList
+        key={segmentName}
+        rowsQuery={segment.query}
+        deleteLabel={t(`${segmentName}.remove`)}
+        onDelete={segment.mutation.mutate}
+        emptyState={{
+          icon: segment.icon,
+          title: t(`${segmentName}.emptyTitle`),
+          message: t(`${segmentName}.emptyMessage`),
+          action: { label: t('openMap'), onPress: () => navigation.navigate('MapTab') },
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { marginHorizontal: spacing.page, marginBottom: spacing.gap },
+});

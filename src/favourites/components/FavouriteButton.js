@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../shared/components/IconButton.js';
+import { useServices } from '../../shared/runtime/useRuntime.js';
+import { useAddFavourite, useDeleteFavourite, useFavourites } from '../hooks/useFavourites.js';
+
+/** The heart of a place or its summary. Other props go to `IconButton`. */
+export function FavouriteButton({ poi, ...iconButtonProps }) {
+  const { t } = useTranslation('favourites');
+  const { haptics } = useServices();
+  const favourite = useFavourites().data?.find((row) => row.object_id === poi.id);
+  const addMutation = useAddFavourite();
+  const deleteMutation = useDeleteFavourite();
+
+  function toggleFavourite() {
+    haptics.playSelection();
+    if (favourite) {
+      deleteMutation.mutate(favourite);
+    } else {
+      addMutation.mutate(poi);
+    }
+  }
+
+  return (
+    <IconButton
+      icon={favourite ? 'heart' : 'heart-outline'}
+      label={t(favourite ? 'favourites.remove' : 'favourites.add')}
+      color={favourite ? 'heart' : undefined}
+      onPress={toggleFavourite}
+      {...iconButtonProps}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { keyBy } from 'es-toolkit/array';
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePoiSummaries } from '../../content/useContent.js';
+import { EmptyState } from '../../shared/components/EmptyState.js';
+import { QueryState } from '../../shared/components/QueryState.js';
+import { spacing } from '../../shared/theme/tokens.js';
+import { useNotes } from '../hooks/useNotes.js';
+import { SavedRow } from './SavedRow.js';
+
+/** Lists the favourite or note rows of `rowsQuery`, each with its place and note. */
+export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
+  const rows = rowsQuery.data;
+  const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
+  const notes = useNotes().data;
+  const notesByPoiId = useMemo(() => keyBy(notes ?? [], (note) => note.object_id), [notes]);
+
+  if (!rows || !poisQuery.data) {
+    return <QueryState query={rows ? poisQuery : rowsQuery} />;
+  }
+  if (rows.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <EmptyState {...emptyState} />
+      </ScrollView>
+    );
+  }
+  // A row that was just added has no place in the previous result, but is not unavailable.
+  const visibleRows = poisQuery.isPlaceholderData
+    ? rows.filter((row) => poisQuery.data.has(row.object_id))
+    : rows;
+  return (
+    <FlashList
+      data={visibleRows}
+      keyExtractor={(row) => row.object_id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => (
+        // The key resets the swipe offset when the list recycles this view.
+        <View key={item.object_id} style={styles.item}>
+          <SavedRow
+            row={item}
+            poi={poisQuery.data.get(item.object_id)}
+            note={notesByPoiId[item.object_id]}
+            deleteLabel={deleteLabel}
+            onDelete={onDelete}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  list: { paddingHorizontal: spacing.page },
+  item: { paddingBottom: spacing.gap },
+});

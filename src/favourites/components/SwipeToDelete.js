@@ -1,0 +1,49 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../../shared/components/Icon.js';
+import { Text } from '../../shared/components/Text.js';
+import { radii, spacing } from '../../shared/theme/tokens.js';
+import { createThemedStyles } from '../../shared/theme/useTheme.js';
+
+const ACTION_WIDTH = 104;
+
+/** Calls `onDelete(onFailure)` after a swipe to the left; `onFailure` moves the row back. */
+export function SwipeToDelete({ onDelete, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef(null);
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      rightThreshold={ACTION_WIDTH * 0.75}
+      overshootRight={false}
+      containerStyle={styles.container}
+      onSwipeableWillOpen={() => onDelete(() => swipeableRef.current?.close())}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <Icon name="trash" color="onFill" />
+          <Text variant="label" color="onFill">
+            {t('delete')}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { borderRadius: radii.card },
+  action: {
+    width: ACTION_WIDTH - spacing.sm,
+    marginLeft: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.dangerFill,
+  },
+}));

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useUserMutation, useUserQuery } from '../../shared/database/useUserData.js';
+import { useServices } from '../../shared/runtime/useRuntime.js';
+import {
+  deleteFavourite,
+  insertFavourite,
+  listFavourites,
+} from '../services/favouriteRepository.js';
+import { useUndoableDelete } from './useUndoableDelete.js';
+
+const KEY = ['favourites'];
+
+export function useFavourites() {
+  return useUserQuery(KEY, listFavourites);
+}
+
+/** The mutation takes a place or its summary. */
+export function useAddFavourite() {
+  const { clock } = useServices();
+  return useUserMutation(KEY, (database, { id, title_pl, title_en }) =>
+    insertFavourite(database, { object_id: id, title_pl, title_en, created_at: clock.getTime() }),
+  );
+}
+
+/** The mutation takes a favourite's row. The place's note stays. */
+export function useDeleteFavourite() {
+  const { t } = useTranslation('favourites');
+  return useUndoableDelete({
+    key: KEY,
+    deleteRow: deleteFavourite,
+    insertRow: insertFavourite,
+    message: t('favourites.deleted'),
+  });
+}

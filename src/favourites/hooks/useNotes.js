@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useUserMutation, useUserQuery } from '../../shared/database/useUserData.js';
+import { useServices } from '../../shared/runtime/useRuntime.js';
+import { deleteNote, listNotes, upsertNote } from '../services/noteRepository.js';
+import { useUndoableDelete } from './useUndoableDelete.js';
+
+const KEY = ['notes'];
+
+export function useNotes() {
+  return useUserQuery(KEY, listNotes);
+}
+
+/** The query's data is the place's note, or false if it has none. */
+export function useNote(poiId) {
+  return useUserQuery(KEY, listNotes, {
+    select: (notes) => notes.find((note) => note.object_id === poiId) ?? false,
+  });
+}
+
+/** The mutation takes `{ object_id, title_pl, title_en, text }`. */
+export function useSaveNote(meta) {
+  const { clock, createId } = useServices();
+  return useUserMutation(
+    KEY,
+    (database, note) =>
+      upsertNote(database, { ...note, id: createId(), updated_at: clock.getTime() }),
+    { meta },
+  );
+}
+
+/** The mutation takes a note's row. */
+export function useDeleteNote(meta) {
+  const { t } = useTranslation('favourites');
+  return useUndoableDelete({
+    key: KEY,
+    deleteRow: deleteNote,
+    insertRow: upsertNote,
+    message: t('notes.deleted'),
+    meta,
+  });
+}
+
+/** Returns the `Note` route's parameters for a place. */
+export function createNoteParams({ id, title_pl, title_en }) {
+  return { object_id: id, title_pl, title_en };
+}

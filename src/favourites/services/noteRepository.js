@@ -1,0 +1,19 @@
+export function listNotes(database) {
+  return database.query('SELECT * FROM notes ORDER BY updated_at DESC, rowid DESC');
+}
+
+/** A place has one note: a second one replaces its text and keeps its id. */
+export function upsertNote(database, note) {
+  return database.execute(
+    `INSERT INTO notes (id, object_id, title_pl, title_en, text, updated_at)
+     VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (object_id) DO UPDATE SET
+       title_pl = excluded.title_pl, title_en = excluded.title_en,
+       text = excluded.text, updated_at = excluded.updated_at`,
+    [note.id, note.object_id, note.title_pl, note.title_en, note.text, note.updated_at],
+  );
+}
+
+export function deleteNote(database, poiId) {
+  return database.execute('DELETE FROM notes WHERE object_id = ?', [poiId]);
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCatalog } from '../content/useContent.js';
+import { Screen } from '../shared/components/Screen.js';
+import { Text } from '../shared/components/Text.js';
+import { useLocale } from '../shared/i18n/useLocale.js';
+import { spacing } from '../shared/theme/tokens.js';
+import { getCanalDate } from '../shared/utils/time.js';
+import { FavouritesCard } from './components/FavouritesCard.js';
+import { HomeHeader } from './components/HomeHeader.js';
+import { StartHereCard } from './components/StartHereCard.js';
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const { formatDate } = useLocale();
+  const publishedDate = getCanalDate(Date.parse(useCatalog().meta.published_at));
+  return (
+    <Screen header={<HomeHeader />}>
+      <StartHereCard />
+      <View style={styles.tiles}></View>
+      <FavouritesCard />
+      <Text variant="caption" color="muted" style={styles.updated}>
+        {t('updated', { date: formatDate(publishedDate) })}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  updated: { textAlign: 'center' },
+});

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFavourites } from '../../favourites/hooks/useFavourites.js';
+import { Card } from '../../shared/components/Card.js';
+import { IconTile } from '../../shared/components/IconTile.js';
+import { Text } from '../../shared/components/Text.js';
+
+export function FavouritesCard() {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const favourites = useFavourites().data;
+  return (
+    <Card onPress={() => navigation.navigate('Favourites')} style={styles.card}>
+      <IconTile icon="heart" hue="rose" />
+      <Text variant="strong" style={styles.title}>
+        {t('favourites:title')}
+      </Text>
+      {favourites && (
+        <Text variant="caption" color="muted">
+          {t('savedCount', { count: favourites.length })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 14 },
+  title: { flexGrow: 1 },
+});

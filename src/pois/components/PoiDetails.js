@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Artwork } from '../../content/Artwork.js';
+import { SourceList } from '../../content/SourceList.js';
+import { useCatalog } from '../../content/useContent.js';
+import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
+import { Badge } from '../../shared/components/Badge.js';
+import { DetailLayout } from '../../shared/components/DetailLayout.js';
+import { FigureRow } from '../../shared/components/FigureRow.js';
+import { IconButton } from '../../shared/components/IconButton.js';
+import { Paragraphs } from '../../shared/components/Paragraphs.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useShareText } from '../../shared/links/useShareText.js';
+import { formatCoordinates } from '../../shared/utils/geo.js';
+import { useCategoryTextColor } from '../hooks/useCategoryTextColor.js';
+import { NearbyPois } from './NearbyPois.js';
+import { PoiActions } from './PoiActions.js';
+import { PoiFacts } from './PoiFacts.js';
+import { PoiRoutes } from './PoiRoutes.js';
+
+function SharePoiButton({ poi }) {
+  const { t } = useTranslation('pois');
+  const { localize } = useLocale();
+  const shareText = useShareText();
+  const coordinates = formatCoordinates(poi);
+  const lines = [
+    localize(poi, 'title'),
+    poi.address,
+    poi.is_approximate ? `${t('approximate')}: ${coordinates}` : coordinates,
+  ];
+  return (
+    <IconButton
+      variant="overlay"
+      icon="share-outline"
+      label={t('common:share')}
+      onPress={() => shareText(lines.filter(Boolean).join('\n'))}
+    />
+  );
+}
+
+export function PoiDetails({ poi }) {
+  const { t } = useTranslation('pois');
+  const { localize } = useLocale();
+  const municipality = useCatalog().municipalities.find(({ id }) => id === poi.municipality_id);
+  const figures = poi.key_figures.map((figure) => ({
+    value: localize(figure, 'value'),
+    label: localize(figure, 'label'),
+  }));
+
+  return (
+    <DetailLayout
+      hero={<Artwork name={poi.artwork} style={StyleSheet.absoluteFill} />}
+      eyebrow={`${localize(poi, 'type')} · ${municipality?.name ?? poi.locality}`}
+      eyebrowColor={useCategoryTextColor(poi.category_id)}
+      title={localize(poi, 'title')}
+      actions={
+        <>
+          <SharePoiButton poi={poi} />
+          <FavouriteButton poi={poi} variant="overlay" />
+        </>
+      }
+    >
+      {poi.is_approximate && (
+        <Badge tone="warning" icon="help-circle-outline" label={t('approximate')} />
+      )}
+      {figures.length > 0 && <FigureRow figures={figures} />}
+      <PoiActions poi={poi} />
+      <Paragraphs text={localize(poi, 'description')} />
+      <PoiFacts poi={poi} />
+      <PoiRoutes poiId={poi.id} />
+      <NearbyPois poi={poi} />
+      <SourceList sources={poi.sources} />
+    </DetailLayout>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../shared/components/ListRow.js';
+import { RowGroup } from '../shared/components/RowGroup.js';
+import { Screen } from '../shared/components/Screen.js';
+import { BackHeader } from '../shared/components/ScreenHeader.js';
+import { Section } from '../shared/components/Section.js';
+import { LanguageControl } from './components/LanguageControl.js';
+import { ThemeControl } from './components/ThemeControl.js';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen header={<BackHeader title={t('title')} />}>
+      <Section title={t('language')}>
+        <LanguageControl />
+      </Section>
+      <Section title={t('theme.title')}>
+        <ThemeControl />
+      </Section>
+      <Section title={t('general')}>
+        <RowGroup>
+          <ListRow icon="speedometer-outline" title={t('units')} subtitle={t('unitsValue')} />
+          <ListRow
+            icon="information-circle-outline"
+            title={t('about.title')}
+            subtitle={t('about.subtitle')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
