@@ -1,0 +1,89 @@
+import initSqlJs from 'sql.js';
+
+function readRows(database, sql, parameters) {
+  const statement = database.prepare(sql, parameters);
+  const rows = [];
+  try {
+    while (statement.step()) {
+      rows.push(statement.getAsObject());
+    }
+  } finally {
+    statement.free();
+  }
+  return rows;
+}
+
+// sql.js does not expose sqlite3_get_autocommit, but BEGIN fails inside a transaction.
+function isInTransaction(database) {
+  try {
+    database.exec('BEGIN; COMMIT');
+    return false;
+  } catch {
+    return true;
+  }
+}
+
+/**
+ * Real SQLite (sql.js) behind expo-sqlite's methods, for Node. Its files are in memory. Opening a
+ * file again drops the earlier connection and its open transaction, as a killed process would.
+ */
+export async function createFakeSqlite() {
+  const { Database } = await initSqlJs();
+  const files = new Map();
+  const statementLog = [];
+  let onStatement = null;
+
+  function createConnection(fileName, database) {
+    async function runStatement(sql, run) {
+      await Promise.resolve();
+      if (files.get(fileName) !== database) {
+        throw new Error(`The connection to "${fileName}" is closed.`);
+      }
+      statementLog.push({ fileName, sql });
+      await onStatement?.({ fileName, sql });
+      return run();
+    }
+
+    return {
+      execAsync: (sql) => runStatement(sql, () => void database.exec(sql)),
+      getAllAsync: (sql, parameters) =>
+        runStatement(sql, () => readRows(database, sql, parameters)),
+      runAsync: (sql, parameters) =>
+        runStatement(sql, () => ({ changes: database.run(sql, parameters).getRowsModified() })),
+      isInTransactionAsync: async () => isInTransaction(database),
+      closeAsync: async () => {},
+    };
+  }
+
+  /** Returns the committed bytes. sql.js closes the file to export it, which rolls back. */
+  function readFile(fileName) {
+    return files.get(fileName)?.export();
+  }
+
+  function writeFile(fileName, bytes) {
+    files.get(fileName)?.close();
+    files.set(fileName, new Database(bytes));
+  }
+
+  return {
+    async openDatabase(fileName) {
+      writeFile(fileName, readFile(fileName));
+      return createConnection(fileName, files.get(fileName));
+    },
+    deleteDatabase: async (fileName) => void files.delete(fileName),
+    async renameDatabase(fileName, newFileName) {
+      files.set(newFileName, files.get(fileName));
+      files.delete(fileName);
+    },
+
+    readFile,
+    writeFile,
+    listFileNames: () => [...files.keys()],
+    /** Every statement so far, as `{ fileName, sql }`. */
+    statementLog,
+    /** `listener({ fileName, sql })` runs before each statement, and may throw or delay it. */
+    setStatementListener(listener) {
+      onStatement = listener;
+    },
+  };
+}

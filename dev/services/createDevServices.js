@@ -1,0 +1,71 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { appState } from '../../src/adapters/appState.js';
+import { createFileSystem } from '../../src/adapters/fileSystem.js';
+import { haptics } from '../../src/adapters/haptics.js';
+import { keepAwake } from '../../src/adapters/keepAwake.js';
+import { sharing } from '../../src/adapters/sharing.js';
+import { sqlite } from '../../src/adapters/sqlite.js';
+import { systemServices } from '../../src/adapters/system.js';
+import { showToast } from '../../src/shared/components/ToastHost.js';
+import { createBrowserFileSystem } from '../fakes/fileSystemBrowser.js';
+import { createFakeLocation } from '../fakes/location.js';
+import { createFakeNetwork } from '../fakes/network.js';
+import { createFakeSharing } from '../fakes/sharing.js';
+import { DEV_POSITIONS } from '../panel/devPositions.js';
+import { createDevBundledContent } from './devBundledContent.js';
+
+const FIX_INTERVAL_MS = 1000;
+const DEV_SERVER_PORT = 8090;
+
+const { clock, keyValueStorage } = systemServices;
+
+/** Restores a fake's state, so that "offline" or "denied" still holds after a restart. */
+async function persistStore(store, storageKey) {
+  store.setState(JSON.parse(await keyValueStorage.getItem(storageKey)) ?? {});
+  store.subscribe((state) => keyValueStorage.setItem(storageKey, JSON.stringify(state)));
+}
+
+function getServerUrl() {
+  const bundlerHost = Constants.expoConfig?.hostUri ?? globalThis.location.host;
+  return globalThis.devServerUrl ?? `http://${bundlerHost.split(':')[0]}:${DEV_SERVER_PORT}`;
+}
+
+function createPhoneServices() {
+  return { fileSystem: createFileSystem(), haptics, keepAwake, sharing };
+}
+
+async function createBrowserServices() {
+  function doNothing() {}
+  return {
+    fileSystem: await createBrowserFileSystem(),
+    haptics: Object.fromEntries(Object.keys(haptics).map((name) => [name, doNothing])),
+    keepAwake: { activate: doNothing, deactivate: doNothing },
+    linking: {
+      ...systemServices.linking,
+      openSettings: async () =>
+        showToast({ message: 'Change the permission in the developer panel.', tone: 'accent' }),
+    },
+    sharing: createFakeSharing(({ text }) => showToast({ message: text, tone: 'accent' })),
+  };
+}
+
+export async function createDevServices() {
+  const network = createFakeNetwork();
+  const location = createFakeLocation(clock, { position: DEV_POSITIONS.Buczyniec });
+  await persistStore(network.store, 'dev.network');
+  await persistStore(location.store, 'dev.location');
+  setInterval(location.emitFix, FIX_INTERVAL_MS);
+
+  return {
+    ...systemServices,
+    config: { contentHostUrl: getServerUrl() },
+    appState,
+    bundledContent: await createDevBundledContent({ keyValueStorage, sqlite }),
+    fetch: network.wrapFetch(fetch),
+    location,
+    network,
+    sqlite,
+    ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices()),
+  };
+}

@@ -1,0 +1,92 @@
+import { execFileSync } from 'node:child_process';
+import { after, before } from 'node:test';
+import { chromium } from 'playwright-core';
+import { startServer } from '../../dev/server/server.js';
+
+const PREVIEW_DIRECTORY = 'output/preview';
+const ACTION_TIMEOUT_MS = 20_000;
+
+export const VIEWPORTS = {
+  large: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+};
+
+function findChromium() {
+  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
+}
+
+/** Runs in the page. It leaves stored values alone, so that a reload is a restart of the app. */
+function initializePage({ serverUrl, storedValues }) {
+  globalThis.devServerUrl = serverUrl;
+  for (const [key, value] of Object.entries(storedValues)) {
+    if (localStorage.getItem(key) === null) {
+      localStorage.setItem(key, JSON.stringify(value));
+    }
+  }
+}
+
+function createStoredValues({
+  connection = 'offline',
+  locationState = {},
+  theme = 'dark',
+  isOnboarded = true,
+}) {
+  return {
+    'dev.network': { connection },
+    'dev.location': locationState,
+    'settings.themePreference': theme,
+    'settings.isOnboarded': isOnboarded,
+  };
+}
+
+/**
+ * Starts Chromium for the preview that `npm run preview:build` wrote, or for the bundler at
+ * PREVIEW_URL. Resolves with `{ openApp, close }`.
+ */
+export async function startPreview() {
+  const previewServer = await startServer({ directory: PREVIEW_DIRECTORY });
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const servers = [previewServer];
+
+  /** Opens a new install with its own host. Resolves with `{ page, host, pageErrors }`. */
+  async function openApp(options = {}) {
+    const { language = 'en', viewport = VIEWPORTS.large, hostDirectory = 'content/dist' } = options;
+    const { insets, ...size } = viewport;
+    const host = await startServer({ directory: hostDirectory });
+    servers.push(host);
+    const page = await browser.newPage({
+      viewport: size,
+      locale: language,
+      ...options.contextOptions,
+    });
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.addInitScript(initializePage, {
+      serverUrl: host.url,
+      storedValues: createStoredValues(options),
+    });
+    await page.goto(process.env.PREVIEW_URL ?? previewServer.url, { timeout: 0 });
+    await page.addStyleTag({ content: '[data-testid="dev-panel-button"] { display: none }' });
+    return { page, host, pageErrors };
+  }
+
+  async function close() {
+    await browser.close();
+    await Promise.all(servers.map((server) => server.close()));
+  }
+
+  return { openApp, close };
+}
+
+/** Starts the preview for the calling test file, and returns its `openApp`. */
+export function setUpPreview() {
+  let preview;
+  before(async () => {
+    preview = await startPreview();
+  });
+  after(() => preview.close());
+  return (options) => preview.openApp(options);
+}

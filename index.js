@@ -1,0 +1,31 @@
+import { registerRootComponent } from 'expo';
+import { appState } from './src/adapters/appState.js';
+import { bundledContent } from './src/adapters/bundledContent.js';
+import { createFileSystem } from './src/adapters/fileSystem.js';
+import { haptics } from './src/adapters/haptics.js';
+import { keepAwake } from './src/adapters/keepAwake.js';
+import { location } from './src/adapters/location.js';
+import { network } from './src/adapters/network.js';
+import { sharing } from './src/adapters/sharing.js';
+import { sqlite } from './src/adapters/sqlite.js';
+import { systemServices } from './src/adapters/system.js';
+import { App } from './src/app/App.js';
+
+const services = {
+  ...systemServices,
+  config: {
+    contentHostUrl: process.env.EXPO_PUBLIC_CONTENT_HOST_URL,
+  },
+  appState,
+  bundledContent,
+  fetch,
+  fileSystem: createFileSystem(),
+  haptics,
+  keepAwake,
+  location,
+  network,
+  sharing,
+  sqlite,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../shared/components/EmptyState.js';
+import { Screen } from '../shared/components/Screen.js';
+
+/** Replaces the navigator after a render error; its button mounts the navigator again. */
+export function CrashScreen({ resetErrorBoundary }) {
+  const { t } = useTranslation('app');
+  return (
+    <Screen>
+      <EmptyState
+        icon="construct-outline"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('crash.restart'), onPress: () => resetErrorBoundary() }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { FavouritesScreen } from '../../favourites/FavouritesScreen.js';
+import { NoteScreen } from '../../favourites/NoteScreen.js';
+import { HomeScreen } from '../../home/HomeScreen.js';
+import { PoiScreen } from '../../pois/PoiScreen.js';
+import { AboutScreen } from '../../settings/AboutScreen.js';
+import { SettingsScreen } from '../../settings/SettingsScreen.js';
+
+/** Each tab is a stack that starts with the screen `name`. The tab's own route is `<name>Tab`. */
+export const TABS = [{ name: 'Home', icon: 'home', component: HomeScreen }];
+
+/** Screens of every stack: they open inside the current tab, or over a full-screen route. */
+export const STACK_SCREENS = {
+  About: AboutScreen,
+  Favourites: FavouritesScreen,
+  Poi: PoiScreen,
+  Settings: SettingsScreen,
+};
+
+/** Screens that cover the tab bar. None is a native modal, which toasts could not lie over. */
+export const FULL_SCREENS = {
+  Note: NoteScreen,
+};
+
+/** Bars for whatever is running, shown above the tab bar. */
+export const ACTIVITY_BARS = {};

@@ -1,0 +1,22 @@
+import favouritesEn from '../favourites/locales/en.json';
+import favouritesPl from '../favourites/locales/pl.json';
+import homeEn from '../home/locales/en.json';
+import homePl from '../home/locales/pl.json';
+import poisEn from '../pois/locales/en.json';
+import poisPl from '../pois/locales/pl.json';
+import settingsEn from '../settings/locales/en.json';
+import settingsPl from '../settings/locales/pl.json';
+import commonEn from '../shared/i18n/locales/en.json';
+import commonPl from '../shared/i18n/locales/pl.json';
+import appEn from './locales/en.json';
+import appPl from './locales/pl.json';
+
+/** Each feature has one namespace, named after its directory. */
+export const TRANSLATIONS = {
+  app: { en: appEn, pl: appPl },
+  common: { en: commonEn, pl: commonPl },
+  favourites: { en: favouritesEn, pl: favouritesPl },
+  home: { en: homeEn, pl: homePl },
+  pois: { en: poisEn, pl: poisPl },
+  settings: { en: settingsEn, pl: settingsPl },
+};
