@@ -10,6 +10,7 @@ import { useRuntime, useServices } from '../../src/shared/runtime/useRuntime.js'
 import { THEMES } from '../../src/shared/theme/tokens.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { DEV_POSITIONS } from './devPositions.js';
+import { DownloadControls } from './DownloadControls.js';
 
 function NetworkControls() {
   const { network } = useServices();
@@ -69,6 +70,7 @@ export function DevPanel() {
       {isOpen && (
         <Dialog title="Developer panel" onDismiss={() => setIsOpen(false)}>
           <NetworkControls />
+          <DownloadControls />
           <LocationControls />
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </Dialog>

@@ -1,4 +1,6 @@
 import { createContentController } from '../content/contentController.js';
+import { createContentUpdateController } from '../content/contentUpdateController.js';
+import { createMediaPackController } from '../media/pack/mediaPackController.js';
 import { createUserDatabase } from '../shared/database/userDatabase.js';
 import { createDeviceController } from '../shared/device/deviceController.js';
 import { createI18n } from '../shared/i18n/createI18n.js';
@@ -11,7 +13,10 @@ import { TRANSLATIONS } from './translations.js';
  * Feature controllers by their name in the runtime. Each factory receives the runtime, with the
  * controllers above it, and may return `start` and `stop` methods.
  */
-const FEATURE_CONTROLLER_FACTORIES = {};
+const FEATURE_CONTROLLER_FACTORIES = {
+  contentUpdate: createContentUpdateController,
+  mediaPack: createMediaPackController,
+};
 
 function createCore(services) {
   const settings = createSettingsController(services);

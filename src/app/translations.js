@@ -2,6 +2,8 @@ import favouritesEn from '../favourites/locales/en.json';
 import favouritesPl from '../favourites/locales/pl.json';
 import homeEn from '../home/locales/en.json';
 import homePl from '../home/locales/pl.json';
+import mediaPackEn from '../media/pack/locales/en.json';
+import mediaPackPl from '../media/pack/locales/pl.json';
 import poisEn from '../pois/locales/en.json';
 import poisPl from '../pois/locales/pl.json';
 import settingsEn from '../settings/locales/en.json';
@@ -17,6 +19,7 @@ export const TRANSLATIONS = {
   common: { en: commonEn, pl: commonPl },
   favourites: { en: favouritesEn, pl: favouritesPl },
   home: { en: homeEn, pl: homePl },
+  mediaPack: { en: mediaPackEn, pl: mediaPackPl },
   pois: { en: poisEn, pl: poisPl },
   settings: { en: settingsEn, pl: settingsPl },
 };

@@ -5,12 +5,14 @@ import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
 import { Section } from '../shared/components/Section.js';
 import { LanguageControl } from './components/LanguageControl.js';
+import { OfflineSection } from './components/OfflineSection.js';
 import { ThemeControl } from './components/ThemeControl.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   return (
     <Screen header={<BackHeader title={t('title')} />}>
+      <OfflineSection />
       <Section title={t('language')}>
         <LanguageControl />
       </Section>

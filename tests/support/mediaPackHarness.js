@@ -32,14 +32,12 @@ export async function createMediaPackHarness() {
       await harness.pack?.dispose();
       const defaults = { fileSystem, fetch, hostUrl: host.url, retryDelaysMs: [1, 1, 1] };
       harness.pack = createMediaPack({ ...defaults, ...options });
-      await (networkRestriction
-        ? harness.pack.setNetworkRestriction(networkRestriction)
-        : harness.pack.refresh());
+      await harness.pack.setNetworkRestriction(networkRestriction);
     },
     getState: () => harness.pack.store.getState(),
     waitForStatus: (status) => waitUntil(() => harness.getState().status === status),
     async download() {
-      await harness.pack.start();
+      await harness.pack.download();
       await harness.waitForStatus('complete');
     },
     /** Returns the bytes that the app would show for `key`, or null. */

@@ -57,7 +57,7 @@ describe('with 400 of 1,000 bytes on disk', () => {
 
   test("keeps them when a hotspot's page arrives with status 200", async () => {
     setFileFault({ type: 'html' });
-    await harness.pack.start();
+    await harness.pack.download();
     await harness.waitForStatus('failed');
     expect(await harness.fileSystem.getFileSize(partialPath)).toBe(400);
   });
@@ -71,7 +71,7 @@ describe('with 400 of 1,000 bytes on disk', () => {
   test('writes nothing from a range that starts elsewhere', async () => {
     const headers = { 'Content-Range': 'bytes 0-599/1000' };
     await launchWithRangeResponses((body) => new Response(body, { status: 206, headers }));
-    await harness.pack.start();
+    await harness.pack.download();
     await harness.waitForStatus('failed');
     expect(await harness.fileSystem.getFileSize(partialPath)).toBe(400);
   });
@@ -99,7 +99,7 @@ test('continues after a truncated body, which Android reports as a success', asy
 
 test('counts an empty range as a failure', async () => {
   await launchWithRangeResponses((_body, headers) => new Response('', { status: 206, headers }));
-  await harness.pack.start();
+  await harness.pack.download();
   await harness.waitForStatus('failed');
   expect(harness.readMedia(KEY)).toBeNull();
 });
@@ -112,7 +112,7 @@ test('verifies a whole partial file without a request', async () => {
 
 test('deletes a file with the wrong hash', async () => {
   setFileFault({ type: 'corrupt' });
-  await harness.pack.start();
+  await harness.pack.download();
   await harness.waitForStatus('failed');
   expect(await harness.fileSystem.listFiles('media')).toEqual([]);
 });

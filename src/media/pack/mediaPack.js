@@ -10,7 +10,7 @@ const RETRY_DELAYS_MS = [1, 2, 4, 8, 15, 30, 60, 120, 300].map((seconds) => seco
  * The media pack and its download. `store` holds `{ status, downloadedBytes, totalBytes }`, and
  * also notifies when a result of `getUri` may have changed. `totalBytes` is 0 without a manifest.
  *
- * `status` is `loading`, `absent`, `complete`, `paused`, the network restriction (`offline`,
+ * `status` is `loading`, `absent`, `complete`, `paused`, the network restriction (`waitingForNetwork`,
  * `waitingForWifi`), or the activity of `synchronizePack`.
  */
 export function createMediaPack({
@@ -26,7 +26,7 @@ export function createMediaPack({
   const mutex = new Mutex();
   let isLoaded = false;
   let isDisposed = false;
-  let networkRestriction = null;
+  let networkRestriction;
   let activity = 'downloading';
   let run = null;
 
@@ -95,10 +95,10 @@ export function createMediaPack({
     /** Returns the local URI of the verified file for `key`, or null. */
     getUri: (key) => storage.getUri(key),
 
-    /** Reads the disk at the first call, and then fetches whatever a requested pack lacks. */
+    /** Reads the host's manifest again, and fetches whatever a requested pack lacks. */
     refresh: () => restartWith(),
 
-    /** `restriction` is `offline`, `waitingForWifi` or null. */
+    /** `restriction` comes from `getNetworkRestriction`. The first call reads the disk. */
     async setNetworkRestriction(restriction) {
       if (restriction === networkRestriction) return;
       networkRestriction = restriction;
@@ -106,7 +106,7 @@ export function createMediaPack({
     },
 
     /** Starts, resumes or retries the download. */
-    start: () => restartWith(() => storage.setIntent('download')),
+    download: () => restartWith(() => storage.setIntent('download')),
 
     pause: () => restartWith(() => storage.setIntent(storage.isComplete ? 'download' : 'pause')),
 

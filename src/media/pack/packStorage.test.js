@@ -24,7 +24,7 @@ function readText(key) {
 }
 
 function launchOffline() {
-  return harness.launch({ networkRestriction: 'offline' });
+  return harness.launch({ networkRestriction: 'waitingForNetwork' });
 }
 
 describe('at launch', () => {

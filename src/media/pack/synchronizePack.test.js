@@ -20,7 +20,7 @@ const faultArbitrary = fc.record({
 const INTERRUPTIONS = {
   restart: (harness) => harness.launch(),
   pause: (harness) => harness.pack.pause(),
-  disconnect: (harness) => harness.pack.setNetworkRestriction('offline'),
+  disconnect: (harness) => harness.pack.setNetworkRestriction('waitingForNetwork'),
   redownload: (harness) => harness.pack.redownload(),
 };
 
@@ -46,7 +46,7 @@ async function runSteps(harness, steps) {
     harness.host.setFaults(faults);
     harness.pack.store.subscribe(checkShownFiles);
     await harness.pack.setNetworkRestriction(null);
-    await harness.pack.start();
+    await harness.pack.download();
   }
 
   harness.host.publishMedia(MEDIA);

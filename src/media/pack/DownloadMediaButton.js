@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../shared/components/Button.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { MediaPackCard } from './MediaPackCard.js';
+import { useMediaPackBytes, useMediaPackCommand, useMediaPackState } from './useMediaPack.js';
+
+/** Offers the media pack beside missing media, and then shows its download until that completes. */
+export function DownloadMediaButton({ style }) {
+  const { t } = useTranslation('mediaPack');
+  const { formatMegabytes } = useLocale();
+  const status = useMediaPackState((state) => state.status);
+  const totalBytes = useMediaPackBytes();
+  const runCommand = useMediaPackCommand();
+
+  if (status === 'loading' || status === 'complete') return null;
+  if (status !== 'absent') return <MediaPackCard style={style} />;
+
+  const label = t('actionNames.download');
+  return (
+    <Button
+      variant="secondary"
+      icon="download-outline"
+      label={totalBytes > 0 ? `${label} · ${formatMegabytes(totalBytes)}` : label}
+      onPress={() => runCommand('download')}
+      style={style}
+    />
+  );
+}
