@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { expandPadding } from '../../shared/map/bounds.js';
+import { CAMERA_ANIMATION_MS, FIT_MARGIN, MAP_COLORS } from '../../shared/map/mapStyle.js';
+import { convertToCoordinate } from './geoJson.js';
+import { MapboxCanvas } from './MapboxCanvas.js';
+
+function convertBounds({ south, north, west, east }) {
+  return { ne: [east, north], sw: [west, south] };
+}
+
+function convertPadding(padding) {
+  const { top, right, bottom, left } = expandPadding(padding, FIT_MARGIN);
+  return { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+}
+
+/** Returns the service's `MapView`, which mounts Mapbox only once `loadMapbox` has set the token. */
+export function createMapboxMapView(loadMapbox) {
+  return function MapboxMapView({ ref, initialBounds, padding, ...canvasProps }) {
+    const cameraRef = useRef(null);
+    const [Mapbox, setMapbox] = useState(null);
+    const [initialStop, setInitialStop] = useState(() => ({
+      bounds: convertBounds(initialBounds),
+      padding: convertPadding(padding),
+    }));
+
+    const reportLoadError = useEffectEvent((error) => canvasProps.onLoadError(error));
+    useEffect(() => {
+      loadMapbox().then(setMapbox, (error) => reportLoadError(error));
+    }, []);
+
+    function moveCamera(target) {
+      const stop = { ...target, padding: convertPadding(padding) };
+      if (cameraRef.current) {
+        cameraRef.current.setCamera({
+          ...stop,
+          animationMode: 'easeTo',
+          animationDuration: CAMERA_ANIMATION_MS,
+        });
+      } else {
+        // The camera mounts after Mapbox's first layout, and then starts from this stop.
+        setInitialStop((previous) => (stop.bounds || stop.zoomLevel ? stop : previous));
+      }
+    }
+
+    function moveTo(position, zoomLevel) {
+      moveCamera({ centerCoordinate: convertToCoordinate(position), zoomLevel });
+    }
+
+    useImperativeHandle(ref, () => ({
+      fitBounds: (bounds) => moveCamera({ bounds: convertBounds(bounds) }),
+      moveTo,
+    }));
+
+    return (
+      <View style={styles.map}>
+        {Mapbox && (
+          <MapboxCanvas
+            {...canvasProps}
+            Mapbox={Mapbox}
+            cameraRef={cameraRef}
+            initialStop={initialStop}
+            bottomPadding={padding?.bottom ?? 0}
+            onClusterExpand={moveTo}
+          />
+        )}
+      </View>
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, backgroundColor: MAP_COLORS.light.land },
+});
