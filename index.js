@@ -5,6 +5,7 @@ import { createFileSystem } from './src/adapters/fileSystem.js';
 import { haptics } from './src/adapters/haptics.js';
 import { keepAwake } from './src/adapters/keepAwake.js';
 import { location } from './src/adapters/location.js';
+import { createMapboxMap } from './src/adapters/mapbox/mapboxMap.js';
 import { network } from './src/adapters/network.js';
 import { sharing } from './src/adapters/sharing.js';
 import { sqlite } from './src/adapters/sqlite.js';
@@ -23,6 +24,7 @@ const services = {
   haptics,
   keepAwake,
   location,
+  map: createMapboxMap({ accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN }),
   network,
   sharing,
   sqlite,

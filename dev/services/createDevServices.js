@@ -10,6 +10,7 @@ import { systemServices } from '../../src/adapters/system.js';
 import { showToast } from '../../src/shared/components/ToastHost.js';
 import { createBrowserFileSystem } from '../fakes/fileSystemBrowser.js';
 import { createFakeLocation } from '../fakes/location.js';
+import { createFakeMap } from '../fakes/map/fakeMap.js';
 import { createFakeNetwork } from '../fakes/network.js';
 import { createFakeSharing } from '../fakes/sharing.js';
 import { DEV_POSITIONS } from '../panel/devPositions.js';
@@ -64,6 +65,7 @@ export async function createDevServices() {
     bundledContent: await createDevBundledContent({ keyValueStorage, sqlite }),
     fetch: network.wrapFetch(fetch),
     location,
+    map: createFakeMap({ storage: keyValueStorage, isAnimated: true }),
     network,
     sqlite,
     ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices()),

@@ -1,5 +1,7 @@
 import { createContentController } from '../content/contentController.js';
 import { createContentUpdateController } from '../content/contentUpdateController.js';
+import { createCategoryFilter } from '../map/services/categoryFilter.js';
+import { createTilePackController } from '../map/services/tilePackController.js';
 import { createMediaPackController } from '../media/pack/mediaPackController.js';
 import { createUserDatabase } from '../shared/database/userDatabase.js';
 import { createDeviceController } from '../shared/device/deviceController.js';
@@ -16,6 +18,8 @@ import { TRANSLATIONS } from './translations.js';
 const FEATURE_CONTROLLER_FACTORIES = {
   contentUpdate: createContentUpdateController,
   mediaPack: createMediaPackController,
+  categoryFilter: createCategoryFilter,
+  tilePack: createTilePackController,
 };
 
 function createCore(services) {

@@ -2,6 +2,8 @@ import favouritesEn from '../favourites/locales/en.json';
 import favouritesPl from '../favourites/locales/pl.json';
 import homeEn from '../home/locales/en.json';
 import homePl from '../home/locales/pl.json';
+import mapEn from '../map/locales/en.json';
+import mapPl from '../map/locales/pl.json';
 import mediaPackEn from '../media/pack/locales/en.json';
 import mediaPackPl from '../media/pack/locales/pl.json';
 import poisEn from '../pois/locales/en.json';
@@ -20,6 +22,7 @@ export const TRANSLATIONS = {
   favourites: { en: favouritesEn, pl: favouritesPl },
   home: { en: homeEn, pl: homePl },
   mediaPack: { en: mediaPackEn, pl: mediaPackPl },
+  map: { en: mapEn, pl: mapPl },
   pois: { en: poisEn, pl: poisPl },
   settings: { en: settingsEn, pl: settingsPl },
 };

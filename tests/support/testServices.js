@@ -4,6 +4,7 @@ import { createFakeClock } from '../../dev/fakes/clock.js';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem.js';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage.js';
 import { createFakeLocation } from '../../dev/fakes/location.js';
+import { createFakeMap } from '../../dev/fakes/map/fakeMap.js';
 import { createFakeNetwork } from '../../dev/fakes/network.js';
 import { createFakeSharing } from '../../dev/fakes/sharing.js';
 import { createFakeSqlite } from '../../dev/fakes/sqlite.js';
@@ -54,6 +55,7 @@ export async function createTestServices({
     linking: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     locale: { getLanguageCode: () => languageCode },
     location: createFakeLocation(clock, locationState),
+    map: createFakeMap({ storage: keyValueStorage }),
     network,
     sharing: createFakeSharing(),
     sqlite: await createFakeSqlite(),

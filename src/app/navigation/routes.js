@@ -1,17 +1,22 @@
 import { FavouritesScreen } from '../../favourites/FavouritesScreen.js';
 import { NoteScreen } from '../../favourites/NoteScreen.js';
 import { HomeScreen } from '../../home/HomeScreen.js';
+import { MapScreen } from '../../map/MapScreen.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
 import { AboutScreen } from '../../settings/AboutScreen.js';
 import { SettingsScreen } from '../../settings/SettingsScreen.js';
 
 /** Each tab is a stack that starts with the screen `name`. The tab's own route is `<name>Tab`. */
-export const TABS = [{ name: 'Home', icon: 'home', component: HomeScreen }];
+export const TABS = [
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Map', icon: 'map', component: MapScreen },
+];
 
 /** Screens of every stack: they open inside the current tab, or over a full-screen route. */
 export const STACK_SCREENS = {
   About: AboutScreen,
   Favourites: FavouritesScreen,
+  Map: MapScreen,
   Poi: PoiScreen,
   Settings: SettingsScreen,
 };

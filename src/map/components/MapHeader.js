@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '../../shared/components/BackButton.js';
+import { IconButton } from '../../shared/components/IconButton.js';
+import { spacing, THEMES } from '../../shared/theme/tokens.js';
+import { ThemeContext, useTheme } from '../../shared/theme/useTheme.js';
+import { useMapActions, useMapState } from '../hooks/useMapSession.js';
+import { CategoryChips } from './CategoryChips.js';
+import { SearchField } from './SearchField.js';
+import { TilesBanner } from './TilesBanner.js';
+import { TrailToggle } from './TrailToggle.js';
+
+/** The controls above the map or the list. Over the map, which is always light, they are light. */
+export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLayout }) {
+  const { t } = useTranslation('map');
+  const theme = useTheme();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+  const { setQuery, showView } = useMapActions();
+  const query = useMapState((state) => state.query);
+  const hasSelection = useMapState((state) => state.selection !== null);
+
+  function toggleView() {
+    Keyboard.dismiss();
+    showView(isOverMap ? 'list' : 'map');
+  }
+
+  return (
+    <ThemeContext value={isOverMap ? THEMES.light : theme}>
+      <View onLayout={onLayout} style={[styles.header, { paddingTop: top + spacing.gap }]}>
+        {isOverMap && isFocused && <StatusBar style="dark" />}
+        <SearchField
+          leading={isPushed && <BackButton />}
+          value={query}
+          onChangeText={setQuery}
+          onSubmit={onSubmitSearch}
+          isFloating={isOverMap}
+        >
+          {baseLayer && (
+            <IconButton
+              icon={isOverMap ? 'list' : 'map-outline'}
+              label={t(isOverMap ? 'showList' : 'showMap')}
+              onPress={toggleView}
+            />
+          )}
+        </SearchField>
+        <CategoryChips isFloating={isOverMap} />
+        {/* On a small phone these and the sheet together would leave no map. */}
+        {isOverMap && !hasSelection && (
+          <>
+            <TilesBanner baseLayer={baseLayer} />
+            <TrailToggle />
+          </>
+        )}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { zIndex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,129 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { PoiRow } from '../../pois/components/PoiRow.js';
+import { EmptyState } from '../../shared/components/EmptyState.js';
+import { Notice } from '../../shared/components/Notice.js';
+import { Text } from '../../shared/components/Text.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useServices } from '../../shared/runtime/useRuntime.js';
+import { spacing } from '../../shared/theme/tokens.js';
+import { calculateDistanceMeters } from '../../shared/utils/geo.js';
+import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
+import { useMapActions, useMapState } from '../hooks/useMapSession.js';
+import { useSettledPosition } from '../hooks/useSettledPosition.js';
+import { sortSearchIndex } from '../utils/poiOrder.js';
+import { searchPois } from '../utils/poiSearch.js';
+
+function ResultRow({ poi, position, opensOnMap }) {
+  const { formatDistance } = useLocale();
+  const { showPoi } = useMapActions();
+
+  function showOnMap() {
+    Keyboard.dismiss();
+    showPoi(poi.id);
+  }
+
+  const distance = position && !poi.is_approximate && (
+    <Text variant="label" color="accentText">
+      {formatDistance(calculateDistanceMeters(position, poi))}
+    </Text>
+  );
+  return (
+    <PoiRow
+      poi={poi}
+      testID={`result-${poi.id}`}
+      trailing={distance || undefined}
+      style={styles.row}
+      {...(opensOnMap && { onPress: showOnMap })}
+    />
+  );
+}
+
+function ResultSummary({ count, isByDistance }) {
+  const { t } = useTranslation('map');
+  if (count === 0) return null;
+  return (
+    <Text variant="caption" color="muted" aria-live="polite" style={styles.summary}>
+      {t(isByDistance ? 'list.countByDistance' : 'list.count', { count })}
+    </Text>
+  );
+}
+
+function NoResults({ isFiltered }) {
+  const { t } = useTranslation('map');
+  const { clearCategories } = useCategoryFilter();
+  return (
+    <EmptyState
+      icon="search"
+      title={t('list.emptyTitle')}
+      message={t(isFiltered ? 'list.emptyFilteredMessage' : 'list.emptyMessage')}
+      action={isFiltered && { label: t('list.searchEverywhere'), onPress: clearCategories }}
+    />
+  );
+}
+
+function MapFailureNotice({ onRetry }) {
+  const { t } = useTranslation('map');
+  const { isAvailable } = useServices().map;
+  return (
+    <Notice
+      tone="warning"
+      title={t('failure.title')}
+      message={t('failure.message')}
+      action={isAvailable && { label: t('common:retry'), onPress: onRetry }}
+      style={styles.notice}
+    />
+  );
+}
+
+/** The places that match the session's query and categories, nearest first if there is a fix. */
+export function PoiList({ searchIndex, hasMap, onRetryMap }) {
+  const { language } = useLocale();
+  const query = useMapState((state) => state.query);
+  const { categoryIds } = useCategoryFilter();
+  const opensOnMap = useMapState((state) => hasMap && state.view === 'search');
+  const position = useSettledPosition();
+  const listRef = useRef(null);
+  const sortedIndex = useMemo(
+    () => sortSearchIndex(searchIndex, { position, language }),
+    [searchIndex, position, language],
+  );
+  const results = useMemo(
+    () => searchPois(sortedIndex, { query, categoryIds }),
+    [sortedIndex, query, categoryIds],
+  );
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, categoryIds]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="poi-list"
+      data={results}
+      keyExtractor={(poi) => poi.id}
+      renderItem={({ item }) => (
+        <ResultRow poi={item} position={position} opensOnMap={opensOnMap} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <>
+          {!hasMap && query === '' && <MapFailureNotice onRetry={onRetryMap} />}
+          <ResultSummary count={results.length} isByDistance={position !== null} />
+        </>
+      }
+      ListEmptyComponent={<NoResults isFiltered={categoryIds.length > 0} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  notice: { marginHorizontal: spacing.gap, marginBottom: spacing.sm },
+  summary: { paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+});

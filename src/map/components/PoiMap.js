@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useCatalog, useRecord } from '../../content/useContent.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useLocationFix } from '../../shared/location/useLocation.js';
+import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
+import { useServices } from '../../shared/runtime/useRuntime.js';
+import { getFillColor } from '../../shared/theme/tokens.js';
+import { REGION_BOUNDS } from '../../shared/utils/geo.js';
+import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
+import { useMapActions, useMapState } from '../hooks/useMapSession.js';
+import { searchPois } from '../utils/poiSearch.js';
+import { createRouteLines } from '../utils/routeLines.js';
+
+/** The places that pass the filter, and the selected one even if it does not. */
+function usePins(searchIndex, selectedPoi) {
+  const { localize } = useLocale();
+  const { categories } = useCatalog();
+  const { categoryIds } = useCategoryFilter();
+  // While a list covers the map, keystrokes do not recluster it.
+  const query = useMapState((state) => (state.view === 'map' ? state.query : ''));
+  const pois = useMemo(
+    () => searchPois(searchIndex, { query, categoryIds }),
+    [searchIndex, query, categoryIds],
+  );
+  const extraPoi = pois.includes(selectedPoi) ? undefined : selectedPoi;
+
+  return useMemo(() => {
+    const categoriesById = new Map(categories.map((category) => [category.id, category]));
+    return pois.concat(extraPoi ?? []).map((poi) => {
+      const { icon, color } = categoriesById.get(poi.category_id) ?? categories[0];
+      return {
+        id: poi.id,
+        lat: poi.lat,
+        lon: poi.lon,
+        title: localize(poi, 'title'),
+        icon,
+        color: getFillColor(color),
+      };
+    });
+  }, [pois, extraPoi, categories, localize]);
+}
+
+/** The map view with the session's pins and trail. It moves to a new selection or trail. */
+export function PoiMap({
+  mapRef,
+  searchIndex,
+  selectedPois,
+  selectedPoi,
+  padding,
+  baseLayer,
+  onLoadError,
+}) {
+  const { t } = useTranslation('map');
+  const { MapView } = useServices().map;
+  const { selectPins, clearSelection } = useMapActions();
+  const selection = useMapState((state) => state.selection);
+  const trailOverlay = useMapState((state) => state.trailOverlay);
+  const { data: trail } = useRecord('trails', trailOverlay?.trailId);
+  const visibleTrail = trailOverlay?.isVisible ? trail : undefined;
+  const pins = usePins(searchIndex, selectedPoi);
+  const fix = useLocationFix();
+  const initialBounds = useMemo(
+    () => (pins.length > 0 ? calculateBounds(pins) : REGION_BOUNDS),
+    [pins],
+  );
+  const lines = useMemo(
+    () =>
+      createRouteLines({
+        geometry: visibleTrail?.geometry,
+        isSchematic: visibleTrail?.is_schematic,
+      }),
+    [visibleTrail],
+  );
+
+  useEffect(() => {
+    if (visibleTrail)
+      mapRef.current.fitBounds(calculateBounds(convertToPositions(visibleTrail.geometry)));
+  }, [mapRef, visibleTrail, trailOverlay]);
+
+  const centerSelection = useEffectEvent(() => {
+    if (selectedPois.length > 0) mapRef.current.moveTo(selectedPois[0], selection.zoom);
+  });
+  useEffect(() => centerSelection(), [selection, padding.top, padding.bottom]);
+
+  function handlePinPress(poiIds) {
+    Keyboard.dismiss();
+    selectPins(poiIds);
+  }
+
+  function handleMapPress() {
+    Keyboard.dismiss();
+    clearSelection();
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      baseLayer={baseLayer}
+      initialBounds={initialBounds}
+      padding={padding}
+      pins={pins}
+      selectedPinId={selectedPoi?.id}
+      lines={lines}
+      userPosition={fix}
+      getClusterLabel={(count) => t('cluster', { count })}
+      onPinPress={handlePinPress}
+      onMapPress={handleMapPress}
+      onLoadError={onLoadError}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
+import { DownloadCard } from '../../shared/components/DownloadCard.js';
+import { showToast } from '../../shared/components/ToastHost.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useRuntime } from '../../shared/runtime/useRuntime.js';
+import { useTilePackState } from '../hooks/useTilePack.js';
+
+const VIEWS_BY_STATUS = {
+  checking: { subtitle: 'checking', actionNames: [] },
+  missing: { subtitle: 'description', actionNames: ['download'] },
+  downloading: { subtitle: 'progress', actionNames: ['pause'] },
+  waitingForNetwork: {
+    subtitle: 'progress',
+    notice: { tone: 'warning', icon: 'cloud-offline-outline' },
+    actionNames: ['pause'],
+  },
+  waitingForWifi: {
+    subtitle: 'progress',
+    notice: { tone: 'warning', icon: 'wifi' },
+    actionNames: ['pause'],
+  },
+  paused: { subtitle: 'pausedProgress', actionNames: ['resume', 'delete'] },
+  failed: { subtitle: 'progress', notice: { tone: 'danger' }, actionNames: ['retry', 'delete'] },
+  downloaded: { subtitle: 'downloaded', actionNames: ['delete'] },
+};
+
+function useActions(actionNames) {
+  const { t } = useTranslation('map');
+  const { download, pause, remove } = useRuntime().tilePack;
+  const requestConfirmation = useConfirmation();
+
+  async function confirmAndDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: t('tiles.deleteTitle'),
+      message: t('tiles.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await remove().catch(() => showToast({ message: t('tiles.deleteFailed'), tone: 'danger' }));
+    }
+  }
+
+  const actions = {
+    download: { icon: 'download-outline', variant: 'primary', onPress: download },
+    pause: { icon: 'pause', onPress: pause },
+    resume: { icon: 'play', variant: 'primary', onPress: download },
+    retry: { icon: 'refresh', variant: 'primary', onPress: download },
+    delete: { icon: 'trash-outline', onPress: confirmAndDelete },
+  };
+  return actionNames.map((name) => ({
+    ...actions[name],
+    label: t(`tiles.actions.${name}`),
+    accessibilityLabel: t(`tiles.actionLabels.${name}`),
+  }));
+}
+
+function TilePackStatusCard({ status, progress, bytes }) {
+  const { t } = useTranslation('map');
+  const { formatMegabytes } = useLocale();
+  const { subtitle, notice, actionNames } = VIEWS_BY_STATUS[status];
+  const isComplete = status === 'downloaded';
+  const hasStarted = progress > 0 || status === 'downloading';
+  const subtitleKey = notice && !hasStarted ? 'description' : subtitle;
+  return (
+    <DownloadCard
+      icon="map"
+      hue="green"
+      title={t('tiles.title')}
+      subtitle={t(`tiles.${subtitleKey}`, {
+        percent: Math.floor(progress * 100),
+        size: formatMegabytes(bytes),
+      })}
+      isComplete={isComplete}
+      progress={hasStarted && !isComplete ? progress : undefined}
+      notice={notice && { ...notice, message: t(`tiles.notices.${status}`) }}
+      actions={useActions(actionNames)}
+    />
+  );
+}
+
+/** The offline map's status and controls. It shows nothing in a build without a map. */
+export function TilePackCard() {
+  const state = useTilePackState((tilePackState) => tilePackState);
+  return state.status === 'unavailable' ? null : <TilePackStatusCard {...state} />;
+}

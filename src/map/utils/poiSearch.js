@@ -1,0 +1,41 @@
+import { normalizeSearchText } from '../../shared/utils/text.js';
+
+/** Every word gets a leading space, so that `includes(' word')` is a test for a word prefix. */
+function createWordList(texts) {
+  return ` ${normalizeSearchText(texts.join(' ').replace(/[-–—.,:;/()"„“”'’]/g, ' '))}`;
+}
+
+function hasEveryPrefix(wordList, prefixes) {
+  // An indexed loop: without a JIT, a callback per place costs more than the comparison.
+  for (let index = 0; index < prefixes.length; index += 1) {
+    if (!wordList.includes(prefixes[index])) return false;
+  }
+  return true;
+}
+
+/** Returns one entry per place, in the same order. The entries may be reordered freely. */
+export function createSearchIndex(pois) {
+  return pois.map((poi) => {
+    const titleWords = createWordList([poi.title_pl, poi.title_en]);
+    const otherWords = createWordList([poi.type_pl, poi.type_en, poi.locality]);
+    return { poi, categoryId: poi.category_id, titleWords, allWords: titleWords + otherWords };
+  });
+}
+
+/**
+ * Returns the places in `categoryIds` (empty means all) in which every word of `query` starts a
+ * word of the title, type or locality. Title matches come first; otherwise index order is kept.
+ */
+export function searchPois(searchIndex, { query, categoryIds }) {
+  const prefixes = createWordList([query]).match(/ \S+/g) ?? [];
+  const categoryIdSet = categoryIds.length > 0 ? new Set(categoryIds) : null;
+  const titleMatches = [];
+  const otherMatches = [];
+  for (const entry of searchIndex) {
+    if (categoryIdSet && !categoryIdSet.has(entry.categoryId)) continue;
+    if (!hasEveryPrefix(entry.allWords, prefixes)) continue;
+    const matches = hasEveryPrefix(entry.titleWords, prefixes) ? titleMatches : otherMatches;
+    matches.push(entry.poi);
+  }
+  return titleMatches.concat(otherMatches);
+}

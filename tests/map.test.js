@@ -1,0 +1,261 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { createFakeMap } from '../dev/fakes/map/fakeMap.js';
+import { MapScreen } from '../src/map/MapScreen.js';
+import {
+  expectTextToDisappear,
+  launchApp,
+  openTab,
+  pressControl,
+  typeIntoField,
+} from './support/launchApp.js';
+import { readShippedContent } from './support/shippedContent.js';
+import { createTestServices } from './support/testServices.js';
+
+const BANNER = 'Map tiles not downloaded';
+const BUCZYNIEC = 'Buczyniec inclined plane';
+const { pois, categories } = readShippedContent();
+
+async function openMap({ map, ...options } = {}) {
+  const services = await createTestServices(options);
+  Object.assign(services.map, map);
+  const runtime = await launchApp(services);
+  await openTab('Map');
+  await screen.findByRole('searchbox');
+  return { services, runtime };
+}
+
+function getMapProps(services) {
+  return screen.UNSAFE_getByType(services.map.MapView).props;
+}
+
+function getListedIds() {
+  return screen.queryAllByTestId(/^result-/).map((row) => row.props.testID.replace('result-', ''));
+}
+
+async function selectFromSearch(query, poiId) {
+  await typeIntoField('Search places', query);
+  fireEvent.press(await screen.findByTestId(`result-${poiId}`));
+  return within(await screen.findByTestId('poi-sheet'));
+}
+
+test('acceptance 1: offline, the monument chip leaves only monuments, on the map and in the list', async () => {
+  const monumentIds = pois.filter((poi) => poi.category_id === 'monument').map(({ id }) => id);
+  const { services } = await openMap();
+
+  await pressControl('Monuments', 'checkbox');
+  await waitFor(() => expect(getMapProps(services).pins.map(({ id }) => id)).toEqual(monumentIds));
+
+  await screen.findByText(BANNER);
+  await pressControl('List');
+  await screen.findByText(`${monumentIds.length} places`);
+  await waitFor(() => expect(getListedIds().sort()).toEqual([...monumentIds].sort()));
+});
+
+describe('chips', () => {
+  test('each has its own name and selected state', async () => {
+    await openMap();
+    await pressControl('Museums', 'checkbox');
+    await screen.findByRole('checkbox', { checked: true });
+
+    for (const { id, name_en: name } of categories) {
+      expect(screen.getByRole('checkbox', { name, checked: id === 'museum' })).toBeTruthy();
+    }
+  });
+
+  test('several stay selected across tabs', async () => {
+    await openMap();
+    await pressControl('Museums', 'checkbox');
+    await pressControl('Ports', 'checkbox');
+    await openTab('Home');
+    await openTab('Map');
+
+    expect(await screen.findAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+});
+
+describe('search', () => {
+  test.each(['milomlyn', 'SLUZA', 'śluza'])('"%s" finds the Miłomłyn lock', async (query) => {
+    await openMap();
+    await typeIntoField('Search places', query);
+
+    expect(await screen.findByTestId('result-milomlyn-lock')).toBeTruthy();
+  });
+
+  test('a result opens on the map, and from there in detail', async () => {
+    await openMap();
+    await selectFromSearch('plane buczyniec', 'buczyniec-plane');
+    await pressControl('Details');
+
+    expect(await screen.findByRole('button', { name: 'Show on map' })).toBeTruthy();
+  });
+
+  test('with no match in the chosen categories it offers all of them', async () => {
+    await openMap();
+    await pressControl('Hotels', 'checkbox');
+    await typeIntoField('Search places', 'pochylnia buczyniec');
+    await pressControl('Search all categories');
+
+    expect(await screen.findByTestId('result-buczyniec-plane')).toBeTruthy();
+  });
+});
+
+describe('sheet', () => {
+  test('saves a favourite', async () => {
+    await openMap();
+    await selectFromSearch('buczyniec', 'buczyniec-plane');
+    await pressControl('Add to favourites');
+
+    expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeTruthy();
+  });
+
+  test('opens each of two places that share a position', async () => {
+    const sharedPosition = { lat: 54.28, lon: 20.2, category_id: 'museum' };
+    const [castle, museum] = ['ostroda-castle', 'ostroda-museum'].map((id) =>
+      pois.find((poi) => poi.id === id),
+    );
+    const movedPois = pois.map((poi) =>
+      [castle, museum].includes(poi)
+        ? { ...poi, ...sharedPosition }
+        : { ...poi, category_id: 'nature' },
+    );
+    await openMap({ content: { ...readShippedContent(), pois: movedPois } });
+    await pressControl('Museums', 'checkbox');
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: /^Group of/ })).toHaveLength(1),
+    );
+    await pressControl('Group of 2 places');
+
+    for (const { title_en: name } of [castle, museum]) {
+      await screen.findByText('2 places here');
+      fireEvent.press(screen.getByText(name));
+      await screen.findByRole('button', { name: 'Details' });
+      expect(screen.getByRole('heading', { name })).toBeTruthy();
+      await pressControl('Close');
+    }
+  });
+
+  test('"Show on map" selects a place that the chips hide', async () => {
+    await openMap();
+    await pressControl('Hotels', 'checkbox');
+    await openTab('Home');
+    await pressControl(/Start here/);
+    await pressControl('Show on map');
+
+    expect(await screen.findByRole('button', { name: BUCZYNIEC, expanded: true })).toBeTruthy();
+  });
+});
+
+describe('without tiles or a map', () => {
+  function createFailingMap(failingBaseLayers) {
+    return { MapView: createFakeMap({ failingBaseLayers }).MapView };
+  }
+
+  test('online it shows the detailed map and no banner', async () => {
+    await openMap({ connection: 'cellular' });
+
+    expect(await screen.findByTestId('map-detailed')).toBeTruthy();
+    expect(screen.queryByText(BANNER)).toBeNull();
+  });
+
+  test('downloaded tiles give the detailed map offline', async () => {
+    const { services, runtime } = await openMap({ connection: 'wifi' });
+    runtime.tilePack.download();
+    await waitFor(() => expect(runtime.tilePack.store.getState().status).toBe('downloaded'));
+    await act(async () => services.network.setConnection('offline'));
+
+    expect(screen.getByTestId('map-detailed')).toBeTruthy();
+  });
+
+  test('a pack that completes with 0 of 0 resources leaves the banner', async () => {
+    const { services, runtime } = await openMap({ connection: 'wifi' });
+    services.map.tilePack.setBehavior('empty');
+    runtime.tilePack.download();
+    await waitFor(async () => expect(await services.map.tilePack.getStatus()).not.toBeNull());
+    services.network.setConnection('offline');
+
+    expect(await screen.findByText(BANNER)).toBeTruthy();
+  });
+
+  test('a detailed map that fails gives way to the overview', async () => {
+    await openMap({ connection: 'wifi', map: createFailingMap(['detailed']) });
+
+    expect(await screen.findByTestId('map-overview')).toBeTruthy();
+  });
+
+  test.each([
+    ['a failed map', createFailingMap(['overview'])],
+    ['no token', { isAvailable: false, MapView: null, tilePack: null }],
+  ])('%s leaves the list alone', async (_name, map) => {
+    await openMap({ map });
+
+    expect(await screen.findByText(`${pois.length} places`)).toBeTruthy();
+    expect(screen.queryByRole('button', { name: 'Show map' })).toBeNull();
+  });
+});
+
+describe('location', () => {
+  const position = pois.find(({ id }) => id === 'katy-plane');
+
+  test('the button asks for permission and then shows the dot', async () => {
+    await openMap({ locationState: { position } });
+    expect(screen.queryByTestId('user-position', { includeHiddenElements: true })).toBeNull();
+    await pressControl('Show my position');
+
+    expect(
+      await screen.findByTestId('user-position', { includeHiddenElements: true }),
+    ).toBeTruthy();
+  });
+
+  test.each([
+    ['denied', "Steenke can't see your position"],
+    ['off', 'Location is switched off'],
+    ['approximate', 'Your position is only approximate'],
+  ])('when %s the button explains it and leads to settings', async (accessMode, title) => {
+    const { services } = await openMap({ locationState: { accessMode, position } });
+    await pressControl('Show my position');
+    await screen.findByText(title);
+    await pressControl('Open settings');
+
+    await waitFor(() => expect(services.linking.openSettings).toHaveBeenCalled());
+  });
+
+  test('far from the region the button gives the distance', async () => {
+    await openMap({ locationState: { position: { lat: 52.23, lon: 21.01 } } });
+    await pressControl('Show my position');
+
+    expect(await screen.findByText(/You are 150\skm from the canal region/)).toBeTruthy();
+  });
+
+  test('the list starts with the nearest place', async () => {
+    await openMap({ locationState: { accessMode: 'granted', position } });
+    await pressControl('Show list');
+    await screen.findByText(/nearest first/);
+
+    await waitFor(() => expect(getListedIds()[0]).toBe('katy-plane'));
+  });
+});
+
+test('the line of a trail can be switched off', async () => {
+  const { services } = await openMap();
+  const { navigation } = screen.UNSAFE_getByType(MapScreen).props;
+  navigation.navigate('Map', { trailId: 'elblag-buczyniec' });
+  await waitFor(() => expect(getMapProps(services).lines).toHaveLength(1));
+
+  fireEvent.press(await screen.findByRole('switch', { checked: true }));
+
+  await waitFor(() => expect(getMapProps(services).lines).toHaveLength(0));
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes the sheet before it leaves the map', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openMap();
+    await selectFromSearch('buczyniec', 'buczyniec-plane');
+    const pressBack = addListener.mock.lastCall[1];
+
+    expect(pressBack()).toBe(true);
+    await expectTextToDisappear('Details');
+    expect(pressBack()).toBe(false);
+  });
+}
