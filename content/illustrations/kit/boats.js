@@ -149,7 +149,7 @@ export function drawSailboat(scene, { color = COLORS.white, isMoored = false, ..
     svg.drawStroke('M1-8V-100', applyLight(scene, COLORS.concrete, -0.2), 1.2),
     isMoored ? rigging : sails,
     svg.drawPath('M-16-8L-14-13H10L19-8Z', applyLight(scene, COLORS.white, -0.3)),
-    svg.drawStroke('M-9-10.6h5m4 0h6', scene.palette.glass, 1.4),
+    svg.drawStroke('M-9-10.6h5m4 0h6', scene.palette.glass[0], 1.4),
     svg.drawPath('M-35-8L37-10Q32-2 27 1H-32Z', white),
     svg.drawPath('M-33-2.4H31L27 1H-32Z', applyLight(scene, COLORS.blue, -0.3)),
   ]);

@@ -13,7 +13,7 @@ const day = {
   ambient: '#ffffff',
   sunlight: '#fff3cf',
   shade: '#6672a8',
-  glass: '#2c4468',
+  glass: ['#24395c', '#4c76a0'],
 };
 
 export const PALETTES = {
@@ -47,7 +47,7 @@ export const PALETTES = {
     ambient: '#ffeed6',
     sunlight: '#ffc56b',
     shade: '#6c6398',
-    glass: '#3b3a58',
+    glass: ['#33344f', '#77697a'],
   },
   dusk: {
     sky: ['#1f2a66', '#8a5c9e', '#ffab78'],
@@ -60,10 +60,10 @@ export const PALETTES = {
     foliageLight: '#b08f8a',
     foliageShade: '#111c3e',
     conifer: '#213e58',
-    ambient: '#d9bcd2',
+    ambient: '#c4a6c4',
     sunlight: '#ffa877',
     shade: '#5a5c9c',
-    glass: '#ffd47a',
+    glass: ['#ffe58f', '#ffb030'],
     isNight: true,
   },
   autumn: {

@@ -61,7 +61,7 @@ export const drawTent = (scene, { color, ...sprite }) =>
     drawGroundShadow(scene, 150),
     svg.drawPath('M-40-100L70-92Q96-40 126-8L28 2Z', applyLight(scene, color, -0.5)),
     svg.drawPath('M-40-100Q-16-44 28 2L-108-2Q-66-44-40-100Z', applyLight(scene, color, 0.5)),
-    svg.drawPath('M-40-82Q-32-34-10 1L-70-1Q-48-34-40-82Z', scene.palette.glass),
+    svg.drawPath('M-40-82Q-32-34-10 1L-70-1Q-48-34-40-82Z', scene.palette.glass[0]),
     svg.drawStroke('M-138 4L-40-100V-108M70-99V-92L156-4', applyLight(scene, COLORS.plaster), 1.2),
   ]);
 

@@ -1,3 +1,4 @@
+import { interpolatePoint } from './clipping.js';
 import { COLORS } from './color.js';
 import * as svg from './svg.js';
 import * as space from './view.js';
@@ -11,9 +12,6 @@ const GABLE_PROFILES = {
   stepped: '1,0 1,0.3 0.76,0.3 0.76,0.53 0.53,0.53 0.53,0.76 0.3,0.76 0.3,0.98 0.11,0.98 0.11,1.14',
   curved: '1,0 1,0.2 0.8,0.27 0.66,0.42 0.6,0.62 0.44,0.67 0.38,0.9 0.3,1.03 0.16,1.11 0,1.14',
 };
-
-const interpolatePoint = (from, to, ratio) =>
-  from.map((value, axis) => value + (to[axis] - value) * ratio);
 
 /** `corners` are the left and right ends of the eaves, then the right and left ends of the ridge. */
 function drawSlope(view, corners, color) {

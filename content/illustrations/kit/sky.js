@@ -1,14 +1,15 @@
-import { createGlow, createGradient, drawClipped } from './scene.js';
+import { createGlow, createGradient, drawClipped, pickRandom } from './scene.js';
 import * as svg from './svg.js';
 
 const CLOUD_OUTLINES = [
   'M-150 0C-146-14-122-20-106-15C-106-42-72-54-52-40C-50-92 24-104 40-54C62-68 94-54 94-28C116-34 134-22 136-11C152-12 168-8 174 0Z',
   'M-190 0C-176-12-150-14-134-11C-128-34-98-40-82-28C-74-64-22-70-6-40C14-54 46-46 52-24C74-32 100-26 108-12C140-16 176-10 196 0Z',
+  'M-170 0C-168-18-146-28-126-22C-132-56-96-74-72-58C-76-104-14-128 8-86C34-104 72-86 66-54C96-66 124-46 118-22C144-28 168-16 172 0Z',
 ];
 
-function drawCloud(scene, [x, y, size], index) {
+function drawCloud(scene, [x, y, size]) {
   const { cloud } = scene.palette;
-  const outline = CLOUD_OUTLINES[index % CLOUD_OUTLINES.length];
+  const outline = pickRandom(scene.random, CLOUD_OUTLINES);
   const underside = 'M-200 0C-120-26-70-4-40-20C-10-36 20-10 50-18C90-26 130-6 200-8V0Z';
   return svg.drawSprite({ x, y, size, isFlipped: x > 600 }, [
     svg.drawPath(outline, createGradient(scene, [cloud[0], ...cloud]), 0.95),
@@ -39,7 +40,7 @@ export function drawSky(scene, clouds = '170,300,80 960,230,115 620,120,55') {
       const y = horizon * random(0.45, 0.88);
       return svg.drawEllipse(random(0, 1200), y, random(110, 260), 5, palette.cloud[0], 0.3);
     }),
-    svg.parsePoints(clouds).map((cloud, index) => drawCloud(scene, cloud, index)),
+    svg.parsePoints(clouds).map((cloud) => drawCloud(scene, cloud)),
   ];
 }
 

@@ -23,7 +23,7 @@ export function createDocument(width, height, children) {
 /** Parses the SVG `points` syntax: '0,0 4,2' gives [[0, 0], [4, 2]]. */
 export const parsePoints = (text) => text.split(' ').map((point) => point.split(',').map(Number));
 
-export const createPolygonPath = (points) => `M${formatPoints(points)}Z`;
+export const createPolygonPath = (points) => (points.length ? `M${formatPoints(points)}Z` : '');
 
 export const drawPath = (d, fill, opacity) =>
   createElement('path', { d, fill, 'fill-opacity': opacity });

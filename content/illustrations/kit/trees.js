@@ -29,8 +29,23 @@ function drawLeafMass(random, [x, y, radiusX, radiusY], color) {
   return svg.drawPath(`M${points[0].join(' ')}${arcs.join('')}Z`, color);
 }
 
+/** Scatters single leaves over a mass; those nearer to the sun take the lighter tones. */
+function drawLeaves({ random, sunSide }, [x, y, radiusX, radiusY], tones) {
+  return svg.mapRange(64, () => {
+    const [angle, distance] = [random(0, 2 * Math.PI), Math.sqrt(random()) * 1.08];
+    const [across, down] = [Math.cos(angle) * distance, Math.sin(angle) * distance];
+    const exposure = Math.round(1.5 + (across * sunSide - down) * 1.1);
+    const tone = tones[Math.max(0, Math.min(3, exposure))];
+    const leaf = { x: x + across * radiusX, y: y + down * radiusY, rotation: random(-60, 60) };
+    return svg.drawSprite(
+      { ...leaf, size: 50 + radiusX * 1.6 },
+      svg.drawPath('M-2.4 0Q0-2.2 2.4 0Q0 2.2-2.4 0Z', tone),
+    );
+  });
+}
+
 /** `masses` lists 'x,y,radiusX,radiusY'. Each is lit from the scene's sun side. */
-function drawCrown(scene, masses, tones) {
+function drawCrown(scene, masses, tones, isDetailed) {
   const { random, sunSide } = scene;
   const ellipses = svg.parsePoints(masses);
   const drawTone = ([x, y, radiusX, radiusY], tone, offset, ratio) => {
@@ -42,13 +57,12 @@ function drawCrown(scene, masses, tones) {
     ellipses.map((ellipse) => [
       drawTone(ellipse, tones[1], 0.16, 0.84),
       ellipse[0] * sunSide > -12 && drawTone(ellipse, tones[2], 0.36, 0.52),
-      svg.mapRange(4, () => {
-        const x = ellipse[0] + ellipse[2] * random(-0.2, 0.8) * sunSide;
-        return svg.drawEllipse(x, ellipse[1] - ellipse[3] * random(0, 0.8), 1.4, 0.8, tones[3]);
-      }),
+      isDetailed && drawLeaves(scene, ellipse, tones),
     ]),
   ];
 }
+
+const SPECIES_DEFAULTS = { bark: '#4d382f', shadowRadius: 30, minDetailSize: 230 };
 
 const SPECIES = {
   oak: {
@@ -66,6 +80,7 @@ const SPECIES = {
   birch: {
     trunk: 'M-2 0Q0-30-1-70H1Q3-30 2 0Z',
     bark: COLORS.plaster,
+    barkMarks: 'M-1.4-4h1.6M0.6-10h1.2M-0.9-16h1.4M0.8-23h1M-0.6-29h1.3M0.4-37h1M-0.6-46h1',
     masses: '1,-86,10,13 -10,-70,10,13 11,-66,10,14 -13,-49,9,12 13,-44,8,11',
   },
   pine: {
@@ -74,7 +89,13 @@ const SPECIES = {
     masses: '0,-93,11,6 -10,-82,11,5 9,-84,10,5 12,-72,9,4 -8,-66,6,3',
     isEvergreen: true,
   },
-  bush: { trunk: '', masses: '0,-56,50,42 -52,-30,42,29 52,-28,44,27 4,-24,46,24' },
+  spruce: { trunk: 'M-2 0V-12H2V0Z', isEvergreen: true },
+  bush: {
+    shadowRadius: 100,
+    minDetailSize: 85,
+    trunk: '',
+    masses: '0,-56,50,42 -52,-30,42,29 52,-28,44,27 4,-24,46,24',
+  },
 };
 
 function drawSpruce(scene, tones) {
@@ -90,18 +111,20 @@ function drawSpruce(scene, tones) {
   });
 }
 
-/** `kind` is 'spruce' or a key of SPECIES. `haze` (0 to 1) fades a distant tree. */
+/** `kind` is a key of SPECIES. `haze` (0 to 1) fades a distant tree. */
 export function drawTree(scene, { kind = 'oak', haze = 0, hasShadow = true, ...sprite }) {
   const { palette, random, sunSide } = scene;
-  const species = SPECIES[kind] ?? { trunk: 'M-2 0V-12H2V0Z', isEvergreen: true };
+  const species = { ...SPECIES_DEFAULTS, ...SPECIES[kind] };
   const color = species.isEvergreen ? palette.conifer : pickRandom(random, palette.foliage);
   const tones = getFoliageTones(scene, color, haze);
-  const bark = mixColors(applyLight(scene, species.bark ?? '#4d382f'), palette.haze, haze);
-  const shadowRadius = kind === 'bush' ? 100 : 30;
+  const bark = mixColors(applyLight(scene, species.bark), palette.haze, haze);
+  const isDetailed = sprite.size >= species.minDetailSize;
   return svg.drawSprite(sprite, [
-    hasShadow && svg.drawEllipse(-sunSide * 14, 0, shadowRadius, 4, palette.foliageShade, 0.22),
+    hasShadow &&
+      svg.drawEllipse(-sunSide * 14, 0, species.shadowRadius, 4, palette.foliageShade, 0.22),
     svg.drawPath(species.trunk, bark),
-    species.masses ? drawCrown(scene, species.masses, tones) : drawSpruce(scene, tones),
+    species.barkMarks && svg.drawStroke(species.barkMarks, tones[0], 0.6),
+    species.masses ? drawCrown(scene, species.masses, tones, isDetailed) : drawSpruce(scene, tones),
   ]);
 }
 

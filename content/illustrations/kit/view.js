@@ -1,3 +1,4 @@
+import { clipToCanvas } from './clipping.js';
 import { applyLight } from './color.js';
 import * as svg from './svg.js';
 
@@ -64,7 +65,8 @@ function projectPoints(view, points) {
   return list.map((point) => projectPoint(view, point));
 }
 
-export const projectOutline = (view, points) => svg.createPolygonPath(projectPoints(view, points));
+export const projectOutline = (view, points) =>
+  svg.createPolygonPath(clipToCanvas(projectPoints(view, points)));
 
 /** Returns the unit normal by Newell's method; `points` run anticlockwise seen from outside. */
 function getNormal(view, points) {

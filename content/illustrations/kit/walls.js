@@ -1,4 +1,4 @@
-import { applyLight, COLORS, mixColors } from './color.js';
+import { applyLight, COLORS } from './color.js';
 import { createGradient, createRandom } from './scene.js';
 import * as svg from './svg.js';
 import * as space from './view.js';
@@ -29,7 +29,7 @@ export function drawOpening(view, opening, lightness = 0) {
     height: height + margin * 2,
   };
   const frameColor = applyLight(scene, frame, lightness);
-  const glass = [scene.palette.glass, mixColors(scene.palette.glass, scene.palette.sky[1], 0.35)];
+  const { glass } = scene.palette;
   const fill = color ? applyLight(scene, color, lightness) : createGradient(scene, glass);
   const bar = Math.min(width * 0.07, 0.12);
   const drawOutline = (points, paint) => svg.drawPath(space.projectOutline(view, points), paint);

@@ -1,4 +1,4 @@
-import { applyLight, mixColors } from './color.js';
+import { applyLight, COLORS, mixColors } from './color.js';
 import { createGradient, drawClipped } from './scene.js';
 import * as svg from './svg.js';
 
@@ -45,6 +45,16 @@ export function drawWater(
     svg.drawRect(0, y, 1200, 900 - y, createGradient(scene, water, [0.36, 0.66, 0.94])),
     drawRipples(scene, y),
   ]);
+}
+
+/** Draws water within `outline`, sunk below a low earth bank. */
+export function drawPool(scene, water) {
+  const bankColor = mixColors(scene.palette.grass[1], scene.palette.foliageShade, 0.4);
+  return [
+    svg.drawSprite({ x: 0, y: -9 }, svg.drawPath(water.outline, bankColor)),
+    svg.drawSprite({ x: 0, y: -3 }, svg.drawPath(water.outline, applyLight(scene, COLORS.sand))),
+    drawWater(scene, water),
+  ];
 }
 
 /** Draws `shore`, whose base is at `y`, and the lake below it with both reflections. */

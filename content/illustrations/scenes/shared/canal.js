@@ -11,7 +11,7 @@ export const canal = kit.defineScene({ palette: 'day', horizon: 440, sun: [700, 
   return [
     kit.drawSky(scene, '760,250,70'),
     kit.drawMeadow(scene, {}),
-    kit.drawWater(scene, { outline, reflection: kit.drawShip(kit.mirrorView(shipView)) }),
+    kit.drawPool(scene, { outline, reflection: kit.drawShip(kit.mirrorView(shipView)) }),
     kit.drawForest(scene, { y: 462, size: 70, haze: 0.55 }),
     drawBanks(view),
     kit.drawWake(shipView),

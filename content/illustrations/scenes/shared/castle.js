@@ -57,7 +57,7 @@ export const castle = kit.defineScene(
       forest,
       kit.drawMeadow(scene, { y: 605 }),
       drawCastle(view),
-      kit.drawWater(scene, {
+      kit.drawPool(scene, {
         y: 640,
         outline: 'M0 650Q400 676 700 654T1200 646V900H0Z',
         reflection: [kit.mirrorLayers(630, forest), drawCastle(kit.mirrorView(view, -1))],

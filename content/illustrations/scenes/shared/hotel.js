@@ -44,7 +44,7 @@ export const hotel = kit.defineScene(
       kit.drawForest(scene, { y: 612, right: 900, size: 180, haze: 0.2 }),
       kit.drawMeadow(scene, { y: 606 }),
       drawHotel(view),
-      kit.drawWater(scene, {
+      kit.drawPool(scene, {
         y: 660,
         outline: 'M0 690Q600 660 1200 676V900H0Z',
         reflection: drawHotel(kit.mirrorView(view, -1)),

@@ -2,31 +2,6 @@ import * as kit from '../../kit/index.js';
 
 const { COLORS, ROUND_PORTAL } = kit;
 
-function drawRailcar(view) {
-  const body = { y: -1.4, width: 26, depth: 2.8 };
-  return [
-    [2, 4, 21, 23].map((x) =>
-      kit.drawWheel(kit.moveView(view, { x, y: -1, z: 0.5 }), { radius: 0.45 }),
-    ),
-    kit.drawBlock(view, { ...body, z: 0.6, height: 1.2, color: COLORS.red, bands: [0.8] }),
-    kit.drawBlock(view, {
-      ...body,
-      z: 1.8,
-      height: 1.7,
-      color: COLORS.white,
-      windows: { spacing: 2.4, width: 2, height: 1.1, frame: COLORS.steel },
-      roof: { height: 0.5, hip: 0.8, color: COLORS.concrete },
-    }),
-    [-0.9, 0.9].map((y) =>
-      kit.drawPanel(
-        kit.moveView(view, { y, yaw: 90 }),
-        kit.createArc(0, 1.05, 0.18),
-        COLORS.yellow,
-      ),
-    ),
-  ];
-}
-
 export const station = kit.defineScene(
   { palette: 'day', horizon: 530, sun: [1000, 160] },
   (scene) => {
@@ -82,7 +57,7 @@ export const station = kit.defineScene(
           hasBackpack: true,
         }),
       ),
-      drawRailcar(view),
+      kit.drawRailcar(view),
       kit.drawFlowers(scene, { left: 600 }),
     ];
   },

@@ -3,7 +3,7 @@ import * as kit from '../../kit/index.js';
 const { COLORS } = kit;
 
 export const wetland = kit.defineScene(
-  { palette: 'morning', horizon: 440, sun: [330, 330] },
+  { palette: 'autumn', horizon: 440, sun: [330, 330] },
   (scene) => {
     const shore = [
       kit.drawForest(scene, { y: 462, size: 60, haze: 0.6 }),
