@@ -49,5 +49,5 @@ export async function typeIntoField(label, text) {
 
 /** Waits until no element with this text is shown. */
 export function expectTextToDisappear(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
