@@ -1,11 +1,9 @@
-/** Records what was shared, and passes it to `onShare`. */
-export function createFakeSharing(onShare) {
+/** Records what is shared: `{ text }`, or `{ fileName, mimeType, text }`. */
+export function createFakeSharing() {
   const sharedItems = [];
-
-  async function shareItem(item) {
-    sharedItems.push(item);
-    onShare?.(item);
-  }
-
-  return { sharedItems, shareText: (text) => shareItem({ text }) };
+  return {
+    sharedItems,
+    shareText: async (text) => void sharedItems.push({ text }),
+    shareFile: async (file) => void sharedItems.push(file),
+  };
 }

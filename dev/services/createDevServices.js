@@ -12,7 +12,7 @@ import { createBrowserFileSystem } from '../fakes/fileSystemBrowser.js';
 import { createFakeLocation } from '../fakes/location.js';
 import { createFakeMap } from '../fakes/map/fakeMap.js';
 import { createFakeNetwork } from '../fakes/network.js';
-import { createFakeSharing } from '../fakes/sharing.js';
+import { browserSharing } from '../fakes/sharingBrowser.js';
 import { DEV_POSITIONS } from '../panel/devPositions.js';
 import { createDevBundledContent } from './devBundledContent.js';
 
@@ -47,7 +47,7 @@ async function createBrowserServices() {
       openSettings: async () =>
         showToast({ message: 'Change the permission in the developer panel.', tone: 'accent' }),
     },
-    sharing: createFakeSharing(({ text }) => showToast({ message: text, tone: 'accent' })),
+    sharing: browserSharing,
   };
 }
 

@@ -10,7 +10,7 @@ import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { useShareText } from '../../shared/links/useShareText.js';
+import { useSharing } from '../../shared/links/useSharing.js';
 import { formatCoordinates } from '../../shared/utils/geo.js';
 import { useCategoryTextColor } from '../hooks/useCategoryTextColor.js';
 import { NearbyPois } from './NearbyPois.js';
@@ -21,7 +21,7 @@ import { PoiRoutes } from './PoiRoutes.js';
 function SharePoiButton({ poi }) {
   const { t } = useTranslation('pois');
   const { localize } = useLocale();
-  const shareText = useShareText();
+  const { shareText } = useSharing();
   const coordinates = formatCoordinates(poi);
   const lines = [
     localize(poi, 'title'),
