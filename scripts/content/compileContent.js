@@ -9,6 +9,7 @@ import {
   questSchema,
   trailSchema,
 } from '../../src/content/contentSchema.js';
+import { SCENES } from '../media/illustrations.js';
 import { addMediaKeys } from '../media/mediaKeys.js';
 import { ContentError } from './ContentError.js';
 import { createOverview, readGeometry } from './geometry.js';
@@ -60,6 +61,7 @@ function listIds(sources) {
     municipalities: listItemIds(sources.municipalities),
     pois: sources.pois.map(({ id }) => id),
     trails: sources.trails.map(({ id }) => id),
+    scenes: Object.keys(SCENES),
   };
 }
 

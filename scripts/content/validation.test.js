@@ -25,6 +25,7 @@ const INVALID_POIS = [
   ['a decimal comma', { lat: '53,8' }, 'lat', /Decimal comma.*Write 53.8/],
   ['a number with a unit', { accuracy_m: '30 m' }, 'accuracy_m', /without quotes or a unit/],
   ['a misspelt field', { adress: 'Wodna 1' }, 'adress', /Unknown field. Did you mean "address"/],
+  ['an unknown scene', { artwork: 'castel' }, 'artwork', /no illustration "castel"/],
   ['a derived field', { photo_keys: [] }, 'photo_keys', /^Unknown field.$/],
   ['"yes" as a boolean', { is_approximate: 'yes' }, 'is_approximate', /true or false/],
   ['a number in place of a text', { phone: 48550000000 }, 'phone', /in quotes/],
