@@ -140,13 +140,13 @@ export function drawSailboat(scene, { color = COLORS.white, isMoored = false, ..
     svg.drawPath('M3-88Q30-48 33-12Q18-18 5-14Q11-50 3-88Z', applyLight(scene, color, -0.1)),
   ];
   const rigging = [
-    svg.drawStroke('M-34-8L1-99L35-10M-7-55H9', white, 0.4, 0.8),
+    svg.drawStroke('M-34-8L1-99L35-10M-7-55H9', applyLight(scene, COLORS.slate), 0.3, 0.8),
     svg.drawStroke('M0-19H-26', applyLight(scene, color), 3.4),
   ];
   return svg.drawSprite(sprite, [
     svg.drawPath('M-32 0H28L22 7H-28Z', white, 0.3),
     !isMoored && svg.drawPath('M-30 12H28L2 62Z', white, 0.14),
-    svg.drawStroke('M1-8V-100', applyLight(scene, COLORS.concrete, -0.2), 1.2),
+    svg.drawStroke('M1-8V-100', applyLight(scene, COLORS.slate), 1.1),
     isMoored ? rigging : sails,
     svg.drawPath('M-16-8L-14-13H10L19-8Z', applyLight(scene, COLORS.white, -0.3)),
     svg.drawStroke('M-9-10.6h5m4 0h6', scene.palette.glass[0], 1.4),

@@ -18,7 +18,7 @@ export function drawWheel(view, { radius, color = COLORS.steel, spokeCount = 8 }
 }
 
 /** Draws the 8 m water wheel, with its axle at the view's origin and along y. */
-export function drawWaterWheel(view) {
+function drawWaterWheel(view) {
   const buckets = svg.mapRange(28, (index) => {
     const bucket = space.moveView(view, { pitch: (360 * index) / 28 });
     return space.drawPanel(

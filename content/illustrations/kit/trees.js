@@ -112,7 +112,7 @@ function drawSpruce(scene, tones) {
 }
 
 /** `kind` is a key of SPECIES. `haze` (0 to 1) fades a distant tree. */
-export function drawTree(scene, { kind = 'oak', haze = 0, hasShadow = true, ...sprite }) {
+function drawTree(scene, { kind = 'oak', haze = 0, hasShadow = true, ...sprite }) {
   const { palette, random, sunSide } = scene;
   const species = { ...SPECIES_DEFAULTS, ...SPECIES[kind] };
   const color = species.isEvergreen ? palette.conifer : pickRandom(random, palette.foliage);

@@ -47,7 +47,7 @@ function getScale(view, point) {
   return FOCAL_LENGTH / Math.max(distance, -view.eye[1] / MAX_MAGNIFICATION);
 }
 
-export function projectPoint(view, point) {
+function projectPoint(view, point) {
   const [x, , z] = view.transform(point);
   const scale = getScale(view, point);
   return [CENTER_X + (x - view.eye[0]) * scale, view.scene.horizon - (z - view.eye[2]) * scale];

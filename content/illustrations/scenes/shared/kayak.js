@@ -14,7 +14,7 @@ export const kayak = kit.defineScene(
       kit.drawSky(scene, '400,150,60 860,110,70'),
       kit.drawLake(scene, 442, shore),
       kit.drawMist(scene, { y: 440, height: 90, opacity: 0.45 }),
-      kit.drawKayak(scene, { x: 820, y: 500, size: 76, color: COLORS.yellow }),
+      kit.drawKayak(scene, { x: 900, y: 490, size: 76, color: COLORS.yellow }),
       kit.drawKayak(scene, { x: 560, y: 640, size: 215 }),
       kit.drawLilies(scene, { x: 800, y: 810, count: 20, spread: 220 }),
       kit.drawReeds(scene, { left: -10, right: 190, size: 280 }),

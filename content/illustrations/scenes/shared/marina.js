@@ -3,36 +3,38 @@ import * as kit from '../../kit/index.js';
 const { COLORS } = kit;
 
 export const marina = kit.defineScene(
-  { palette: 'dusk', horizon: 470, sun: [330, 380] },
+  { palette: 'morning', horizon: 450, sun: [190, 250] },
   (scene) => {
-    const view = kit.createView(scene, { x: 640, y: 760, scale: 62, yaw: -4 });
-    const clubhouse = kit.createView(scene, { x: 680, y: 508, scale: 11, yaw: 12 });
+    const view = kit.createView(scene, { x: 600, y: 700, scale: 52, yaw: -3 });
+    const clubhouse = kit.createView(scene, { x: 580, y: 490, scale: 13, yaw: -16 });
     const shore = [
-      kit.drawHills(scene, { y: 500 }),
-      kit.drawForest(scene, { y: 512, left: 520, size: 150, haze: 0.2 }),
-      kit.drawCottage(clubhouse, {}),
+      kit.drawHills(scene, { y: 480 }),
+      kit.drawForest(scene, { y: 492, left: 380, size: 140, haze: 0.2 }),
+      kit.drawCottage(clubhouse, { color: COLORS.brick }),
     ];
     const berths = kit.parsePoints(
-      '590,560,170 900,566,180 520,604,250 950,620,290 420,690,400 1040,740,470',
+      '550,540,170 770,546,180 490,590,270 810,604,290 380,690,430 850,720,480',
     );
     const colors = [COLORS.blue, COLORS.red, COLORS.yellow];
+    const yachts = berths.map(([x, y, size], index) => {
+      const isMoored = index !== 2 && index !== 5;
+      return kit.drawSailboat(scene, {
+        x,
+        y,
+        size,
+        isMoored,
+        isFlipped: x > 700,
+        color: colors[(index + 2) % 3],
+      });
+    });
     return [
-      kit.drawSky(scene, '190,250,90 820,200,110'),
-      kit.drawLake(scene, 512, shore),
-      kit.drawSailboat(scene, { x: 160, y: 540, size: 110 }),
-      kit.drawJetty(view, { x: -1.2, y: -9, width: 2.6, depth: 150 }),
-      berths.map(([x, y, size], index) =>
-        kit.drawSailboat(scene, {
-          x,
-          y,
-          size,
-          isMoored: true,
-          isFlipped: x > 700,
-          color: colors[index % 3],
-        }),
-      ),
-      kit.drawPerson(scene, { ...kit.projectSprite(view, [0, 6, 0.75], 1.75), pose: 'walk' }),
-      kit.drawSwans(scene, '190,810,50'),
+      kit.drawSky(scene, '420,170,80 1020,200,100'),
+      kit.drawLake(scene, 492, shore),
+      kit.drawSailboat(scene, { x: 130, y: 530, size: 110, color: COLORS.yellow }),
+      kit.drawJetty(view, { x: -0.8, y: -15, width: 1.8, depth: 160 }),
+      yachts,
+      kit.drawPerson(scene, { ...kit.projectSprite(view, [0, 2, 0.75], 1.75), color: COLORS.red }),
+      kit.drawSwans(scene, '220,810,56'),
     ];
   },
 );

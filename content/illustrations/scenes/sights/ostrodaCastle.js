@@ -17,10 +17,9 @@ export const ostrodaCastle = kit.defineScene(
       kit.drawShadow(view, { width: 34, depth: 26, height: 4 }),
       kit.drawBlock(view, {
         ...wing,
-        y: 10,
         width: 10,
-        depth: 18,
-        roof: { height: 6.5, isGableInFront: true },
+        depth: 28,
+        roof: { height: 6.5, hip: 5, isGableInFront: true },
       }),
       kit.drawBlock(view, {
         ...wing,

@@ -3,7 +3,7 @@ import * as kit from '../../kit/index.js';
 const { COLORS, LANCET_WINDOWS } = kit;
 
 export const dobrzyckiCanal = kit.defineScene(
-  { palette: 'morning', horizon: 480, sun: [430, 200] },
+  { palette: 'day', horizon: 480, sun: [430, 200] },
   (scene) => {
     const view = kit.createView(scene, { x: 370, y: 600, scale: 26 });
     const village = kit.createView(scene, { x: 800, y: 505, scale: 11, yaw: -24 });
@@ -23,7 +23,7 @@ export const dobrzyckiCanal = kit.defineScene(
       kit.drawLake(
         scene,
         520,
-        kit.drawForest(scene, { y: 522, size: 130, haze: 0.45 }),
+        kit.drawForest(scene, { y: 522, size: 70, haze: 0.35 }),
         drawBridge(kit.mirrorView(view)),
       ),
       kit.drawBlock(village, {
@@ -44,12 +44,12 @@ export const dobrzyckiCanal = kit.defineScene(
       drawBridge(view),
       kit.drawMeadow(scene, {
         outline:
-          'M0 470H370Q420 540 470 604Q340 700 90 900H0ZM1200 480L836 464Q790 540 740 604Q880 700 1120 900H1200Z',
+          'M0 480L372 462Q390 560 450 604Q340 700 90 900H0ZM1200 480L836 464Q820 560 760 604Q880 700 1120 900H1200Z',
       }),
       kit.drawPeople(scene, '560,460,48 590,460,34'),
       kit.drawTrees(scene, 'oak', '190,620,400'),
       kit.drawTrees(scene, 'bush', '400,620,60 820,630,56 1080,640,90'),
-      kit.drawKayak(scene, { x: 600, y: 720, size: 105, color: COLORS.yellow }),
+      kit.drawKayak(scene, { x: 600, y: 790, size: 105, color: COLORS.yellow }),
       kit.drawReeds(scene, { left: 40, right: 240 }),
       kit.drawReeds(scene, { left: 900, right: 1080, y: 840, size: 160 }),
     ];

@@ -30,8 +30,8 @@ export const stareJablonkiTunnel = kit.defineScene(
       drawPortal(view),
       kit.drawTrees(scene, 'bush', '320,700,80 890,704,86 220,560,50 960,520,44'),
       kit.drawTrees(scene, 'birch', '100,740,430 1110,740,400'),
-      kit.drawKayak(scene, { x: 590, y: 730, size: 100 }),
-      kit.drawLilies(scene, { x: 280, y: 840 }),
+      kit.drawKayak(scene, { x: 480, y: 780, size: 100 }),
+      kit.drawLilies(scene, { x: 820, y: 830 }),
     ];
   },
 );
