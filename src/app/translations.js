@@ -1,3 +1,5 @@
+import cruisesEn from '../cruises/locales/en.json';
+import cruisesPl from '../cruises/locales/pl.json';
 import favouritesEn from '../favourites/locales/en.json';
 import favouritesPl from '../favourites/locales/pl.json';
 import homeEn from '../home/locales/en.json';
@@ -12,6 +14,8 @@ import settingsEn from '../settings/locales/en.json';
 import settingsPl from '../settings/locales/pl.json';
 import commonEn from '../shared/i18n/locales/en.json';
 import commonPl from '../shared/i18n/locales/pl.json';
+import trailsEn from '../trails/locales/en.json';
+import trailsPl from '../trails/locales/pl.json';
 import appEn from './locales/en.json';
 import appPl from './locales/pl.json';
 
@@ -19,10 +23,12 @@ import appPl from './locales/pl.json';
 export const TRANSLATIONS = {
   app: { en: appEn, pl: appPl },
   common: { en: commonEn, pl: commonPl },
+  cruises: { en: cruisesEn, pl: cruisesPl },
   favourites: { en: favouritesEn, pl: favouritesPl },
   home: { en: homeEn, pl: homePl },
   mediaPack: { en: mediaPackEn, pl: mediaPackPl },
   map: { en: mapEn, pl: mapPl },
   pois: { en: poisEn, pl: poisPl },
   settings: { en: settingsEn, pl: settingsPl },
+  trails: { en: trailsEn, pl: trailsPl },
 };

@@ -1,14 +1,24 @@
 import { uniq } from 'es-toolkit/array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../shared/components/Text.js';
+import { Touchable } from '../shared/components/Touchable.js';
 import { formatWebsite } from '../shared/links/links.js';
 
-/** Names the sites and data sets that a record's facts come from. */
+/** A source is an address, or a site or data set followed by a comma and details. */
+function getSourceName(source) {
+  return formatWebsite(source).split(',')[0];
+}
+
+/** Names the sites and data sets that a record's facts come from; a tap shows a long list whole. */
 export function SourceList({ sources }) {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <Text variant="caption" color="muted">
-      {t('sources', { sources: uniq(sources.map(formatWebsite)).join(', ') })}
-    </Text>
+    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      <Text variant="caption" color="muted" numberOfLines={isExpanded ? undefined : 2}>
+        {t('sources', { sources: uniq(sources.map(getSourceName)).join(', ') })}
+      </Text>
+    </Touchable>
   );
 }

@@ -16,13 +16,20 @@ const POI_SUMMARY_FIELDS = [
   'type_pl',
   'type_en',
   'locality',
+  'address',
   'lat',
   'lon',
   'is_approximate',
   'artwork',
 ];
 
-const ROUTE_DETAIL_FIELDS = ['geometry', 'waypoints', 'level_profile', 'route_narrations'];
+const ROUTE_DETAIL_FIELDS = [
+  'geometry',
+  'waypoints',
+  'level_profile',
+  'route_narrations',
+  'sources',
+];
 
 function getObjectIds(items) {
   return items.map((item) => item.object_id);

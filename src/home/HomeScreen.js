@@ -6,9 +6,12 @@ import { Text } from '../shared/components/Text.js';
 import { useLocale } from '../shared/i18n/useLocale.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { getCanalDate } from '../shared/utils/time.js';
+import { CruisesTile } from './components/CruisesTile.js';
 import { FavouritesCard } from './components/FavouritesCard.js';
 import { HomeHeader } from './components/HomeHeader.js';
+import { MapPreview } from './components/MapPreview.js';
 import { StartHereCard } from './components/StartHereCard.js';
+import { TrailsTile } from './components/TrailsTile.js';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -16,8 +19,12 @@ export function HomeScreen() {
   const publishedDate = getCanalDate(Date.parse(useCatalog().meta.published_at));
   return (
     <Screen header={<HomeHeader />}>
+      <MapPreview />
       <StartHereCard />
-      <View style={styles.tiles}></View>
+      <View style={styles.tiles}>
+        <TrailsTile />
+        <CruisesTile />
+      </View>
       <FavouritesCard />
       <Text variant="caption" color="muted" style={styles.updated}>
         {t('updated', { date: formatDate(publishedDate) })}

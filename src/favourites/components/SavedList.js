@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { keyBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { usePoiSummaries } from '../../content/useContent.js';
+import { CardList } from '../../shared/components/CardList.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
-import { spacing } from '../../shared/theme/tokens.js';
 import { useNotes } from '../hooks/useNotes.js';
 import { SavedRow } from './SavedRow.js';
 
@@ -31,22 +30,19 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
     ? rows.filter((row) => poisQuery.data.has(row.object_id))
     : rows;
   return (
-    <FlashList
-      data={visibleRows}
-      keyExtractor={(row) => row.object_id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      renderItem={({ item }) => (
+    <CardList
+      items={visibleRows}
+      getKey={(row) => row.object_id}
+      renderCard={(row) => (
         // The key resets the swipe offset when the list recycles this view.
-        <View key={item.object_id} style={styles.item}>
-          <SavedRow
-            row={item}
-            poi={poisQuery.data.get(item.object_id)}
-            note={notesByPoiId[item.object_id]}
-            deleteLabel={deleteLabel}
-            onDelete={onDelete}
-          />
-        </View>
+        <SavedRow
+          key={row.object_id}
+          row={row}
+          poi={poisQuery.data.get(row.object_id)}
+          note={notesByPoiId[row.object_id]}
+          deleteLabel={deleteLabel}
+          onDelete={onDelete}
+        />
       )}
     />
   );
@@ -54,6 +50,4 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
-  list: { paddingHorizontal: spacing.page },
-  item: { paddingBottom: spacing.gap },
 });

@@ -1,0 +1,59 @@
+import { orderBy } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePoiSummaries, useSummaries } from '../content/useContent.js';
+import { CardList } from '../shared/components/CardList.js';
+import { EmptyState } from '../shared/components/EmptyState.js';
+import { QueryState } from '../shared/components/QueryState.js';
+import { Screen } from '../shared/components/Screen.js';
+import { LargeHeader } from '../shared/components/ScreenHeader.js';
+import { Text } from '../shared/components/Text.js';
+import { spacing } from '../shared/theme/tokens.js';
+import { CruiseCard } from './components/CruiseCard.js';
+import { OperatorCard } from './components/OperatorCard.js';
+import { SeasonBadge } from './components/SeasonBadge.js';
+
+function CruiseList({ cruises }) {
+  const { t } = useTranslation('cruises');
+  const portsById = usePoiSummaries(cruises.map((cruise) => cruise.port_object_ids[0])).data;
+  const orderedCruises = orderBy(cruises, [(cruise) => cruise.duration_min ?? 0], ['desc']);
+  const [mainCruise] = orderedCruises;
+
+  if (!mainCruise) {
+    return <EmptyState icon="boat-outline" title={t('empty.title')} message={t('empty.message')} />;
+  }
+  return (
+    <CardList
+      items={orderedCruises}
+      renderCard={(cruise) => (
+        <CruiseCard cruise={cruise} port={portsById?.get(cruise.port_object_ids[0])} />
+      )}
+      ListHeaderComponent={
+        <View style={styles.introduction}>
+          <Text color="muted">{t('introduction')}</Text>
+          <SeasonBadge cruise={mainCruise} />
+        </View>
+      }
+      ListFooterComponent={<OperatorCard cruise={mainCruise} style={styles.operator} />}
+    />
+  );
+}
+
+export function CruisesScreen() {
+  const { t } = useTranslation('cruises');
+  const cruisesQuery = useSummaries('cruises');
+  return (
+    <Screen isScrollable={false} header={<LargeHeader title={t('title')} />}>
+      {cruisesQuery.data ? (
+        <CruiseList cruises={cruisesQuery.data} />
+      ) : (
+        <QueryState query={cruisesQuery} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm, paddingBottom: spacing.page },
+  operator: { marginTop: spacing.gap },
+});

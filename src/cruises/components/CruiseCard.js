@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../../content/Artwork.js';
+import { Badge } from '../../shared/components/Badge.js';
+import { Card } from '../../shared/components/Card.js';
+import { Icon } from '../../shared/components/Icon.js';
+import { Text } from '../../shared/components/Text.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { spacing } from '../../shared/theme/tokens.js';
+import { formatSeason, getSeasonYear } from '../utils/season.js';
+
+function Fact({ icon, text }) {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={16} color="muted" />
+      <Text variant="caption" color="muted" style={styles.factText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** `port` is the summary of the place where passengers board, once it has loaded. */
+export function CruiseCard({ cruise, port }) {
+  const { t } = useTranslation('cruises');
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const tripType = t(cruise.is_round_trip ? 'roundTrip' : 'oneWay');
+  return (
+    <Card isFlush onPress={() => navigation.navigate('Cruise', { id: cruise.id })}>
+      <View style={styles.header}>
+        <Artwork name={cruise.artwork} style={StyleSheet.absoluteFill} />
+        {cruise.duration_min && (
+          <Badge
+            tone="overlay"
+            icon="time-outline"
+            label={locale.formatDuration(cruise.duration_min)}
+          />
+        )}
+      </View>
+      <View style={styles.text}>
+        <Text variant="heading">{locale.localize(cruise, 'title')}</Text>
+        <Fact
+          icon="boat-outline"
+          text={port ? `${t('departsFrom', { locality: port.locality })} · ${tripType}` : tripType}
+        />
+        <Fact
+          icon="calendar-outline"
+          text={t('season.dates', {
+            dates: formatSeason(cruise, locale),
+            year: getSeasonYear(cruise),
+          })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { aspectRatio: 16 / 7, justifyContent: 'flex-end', padding: spacing.gap },
+  text: { gap: 6, padding: 14 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  factText: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Artwork } from '../../content/Artwork.js';
+import { SourceList } from '../../content/SourceList.js';
+import { DetailLayout } from '../../shared/components/DetailLayout.js';
+import { FigureRow } from '../../shared/components/FigureRow.js';
+import { Paragraphs } from '../../shared/components/Paragraphs.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { LevelProfileCard } from '../../trails/components/LevelProfileCard.js';
+import { RouteHero } from '../../trails/components/RouteHero.js';
+import { WaypointList } from '../../trails/components/WaypointList.js';
+import { useWaypoints } from '../../trails/hooks/useWaypoints.js';
+import { CruisePorts } from './CruisePorts.js';
+import { CruiseTimetable } from './CruiseTimetable.js';
+import { SeasonBadge } from './SeasonBadge.js';
+
+export function CruiseDetails({ cruise }) {
+  const { t } = useTranslation('cruises');
+  const { localize, formatDuration } = useLocale();
+  const waypoints = useWaypoints(cruise);
+  const hasRoute = cruise.geometry.length > 0;
+  const figures = [
+    cruise.duration_min && { value: formatDuration(cruise.duration_min), label: t('duration') },
+    { value: t(cruise.is_round_trip ? 'roundTrip' : 'oneWay'), label: t('tripType') },
+  ];
+
+  return (
+    <DetailLayout
+      hero={
+        hasRoute ? (
+          <RouteHero route={cruise} waypoints={waypoints} />
+        ) : (
+          <Artwork name={cruise.artwork} style={StyleSheet.absoluteFill} />
+        )
+      }
+      eyebrow={cruise.operator}
+      title={localize(cruise, 'title')}
+    >
+      <FigureRow figures={figures.filter(Boolean)} />
+      <SeasonBadge cruise={cruise} />
+      <LevelProfileCard profile={cruise.level_profile} />
+      <Paragraphs text={localize(cruise, 'description')} />
+      <CruiseTimetable cruise={cruise} />
+      <CruisePorts cruise={cruise} />
+      <WaypointList waypoints={waypoints} isSchematic={cruise.is_schematic} />
+      <SourceList sources={cruise.sources} />
+    </DetailLayout>
+  );
+}

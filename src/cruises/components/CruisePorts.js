@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { usePoiSummaries } from '../../content/useContent.js';
+import { PoiRow } from '../../pois/components/PoiRow.js';
+import { Button } from '../../shared/components/Button.js';
+import { RowGroup } from '../../shared/components/RowGroup.js';
+import { Section } from '../../shared/components/Section.js';
+import { useLinks } from '../../shared/links/useLinks.js';
+
+export function CruisePorts({ cruise }) {
+  const { t } = useTranslation('cruises');
+  const { openDirections } = useLinks();
+  const portsById = usePoiSummaries(cruise.port_object_ids).data;
+  const ports = cruise.port_object_ids.map((id) => portsById?.get(id)).filter(Boolean);
+
+  if (ports.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('ports.title')}>
+      <RowGroup>
+        {ports.map((port, index) => (
+          <PoiRow
+            key={port.id}
+            poi={port}
+            subtitle={t(index === 0 ? 'ports.boarding' : 'ports.arrival', {
+              address: port.address ?? port.locality,
+            })}
+          />
+        ))}
+      </RowGroup>
+      <Button
+        variant="secondary"
+        icon="navigate-outline"
+        label={t('ports.directions')}
+        onPress={() => openDirections(ports[0])}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePoiSummaries } from '../../content/useContent.js';
+import { OverviewMap } from '../../map/components/OverviewMap.js';
+import { Card } from '../../shared/components/Card.js';
+import { Icon } from '../../shared/components/Icon.js';
+import { Text } from '../../shared/components/Text.js';
+import { getFillColor, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
+import { createThemedStyles, useTheme } from '../../shared/theme/useTheme.js';
+
+// From Elbląg to the top of the inclined planes.
+const PREVIEW_BOUNDS = { south: 53.96, north: 54.18, west: 19.36, east: 19.68 };
+
+const PLANE_IDS = [
+  'buczyniec-plane',
+  'katy-plane',
+  'olesnica-plane',
+  'jelenie-plane',
+  'caluny-plane',
+];
+
+export function MapPreview() {
+  const { t } = useTranslation('home');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const planes = usePoiSummaries(PLANE_IDS).data?.values() ?? [];
+  const dots = [...planes].map((plane) => ({ ...plane, color: getFillColor('orange') }));
+  return (
+    <Card
+      isFlush
+      aria-label={`${t('map.title')}, ${t('map.subtitle')}`}
+      onPress={() => navigation.navigate('MapTab')}
+      style={styles.card}
+    >
+      <OverviewMap
+        bounds={PREVIEW_BOUNDS}
+        colorScheme={useTheme().name}
+        dots={dots}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.text}>
+        <Text variant="heading">{t('map.title')}</Text>
+        <Text variant="caption" color="muted">
+          {t('map.subtitle')}
+        </Text>
+      </View>
+      <View style={styles.expandIcon}>
+        <Icon name="expand" size={20} color="onFill" />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { height: 220, flexDirection: 'row', alignItems: 'flex-end', borderRadius: radii.chip },
+  text: { flex: 1, padding: 14 },
+  expandIcon: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: spacing.gap,
+    borderRadius: radii.round,
+    backgroundColor: colors.overlay,
+  },
+}));

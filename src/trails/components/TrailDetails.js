@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { SourceList } from '../../content/SourceList.js';
+import { DetailLayout } from '../../shared/components/DetailLayout.js';
+import { FigureRow } from '../../shared/components/FigureRow.js';
+import { IconButton } from '../../shared/components/IconButton.js';
+import { Notice } from '../../shared/components/Notice.js';
+import { Paragraphs } from '../../shared/components/Paragraphs.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useWaypoints } from '../hooks/useWaypoints.js';
+import { ExportGpxButton } from './ExportGpxButton.js';
+import { LevelProfileCard } from './LevelProfileCard.js';
+import { RouteHero } from './RouteHero.js';
+import { WaypointList } from './WaypointList.js';
+
+function TrailNotices({ trail }) {
+  const { t } = useTranslation('trails');
+  return (
+    <>
+      {trail.is_schematic && (
+        <Notice
+          icon="analytics-outline"
+          title={t('notices.schematicTitle')}
+          message={t('notices.schematic')}
+        />
+      )}
+      {trail.is_devised && <Notice icon="footsteps-outline" message={t('notices.devised')} />}
+      {trail.type === 'water' && <Notice icon="help-buoy-outline" message={t('notices.water')} />}
+    </>
+  );
+}
+
+export function TrailDetails({ trail }) {
+  const { t } = useTranslation('trails');
+  const { localize, formatKilometers } = useLocale();
+  const navigation = useNavigation();
+  const waypoints = useWaypoints(trail);
+  const figures = [
+    { value: formatKilometers(trail.length_km), label: t('figures.length') },
+    { value: trail.object_ids.length, label: t('figures.pois') },
+    { value: t(`activities.${trail.activity}`), label: t('figures.activity') },
+  ];
+
+  return (
+    <DetailLayout
+      hero={<RouteHero route={trail} waypoints={waypoints} />}
+      eyebrow={t(`types.${trail.type}`)}
+      title={localize(trail, 'name')}
+      actions={
+        <IconButton
+          variant="overlay"
+          icon="expand"
+          label={t('pois:showOnMap')}
+          onPress={() => navigation.navigate('Map', { trailId: trail.id }, { pop: true })}
+        />
+      }
+    >
+      <FigureRow figures={figures} />
+      <LevelProfileCard profile={trail.level_profile} />
+      <Paragraphs text={localize(trail, 'description')} />
+      <TrailNotices trail={trail} />
+      <WaypointList waypoints={waypoints} isSchematic={trail.is_schematic} />
+      <ExportGpxButton trail={trail} waypoints={waypoints} />
+      <SourceList sources={trail.sources} />
+    </DetailLayout>
+  );
+}
