@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SCENES } from '../../content/illustrations/index.js';
 import {
   categorySchema,
   CONTENT_SCHEMA_VERSION,
@@ -9,7 +10,6 @@ import {
   questSchema,
   trailSchema,
 } from '../../src/content/contentSchema.js';
-import { SCENES } from '../media/illustrations.js';
 import { addMediaKeys } from '../media/mediaKeys.js';
 import { ContentError } from './ContentError.js';
 import { createOverview, readGeometry } from './geometry.js';
