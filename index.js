@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { appState } from './src/adapters/appState.js';
+import { audio } from './src/adapters/audio.js';
 import { bundledContent } from './src/adapters/bundledContent.js';
 import { createFileSystem } from './src/adapters/fileSystem.js';
 import { haptics } from './src/adapters/haptics.js';
@@ -8,6 +9,7 @@ import { location } from './src/adapters/location.js';
 import { createMapboxMap } from './src/adapters/mapbox/mapboxMap.js';
 import { network } from './src/adapters/network.js';
 import { sharing } from './src/adapters/sharing.js';
+import { speech } from './src/adapters/speech.js';
 import { sqlite } from './src/adapters/sqlite.js';
 import { systemServices } from './src/adapters/system.js';
 import { App } from './src/app/App.js';
@@ -18,6 +20,7 @@ const services = {
     contentHostUrl: process.env.EXPO_PUBLIC_CONTENT_HOST_URL,
   },
   appState,
+  audio,
   bundledContent,
   fetch,
   fileSystem: createFileSystem(),
@@ -27,6 +30,7 @@ const services = {
   map: createMapboxMap({ accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN }),
   network,
   sharing,
+  speech,
   sqlite,
 };
 

@@ -1,10 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { appState } from '../../src/adapters/appState.js';
+import { audio } from '../../src/adapters/audio.js';
 import { createFileSystem } from '../../src/adapters/fileSystem.js';
 import { haptics } from '../../src/adapters/haptics.js';
 import { keepAwake } from '../../src/adapters/keepAwake.js';
 import { sharing } from '../../src/adapters/sharing.js';
+import { speech } from '../../src/adapters/speech.js';
 import { sqlite } from '../../src/adapters/sqlite.js';
 import { systemServices } from '../../src/adapters/system.js';
 import { showToast } from '../../src/shared/components/ToastHost.js';
@@ -13,6 +15,7 @@ import { createFakeLocation } from '../fakes/location.js';
 import { createFakeMap } from '../fakes/map/fakeMap.js';
 import { createFakeNetwork } from '../fakes/network.js';
 import { browserSharing } from '../fakes/sharingBrowser.js';
+import { createFakeSpeech } from '../fakes/speech.js';
 import { DEV_POSITIONS } from '../panel/devPositions.js';
 import { createDevBundledContent } from './devBundledContent.js';
 
@@ -33,7 +36,7 @@ function getServerUrl() {
 }
 
 function createPhoneServices() {
-  return { fileSystem: createFileSystem(), haptics, keepAwake, sharing };
+  return { fileSystem: createFileSystem(), haptics, keepAwake, sharing, speech };
 }
 
 async function createBrowserServices() {
@@ -48,6 +51,7 @@ async function createBrowserServices() {
         showToast({ message: 'Change the permission in the developer panel.', tone: 'accent' }),
     },
     sharing: browserSharing,
+    speech: createFakeSpeech({ isTimed: true }),
   };
 }
 
@@ -62,6 +66,7 @@ export async function createDevServices() {
     ...systemServices,
     config: { contentHostUrl: getServerUrl() },
     appState,
+    audio,
     bundledContent: await createDevBundledContent({ keyValueStorage, sqlite }),
     fetch: network.wrapFetch(fetch),
     location,

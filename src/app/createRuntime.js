@@ -2,6 +2,7 @@ import { createContentController } from '../content/contentController.js';
 import { createContentUpdateController } from '../content/contentUpdateController.js';
 import { createCategoryFilter } from '../map/services/categoryFilter.js';
 import { createTilePackController } from '../map/services/tilePackController.js';
+import { createNarrationController } from '../media/audio/narrationController.js';
 import { createMediaPackController } from '../media/pack/mediaPackController.js';
 import { createUserDatabase } from '../shared/database/userDatabase.js';
 import { createDeviceController } from '../shared/device/deviceController.js';
@@ -20,6 +21,7 @@ const FEATURE_CONTROLLER_FACTORIES = {
   mediaPack: createMediaPackController,
   categoryFilter: createCategoryFilter,
   tilePack: createTilePackController,
+  narrationPlayer: createNarrationController,
 };
 
 function createCore(services) {

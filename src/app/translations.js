@@ -6,6 +6,8 @@ import homeEn from '../home/locales/en.json';
 import homePl from '../home/locales/pl.json';
 import mapEn from '../map/locales/en.json';
 import mapPl from '../map/locales/pl.json';
+import audioEn from '../media/audio/locales/en.json';
+import audioPl from '../media/audio/locales/pl.json';
 import mediaPackEn from '../media/pack/locales/en.json';
 import mediaPackPl from '../media/pack/locales/pl.json';
 import poisEn from '../pois/locales/en.json';
@@ -22,6 +24,7 @@ import appPl from './locales/pl.json';
 /** Each feature has one namespace, named after its directory. */
 export const TRANSLATIONS = {
   app: { en: appEn, pl: appPl },
+  audio: { en: audioEn, pl: audioPl },
   common: { en: commonEn, pl: commonPl },
   cruises: { en: cruisesEn, pl: cruisesPl },
   favourites: { en: favouritesEn, pl: favouritesPl },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeAppState } from '../../dev/fakes/appState.js';
+import { createFakeAudio } from '../../dev/fakes/audio.js';
 import { createFakeClock } from '../../dev/fakes/clock.js';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem.js';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage.js';
@@ -7,6 +8,7 @@ import { createFakeLocation } from '../../dev/fakes/location.js';
 import { createFakeMap } from '../../dev/fakes/map/fakeMap.js';
 import { createFakeNetwork } from '../../dev/fakes/network.js';
 import { createFakeSharing } from '../../dev/fakes/sharing.js';
+import { createFakeSpeech } from '../../dev/fakes/speech.js';
 import { createFakeSqlite } from '../../dev/fakes/sqlite.js';
 import { createBundledContent, readShippedContent } from './shippedContent.js';
 
@@ -32,6 +34,7 @@ export async function createTestServices({
   locationState,
 } = {}) {
   const clock = createFakeClock();
+  const fileSystem = createFakeFileSystem();
   const network = createFakeNetwork(connection);
   const keyValueStorage = createFakeKeyValueStorage({
     'settings.isOnboarded': JSON.stringify(isOnboarded),
@@ -39,11 +42,12 @@ export async function createTestServices({
   return {
     config: { contentHostUrl: hostUrl },
     appState: createFakeAppState(),
+    audio: createFakeAudio(fileSystem),
     bundledContent: createBundledContent(content),
     clock,
     createId: randomUUID,
     fetch: network.wrapFetch(globalThis.nodeFetch ?? globalThis.fetch),
-    fileSystem: createFakeFileSystem(),
+    fileSystem,
     haptics: {
       playSelection: jest.fn(),
       playSuccess: jest.fn(),
@@ -58,6 +62,7 @@ export async function createTestServices({
     map: createFakeMap({ storage: keyValueStorage }),
     network,
     sharing: createFakeSharing(),
+    speech: createFakeSpeech(),
     sqlite: await createFakeSqlite(),
   };
 }

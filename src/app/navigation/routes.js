@@ -4,6 +4,7 @@ import { FavouritesScreen } from '../../favourites/FavouritesScreen.js';
 import { NoteScreen } from '../../favourites/NoteScreen.js';
 import { HomeScreen } from '../../home/HomeScreen.js';
 import { MapScreen } from '../../map/MapScreen.js';
+import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
 import { AboutScreen } from '../../settings/AboutScreen.js';
 import { SettingsScreen } from '../../settings/SettingsScreen.js';
@@ -35,4 +36,4 @@ export const FULL_SCREENS = {
 };
 
 /** Bars for whatever is running, shown above the tab bar. */
-export const ACTIVITY_BARS = {};
+export const ACTIVITY_BARS = { MiniPlayer };
