@@ -14,6 +14,7 @@ export const interpolatePoint = (from, to, ratio) =>
 
 function clipToEdge(points, { axis, limit, direction }) {
   const isInside = (point) => (point[axis] - limit) * direction >= 0;
+  if (points.every(isInside)) return points;
   return points.flatMap((start, index) => {
     const end = points[(index + 1) % points.length];
     const kept = isInside(start) ? [start] : [];

@@ -1,12 +1,9 @@
-const parseColor = (color) =>
-  [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
-
+/** Combines two '#rrggbb' colours channel by channel. */
 function combineColors(first, second, combineChannels) {
-  const secondChannels = parseColor(second);
-  const channels = parseColor(first).map((channel, index) =>
-    Math.round(combineChannels(channel, secondChannels[index])),
-  );
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+  const [firstRgb, secondRgb] = [parseInt(first.slice(1), 16), parseInt(second.slice(1), 16)];
+  const combineAt = (shift) =>
+    Math.round(combineChannels((firstRgb >> shift) & 255, (secondRgb >> shift) & 255)) << shift;
+  return `#${(combineAt(16) | combineAt(8) | combineAt(0)).toString(16).padStart(6, '0')}`;
 }
 
 export const mixColors = (from, to, ratio) =>

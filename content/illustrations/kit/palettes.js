@@ -73,7 +73,7 @@ export const PALETTES = {
     haze: '#cbd3bd',
     grass: ['#dcc86a', '#7c8a38'],
     water: ['#c4e2d8', '#4aa0a8', '#176580'],
-    foliage: ['#e08a2c', '#cc5a2c', '#e3ad35', '#8f9438'],
+    foliage: ['#e08a2c', '#cc5a2c', '#e3ad35', '#d9a02e'],
     foliageLight: '#ffe27a',
     foliageShade: '#5a2a30',
     conifer: '#35624e',

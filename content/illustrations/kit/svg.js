@@ -1,17 +1,29 @@
 export const SCENE_WIDTH = 1200;
 export const SCENE_HEIGHT = 900;
 
-const formatValue = (value) => (typeof value === 'number' ? Number(value.toFixed(3)) : value);
-const formatPoints = (points) => points.map((point) => point.map(formatValue).join(',')).join(' ');
+// A scene has thousands of elements. Plain loops and Math.round serialize them
+// faster than array chains and toFixed.
+const roundNumber = (value) => Math.round(value * 100) / 100;
+
+const formatPoints = (points) =>
+  points.map(([x, y]) => `${roundNumber(x)},${roundNumber(y)}`).join(' ');
+
+function joinLayers(layers) {
+  if (!Array.isArray(layers)) return layers || '';
+  let markup = '';
+  for (const layer of layers) markup += joinLayers(layer);
+  return markup;
+}
 
 /** Serializes an element. `children` is a string or a nested array; falsy entries are skipped. */
-export function createElement(tag, attributes, children = []) {
-  const attributeText = Object.entries(attributes)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => ` ${name}="${formatValue(value)}"`)
-    .join('');
-  const content = [children].flat(Infinity).filter(Boolean).join('');
-  return `<${tag}${attributeText}>${content}</${tag}>`;
+export function createElement(tag, attributes, children = '') {
+  let markup = `<${tag}`;
+  for (const name in attributes) {
+    const value = attributes[name];
+    if (value === undefined) continue;
+    markup += ` ${name}="${typeof value === 'number' ? roundNumber(value) : value}"`;
+  }
+  return `${markup}>${joinLayers(children)}</${tag}>`;
 }
 
 export function createDocument(width, height, children) {
@@ -59,11 +71,14 @@ export const drawRing = (cx, cy, r, color, width) =>
 
 /** Positions `children`, which are drawn 100 units high with the origin at their base. */
 export function drawSprite({ x, y, size = 100, isFlipped = false, rotation = 0 }, children) {
-  const scale = size / 100;
+  const scale = Math.round(size * 10) / 1000;
   const scaleX = isFlipped ? -scale : scale;
-  const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${scaleX} ${scale})`;
+  const transform = `translate(${roundNumber(x)} ${roundNumber(y)}) rotate(${roundNumber(rotation)}) scale(${scaleX} ${scale})`;
   return createElement('g', { transform }, children);
 }
 
-export const mapRange = (count, callback) =>
-  Array.from({ length: count }, (_, index) => callback(index));
+export function mapRange(count, callback) {
+  const results = [];
+  for (let index = 0; index < count; index += 1) results.push(callback(index));
+  return results;
+}

@@ -19,12 +19,15 @@ function drawLeafMass(random, [x, y, radiusX, radiusY], color) {
   const points = svg.mapRange(count, (index) => {
     const angle = ((index + random(-0.25, 0.25)) / count) * 2 * Math.PI;
     const extent = random(0.84, 1.04);
-    return [x + Math.cos(angle) * radiusX * extent, y + Math.sin(angle) * radiusY * extent];
+    return [
+      Math.round(x + Math.cos(angle) * radiusX * extent),
+      Math.round(y + Math.sin(angle) * radiusY * extent),
+    ];
   });
   const arcs = points.map((start, index) => {
     const end = points[(index + 1) % count];
-    const radius = (Math.hypot(end[0] - start[0], end[1] - start[1]) * 0.62).toFixed(1);
-    return `A${radius} ${radius} 0 0 1 ${end[0].toFixed(1)} ${end[1].toFixed(1)}`;
+    const radius = Math.ceil(Math.hypot(end[0] - start[0], end[1] - start[1]) * 0.58);
+    return `A${radius} ${radius} 0 0 1 ${end[0]} ${end[1]}`;
   });
   return svg.drawPath(`M${points[0].join(' ')}${arcs.join('')}Z`, color);
 }
