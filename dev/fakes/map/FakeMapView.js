@@ -100,8 +100,12 @@ export function FakeMapView({
 
   function handleItemPress(item) {
     if (controller.isDragging()) return;
-    if (item.expansionZoom <= MAX_ZOOM) controller.moveTo(item, item.expansionZoom, fullPadding);
-    else onPinPress(item.ids);
+    if (item.expansionZoom <= MAX_ZOOM) {
+      onUserMove?.();
+      controller.moveTo(item, item.expansionZoom, fullPadding);
+    } else {
+      onPinPress(item.ids);
+    }
   }
 
   function handleLayout({ nativeEvent: { layout } }) {

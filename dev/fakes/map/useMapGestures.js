@@ -30,12 +30,15 @@ export function useMapGestures({ controller, viewRef, isEnabled, onUserMove }) {
         .onStart(() => onUserMove?.())
         .onChange(({ changeX, changeY }) => controller.panBy(changeX, changeY))
         .onEnd(({ velocityX, velocityY }) => controller.fling(velocityX, velocityY)),
-      configure(Gesture.Pinch()).onChange(({ focalX, focalY, scaleChange }) =>
-        controller.zoomBy({ x: focalX, y: focalY }, Math.log2(scaleChange)),
-      ),
+      configure(Gesture.Pinch())
+        .onStart(() => onUserMove?.())
+        .onChange(({ focalX, focalY, scaleChange }) =>
+          controller.zoomBy({ x: focalX, y: focalY }, Math.log2(scaleChange)),
+        ),
       configure(Gesture.Tap())
         .numberOfTaps(2)
         .maxDistance(12)
+        .onStart(() => onUserMove?.())
         .onEnd(({ x, y }) => controller.zoomIn({ x, y })),
     );
   }, [controller, isEnabled, onUserMove]);

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { expandPadding } from '../../shared/map/bounds.js';
 import { CAMERA_ANIMATION_MS, FIT_MARGIN, MAP_COLORS } from '../../shared/map/mapStyle.js';
 import { convertToCoordinate } from './geoJson.js';
@@ -17,6 +18,7 @@ function convertPadding(padding) {
 /** Returns the service's `MapView`, which mounts Mapbox only once `loadMapbox` has set the token. */
 export function createMapboxMapView(loadMapbox) {
   return function MapboxMapView({ ref, initialBounds, padding, ...canvasProps }) {
+    const isMotionReduced = useReducedMotion();
     const cameraRef = useRef(null);
     const [Mapbox, setMapbox] = useState(null);
     const [initialStop, setInitialStop] = useState(() => ({
@@ -35,7 +37,7 @@ export function createMapboxMapView(loadMapbox) {
         cameraRef.current.setCamera({
           ...stop,
           animationMode: 'easeTo',
-          animationDuration: CAMERA_ANIMATION_MS,
+          animationDuration: isMotionReduced ? 0 : CAMERA_ANIMATION_MS,
         });
       } else {
         // The camera mounts after Mapbox's first layout, and then starts from this stop.
@@ -45,6 +47,11 @@ export function createMapboxMapView(loadMapbox) {
 
     function moveTo(position, zoomLevel) {
       moveCamera({ centerCoordinate: convertToCoordinate(position), zoomLevel });
+    }
+
+    function expandCluster(position, zoomLevel) {
+      canvasProps.onUserMove?.();
+      moveTo(position, zoomLevel);
     }
 
     useImperativeHandle(ref, () => ({
@@ -61,7 +68,7 @@ export function createMapboxMapView(loadMapbox) {
             cameraRef={cameraRef}
             initialStop={initialStop}
             bottomPadding={padding?.bottom ?? 0}
-            onClusterExpand={moveTo}
+            onClusterExpand={expandCluster}
           />
         )}
       </View>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../content/useContent.js';
 import { Chip } from '../../shared/components/Chip.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { shadows, spacing } from '../../shared/theme/tokens.js';
+import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 
 export function CategoryChips({ isFloating }) {
@@ -41,7 +41,7 @@ export function CategoryChips({ isFloating }) {
           aria-label={t('clearFilter', { selectedCount: categoryIds.length })}
           aria-checked={undefined}
           onPress={clearCategories}
-          style={[styles.clear, isFloating && styles.floating]}
+          style={[styles.clear, styles.floating]}
         />
       )}
     </View>
@@ -52,11 +52,17 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   clear: {
     gap: 2,
-    marginLeft: spacing.xs,
+    // Overlaps the row's edge, so that chips slide beneath it.
+    marginLeft: -radii.chip,
     marginRight: spacing.gap,
     paddingLeft: 10,
     paddingRight: spacing.gap,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gap, paddingVertical: 10 },
+  content: {
+    gap: spacing.sm,
+    paddingLeft: spacing.gap,
+    paddingRight: spacing.xl,
+    paddingVertical: 10,
+  },
   floating: { boxShadow: shadows.floating },
 });

@@ -1,10 +1,11 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { calculateBounds } from '../../shared/map/bounds.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useBaseLayer } from '../hooks/useBaseLayer.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
+import { useMapCamera } from '../hooks/useMapCamera.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { createSearchIndex, searchPois } from '../utils/poiSearch.js';
 import { LocationButton } from './LocationButton.js';
@@ -36,13 +37,13 @@ export function PoiBrowser({ pois, isPushed }) {
   const { baseLayer, onLoadError, retryLoad } = useBaseLayer();
   const { selectedPois, selectedPoi } = useSelectedPois(pois);
   const searchIndex = useMemo(() => createSearchIndex(pois), [pois]);
-  const mapRef = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(top + ESTIMATED_HEADER_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const isMapShown = baseLayer !== null && view === 'map';
   const isSheetOpen = selectedPois.length > 0;
   const padding = { top: headerHeight, bottom: isSheetOpen ? sheetHeight : 0 };
+  const { mapRef, camera } = useMapCamera(padding);
 
   function showResultsOnMap() {
     const results = searchPois(searchIndex, { query: store.getState().query, categoryIds });
@@ -51,7 +52,7 @@ export function PoiBrowser({ pois, isPushed }) {
       showPoi(results[0].id);
     } else {
       showView('map');
-      mapRef.current.fitBounds(calculateBounds(results));
+      camera.fitBounds(calculateBounds(results));
     }
   }
 
@@ -74,6 +75,7 @@ export function PoiBrowser({ pois, isPushed }) {
         >
           <PoiMap
             mapRef={mapRef}
+            camera={camera}
             searchIndex={searchIndex}
             selectedPois={selectedPois}
             selectedPoi={selectedPoi}
@@ -83,7 +85,7 @@ export function PoiBrowser({ pois, isPushed }) {
           />
           <LocationButton
             bottom={padding.bottom}
-            onLocate={(fix) => mapRef.current.moveTo(fix, USER_ZOOM)}
+            onLocate={(fix) => camera.moveTo(fix, USER_ZOOM)}
           />
         </View>
       )}

@@ -16,8 +16,21 @@ import { useSettledPosition } from '../hooks/useSettledPosition.js';
 import { sortSearchIndex } from '../utils/poiOrder.js';
 import { searchPois } from '../utils/poiSearch.js';
 
+function DistanceLabel({ poi, position }) {
+  const { t } = useTranslation('map');
+  const { formatDistance, formatKilometers } = useLocale();
+  const meters = calculateDistanceMeters(position, poi);
+  const roundedDistance = formatKilometers(Math.max(1, Math.round(meters / 1000)));
+  return (
+    <Text variant="label" color="accentText">
+      {poi.is_approximate
+        ? t('list.roughDistance', { distance: roundedDistance })
+        : formatDistance(meters)}
+    </Text>
+  );
+}
+
 function ResultRow({ poi, position, opensOnMap }) {
-  const { formatDistance } = useLocale();
   const { showPoi } = useMapActions();
 
   function showOnMap() {
@@ -25,16 +38,11 @@ function ResultRow({ poi, position, opensOnMap }) {
     showPoi(poi.id);
   }
 
-  const distance = position && !poi.is_approximate && (
-    <Text variant="label" color="accentText">
-      {formatDistance(calculateDistanceMeters(position, poi))}
-    </Text>
-  );
   return (
     <PoiRow
       poi={poi}
       testID={`result-${poi.id}`}
-      trailing={distance || undefined}
+      trailing={position ? <DistanceLabel poi={poi} position={position} /> : undefined}
       style={styles.row}
       {...(opensOnMap && { onPress: showOnMap })}
     />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCatalog, useRecord } from '../../content/useContent.js';
@@ -45,6 +45,7 @@ function usePins(searchIndex, selectedPoi) {
 /** The map view with the session's pins and trail. It moves to a new selection or trail. */
 export function PoiMap({
   mapRef,
+  camera,
   searchIndex,
   selectedPois,
   selectedPoi,
@@ -61,10 +62,7 @@ export function PoiMap({
   const visibleTrail = trailOverlay?.isVisible ? trail : undefined;
   const pins = usePins(searchIndex, selectedPoi);
   const fix = useLocationFix();
-  const initialBounds = useMemo(
-    () => (pins.length > 0 ? calculateBounds(pins) : REGION_BOUNDS),
-    [pins],
-  );
+  const [initialBounds] = useState(() => (pins.length > 0 ? calculateBounds(pins) : REGION_BOUNDS));
   const lines = useMemo(
     () =>
       createRouteLines({
@@ -74,15 +72,17 @@ export function PoiMap({
     [visibleTrail],
   );
 
-  useEffect(() => {
-    if (visibleTrail)
-      mapRef.current.fitBounds(calculateBounds(convertToPositions(visibleTrail.geometry)));
-  }, [mapRef, visibleTrail, trailOverlay]);
+  useEffect(() => camera.fitBounds(initialBounds), [camera, initialBounds]);
 
-  const centerSelection = useEffectEvent(() => {
-    if (selectedPois.length > 0) mapRef.current.moveTo(selectedPois[0], selection.zoom);
-  });
-  useEffect(() => centerSelection(), [selection, padding.top, padding.bottom]);
+  useEffect(() => {
+    if (visibleTrail) camera.fitBounds(calculateBounds(convertToPositions(visibleTrail.geometry)));
+  }, [camera, visibleTrail, trailOverlay]);
+
+  useEffect(() => {
+    if (selectedPois.length === 0) return undefined;
+    camera.moveTo(selectedPois[0], selection.zoom);
+    return camera.release;
+  }, [camera, selectedPois, selection]);
 
   function handlePinPress(poiIds) {
     Keyboard.dismiss();
@@ -107,6 +107,7 @@ export function PoiMap({
       getClusterLabel={(count) => t('cluster', { count })}
       onPinPress={handlePinPress}
       onMapPress={handleMapPress}
+      onUserMove={camera.release}
       onLoadError={onLoadError}
     />
   );

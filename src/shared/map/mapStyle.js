@@ -1,5 +1,5 @@
 /** Zoom levels count 512 pt tiles, as Mapbox does. */
-export const MIN_ZOOM = 7;
+export const MIN_ZOOM = 6.5;
 export const MAX_ZOOM = 17;
 
 /** Added to a map view's padding, so that a symbol on the edge of fitted bounds shows whole. */
