@@ -1,4 +1,4 @@
-import { DIAGRAMS, SCENES } from './illustrations.js';
+import { SCENES } from '../../content/illustrations/index.js';
 import { LANGUAGES, listPhotos, listRecordings } from './suppliedMedia.js';
 
 const DIAGRAMS_BY_ID_SUFFIX = { plane: 'inclined-plane', lock: 'lock' };
@@ -29,20 +29,19 @@ function createAudioFields(recordId, recordings) {
   );
 }
 
-function listSceneKeys(poi) {
-  const scene = [poi.id, poi.artwork].find((name) => Object.hasOwn(SCENES, name));
-  return scene ? [`illustrations/${scene}.webp`] : [];
+function getSceneKey(poi) {
+  return `illustrations/${Object.hasOwn(SCENES, poi.id) ? poi.id : poi.artwork}.webp`;
 }
 
 function listDiagramKeys(poi) {
   const diagram = DIAGRAMS_BY_ID_SUFFIX[poi.id.split('-').at(-1)];
-  return DIAGRAMS[diagram] ? [`diagrams/${diagram}.webp`] : [];
+  return diagram ? [`diagrams/${diagram}.webp`] : [];
 }
 
 function addPoiKeys(poi, { photos, recordings }) {
   const poiPhotos = photos.filter((photo) => photo.poiId === poi.id);
   const poiRecordings = recordings.filter((recording) => recording.recordId === poi.id);
-  const leadingKeys = poiPhotos.length > 0 ? poiPhotos.map(({ key }) => key) : listSceneKeys(poi);
+  const leadingKeys = poiPhotos.length > 0 ? poiPhotos.map(({ key }) => key) : [getSceneKey(poi)];
   return {
     ...poi,
     ...createAudioFields(poi.id, recordings),

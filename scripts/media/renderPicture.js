@@ -4,20 +4,37 @@ import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
 
+const INTER_STYLES = ['400Regular', '500Medium', '500Medium_Italic', '600SemiBold', '700Bold'];
+
 // System fonts differ between machines, and the output bytes must not.
 const FONT_OPTIONS = {
   loadSystemFonts: false,
   defaultFontFamily: 'Inter',
-  fontFiles: ['400Regular', '500Medium', '500Medium_Italic', '600SemiBold', '700Bold'].map(
-    (style) => require.resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
-  ),
+  fontFiles: [
+    ...INTER_STYLES.map((style) => `@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
+    '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',
+  ].map((specifier) => require.resolve(specifier)),
 };
 
-/** Renders `svg` as WebP, `width` pixels wide or at its own width if that is smaller. */
-export async function renderSvg({ svg, width, quality }) {
-  const image = await renderAsync(svg, { font: FONT_OPTIONS });
-  return sharp(image.pixels, { raw: { width: image.width, height: image.height, channels: 4 } })
-    .resize({ width, withoutEnlargement: true })
-    .webp({ quality, smartSubsample: true })
+// sharp writes no EXIF, XMP or ICC data unless it is asked to.
+function encodeWebp(image, { size, quality }) {
+  return image
+    .resize({ width: size, height: size, fit: 'inside', withoutEnlargement: true })
+    .webp({ quality })
     .toBuffer();
+}
+
+/** Renders a landscape or square `svg` as WebP, `size` pixels wide. */
+export async function renderSvg({ svg, ...encoding }) {
+  const { pixels, width, height } = await renderAsync(svg, {
+    font: FONT_OPTIONS,
+    fitTo: { mode: 'width', value: encoding.size },
+  });
+  const raw = { width, height, channels: 4, premultiplied: true };
+  return encodeWebp(sharp(pixels, { raw }), encoding);
+}
+
+/** Converts the photograph at `filePath` to upright WebP, at most `size` pixels on a side. */
+export function renderPhoto({ filePath, ...encoding }) {
+  return encodeWebp(sharp(filePath).autoOrient(), encoding);
 }

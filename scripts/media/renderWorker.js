@@ -1,0 +1,9 @@
+import { renderPhoto, renderSvg } from './renderPicture.js';
+import { synthesizeNarration } from './speech/synthesizeNarration.js';
+
+const RENDERERS = { svg: renderSvg, photo: renderPhoto, narration: synthesizeNarration };
+
+/** The entry of a Piscina worker thread. */
+export default function renderJob({ type, ...parameters }) {
+  return RENDERERS[type](parameters);
+}

@@ -1,0 +1,28 @@
+import { compileContent } from './content/compileContent.js';
+import { buildContent } from './content/writeContent.js';
+import { buildMediaPack } from './media/mediaPack.js';
+import { recordPublication } from './media/metaFile.js';
+import { CONTENT_DIRECTORY, DIST_DIRECTORY } from './media/paths.js';
+import { formatPackSummary, printProgress } from './media/progress.js';
+
+const directories = { contentDirectory: CONTENT_DIRECTORY, outputDirectory: DIST_DIRECTORY };
+
+try {
+  // The pack comes first: content.json states its size, and a failed build must use no version.
+  const pack = await buildMediaPack({
+    ...compileContent(directories),
+    ...directories,
+    onProgress: printProgress,
+  });
+  await recordPublication({
+    contentDirectory: CONTENT_DIRECTORY,
+    publishedAt: new Date(),
+    mediaPackBytes: pack.totalBytes,
+  });
+  const { meta } = await buildContent(directories);
+  console.log(`Built content version ${meta.version} with ${formatPackSummary(pack)}.`);
+  console.log('Commit content/meta.yaml, and upload content/dist as docs/publishing.md describes.');
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
