@@ -11,6 +11,7 @@ import { THEMES } from '../../src/shared/theme/tokens.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { DEV_POSITIONS } from './devPositions.js';
 import { DownloadControls } from './DownloadControls.js';
+import { TripControls } from './TripControls.js';
 
 function NetworkControls() {
   const { network } = useServices();
@@ -72,6 +73,7 @@ export function DevPanel() {
           <NetworkControls />
           <DownloadControls />
           <LocationControls />
+          <TripControls />
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </Dialog>
       )}

@@ -4,6 +4,7 @@ import { createCategoryFilter } from '../map/services/categoryFilter.js';
 import { createTilePackController } from '../map/services/tilePackController.js';
 import { createNarrationController } from '../media/audio/narrationController.js';
 import { createMediaPackController } from '../media/pack/mediaPackController.js';
+import { createRouteTrackingController } from '../routeTracking/services/routeTrackingController.js';
 import { createUserDatabase } from '../shared/database/userDatabase.js';
 import { createDeviceController } from '../shared/device/deviceController.js';
 import { createI18n } from '../shared/i18n/createI18n.js';
@@ -22,6 +23,7 @@ const FEATURE_CONTROLLER_FACTORIES = {
   categoryFilter: createCategoryFilter,
   tilePack: createTilePackController,
   narrationPlayer: createNarrationController,
+  routeTracking: createRouteTrackingController,
 };
 
 function createCore(services) {

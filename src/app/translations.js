@@ -12,6 +12,8 @@ import mediaPackEn from '../media/pack/locales/en.json';
 import mediaPackPl from '../media/pack/locales/pl.json';
 import poisEn from '../pois/locales/en.json';
 import poisPl from '../pois/locales/pl.json';
+import routeTrackingEn from '../routeTracking/locales/en.json';
+import routeTrackingPl from '../routeTracking/locales/pl.json';
 import settingsEn from '../settings/locales/en.json';
 import settingsPl from '../settings/locales/pl.json';
 import commonEn from '../shared/i18n/locales/en.json';
@@ -32,6 +34,7 @@ export const TRANSLATIONS = {
   mediaPack: { en: mediaPackEn, pl: mediaPackPl },
   map: { en: mapEn, pl: mapPl },
   pois: { en: poisEn, pl: poisPl },
+  routeTracking: { en: routeTrackingEn, pl: routeTrackingPl },
   settings: { en: settingsEn, pl: settingsPl },
   trails: { en: trailsEn, pl: trailsPl },
 };

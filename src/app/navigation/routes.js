@@ -6,6 +6,8 @@ import { HomeScreen } from '../../home/HomeScreen.js';
 import { MapScreen } from '../../map/MapScreen.js';
 import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
+import { TrackingBar } from '../../routeTracking/components/TrackingBar.js';
+import { RouteTrackingScreen } from '../../routeTracking/RouteTrackingScreen.js';
 import { AboutScreen } from '../../settings/AboutScreen.js';
 import { SettingsScreen } from '../../settings/SettingsScreen.js';
 import { TrailScreen } from '../../trails/TrailScreen.js';
@@ -33,7 +35,8 @@ export const STACK_SCREENS = {
 /** Screens that cover the tab bar. None is a native modal, which toasts could not lie over. */
 export const FULL_SCREENS = {
   Note: NoteScreen,
+  RouteTracking: RouteTrackingScreen,
 };
 
 /** Bars for whatever is running, shown above the tab bar. */
-export const ACTIVITY_BARS = { MiniPlayer };
+export const ACTIVITY_BARS = { TrackingBar, MiniPlayer };

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useRecord, useSummaries } from '../../src/content/useContent.js';
+import { useRouteTracking } from '../../src/routeTracking/hooks/useRouteTracking.js';
+import { hasGeometry } from '../../src/routeTracking/utils/trackedRoute.js';
+import { Button } from '../../src/shared/components/Button.js';
+import { useServices } from '../../src/shared/runtime/useRuntime.js';
+import { tripSimulator } from '../trip/tripSimulator.js';
+import { ChoiceRow } from './ChoiceRow.js';
+
+const FOLLOWED_ROUTE = 'the followed route';
+
+function NumberChoiceRow({ choices, value, onChange, title }) {
+  return (
+    <ChoiceRow
+      title={title}
+      choices={choices.map(String)}
+      value={String(value)}
+      onChange={(choice) => onChange(Number(choice))}
+    />
+  );
+}
+
+function RouteChoiceRow({ routeIds }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const value = useStore(tripSimulator.store, (state) => state.routeId ?? FOLLOWED_ROUTE);
+
+  function chooseRoute(choice) {
+    tripSimulator.pauseTrip();
+    tripSimulator.store.setState({
+      routeId: choice === FOLLOWED_ROUTE ? null : choice,
+      fraction: 0,
+    });
+    setIsOpen(false);
+  }
+
+  return (
+    <ChoiceRow
+      title="Travel along (tap to change)"
+      choices={isOpen ? [FOLLOWED_ROUTE, ...routeIds] : [value]}
+      value={value}
+      onChange={isOpen ? chooseRoute : () => setIsOpen(true)}
+    />
+  );
+}
+
+/** Travels along any trail or cruise, by default the one that is being followed. */
+export function TripControls() {
+  const { location } = useServices();
+  const trip = useStore(tripSimulator.store);
+  const { data: trails = [] } = useSummaries('trails');
+  const { data: cruises = [] } = useSummaries('cruises');
+  const routeId = useRouteTracking((state) => trip.routeId ?? state.routeKey?.routeId);
+  const routeType = trails.some((trail) => trail.id === routeId) ? 'trails' : 'cruises';
+  const { data: record } = useRecord(routeType, routeId);
+
+  function changeTrip(fields) {
+    tripSimulator.store.setState(fields);
+    if (trip.isRunning && record) tripSimulator.resumeTrip(record, location);
+  }
+
+  return (
+    <>
+      <RouteChoiceRow routeIds={[...trails, ...cruises].map((route) => route.id)} />
+      <ChoiceRow
+        title="Direction"
+        choices={['forward', 'reverse']}
+        value={trip.isReversed ? 'reverse' : 'forward'}
+        onChange={(choice) => changeTrip({ isReversed: choice === 'reverse', fraction: 0 })}
+      />
+      <NumberChoiceRow
+        title="Speed, km/h"
+        choices={[5, 15, 50, 200, 600]}
+        value={trip.speedKmh}
+        onChange={(speedKmh) => changeTrip({ speedKmh })}
+      />
+      <NumberChoiceRow
+        title="GPS noise, m"
+        choices={[0, 8, 25]}
+        value={trip.noiseMeters}
+        onChange={(noiseMeters) => changeTrip({ noiseMeters })}
+      />
+      <NumberChoiceRow
+        title={`Jump to, % (now ${Math.round(trip.fraction * 100)})`}
+        choices={[0, 30, 60, 90]}
+        onChange={(percent) => changeTrip({ fraction: percent / 100 })}
+      />
+      <Button
+        variant="secondary"
+        icon={trip.isRunning ? 'pause' : 'play'}
+        label={trip.isRunning ? 'Pause travel' : 'Travel'}
+        disabled={!record || !hasGeometry(record)}
+        onPress={() =>
+          trip.isRunning ? tripSimulator.pauseTrip() : tripSimulator.resumeTrip(record, location)
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../shared/components/Icon.js';
+import { Text } from '../../shared/components/Text.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { getFillColor, spacing } from '../../shared/theme/tokens.js';
+import { useNextPlane } from '../hooks/useWaypointDistances.js';
+
+/** The distance to the next inclined plane, on routes that have one ahead. */
+export function NextPlaneRow({ route }) {
+  const { t } = useTranslation('routeTracking');
+  const { localize } = useLocale();
+  const plane = useNextPlane(route);
+  if (!plane) {
+    return null;
+  }
+  const { waypoint, number, count: total, isReached } = plane;
+  const distance = isReached ? t('plane.now') : plane.distance;
+  const title = localize(waypoint.poi, 'title');
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('plane.label', { number, total, title, distance })}
+      style={styles.row}
+    >
+      <Icon name="cog" size={18} color="onFill" />
+      <Text variant="label" color="onFill" style={styles.title}>
+        {t('plane.title', { number, total })}
+      </Text>
+      <Text variant="strong" color="onFill">
+        {distance}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 6,
+    backgroundColor: getFillColor('orange'),
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Thumbnail } from '../../media/gallery/Thumbnail.js';
+import { IconTile } from '../../shared/components/IconTile.js';
+import { Text } from '../../shared/components/Text.js';
+import { Touchable } from '../../shared/components/Touchable.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { radii, spacing } from '../../shared/theme/tokens.js';
+import { useNextWaypoint } from '../hooks/useWaypointDistances.js';
+
+const PICTURE_SIZE = 52;
+
+function RowContent({ picture, distance, caption, title }) {
+  return (
+    <>
+      {picture}
+      <View style={styles.texts}>
+        <View style={styles.distanceRow}>
+          <Text variant="title" style={styles.distance}>
+            {distance}
+          </Text>
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        </View>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+/** The next place, which opens its page, or the route's end after the last place. */
+export function NextWaypointRow({ route }) {
+  const { t } = useTranslation('routeTracking');
+  const { localize } = useLocale();
+  const navigation = useNavigation();
+  const { waypoint, distance } = useNextWaypoint(route) ?? {};
+  if (!waypoint) {
+    return (
+      <View accessible style={styles.row}>
+        <RowContent
+          picture={<IconTile icon="flag" hue="green" size={PICTURE_SIZE} />}
+          distance={distance}
+          title={t('routeEnd')}
+        />
+      </View>
+    );
+  }
+  const { poi } = waypoint;
+  const title = localize(poi, 'title');
+  return (
+    <Touchable
+      aria-label={t('nextPlaceLabel', { title, distance })}
+      onPress={() => navigation.navigate('Poi', { id: poi.id })}
+      style={styles.row}
+    >
+      <RowContent
+        picture={
+          <Thumbnail pictureKey={poi.photo_keys[0]} artwork={poi.artwork} style={styles.picture} />
+        }
+        distance={distance}
+        caption={t(route.isSchematic ? 'straightLine' : 'nextPlace')}
+        title={title}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: 10 },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.small },
+  texts: { flex: 1 },
+  distanceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  distance: { fontSize: 24, lineHeight: 30, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../shared/components/Icon.js';
+import { Text } from '../../shared/components/Text.js';
+import { Touchable } from '../../shared/components/Touchable.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { spacing } from '../../shared/theme/tokens.js';
+import { createThemedStyles } from '../../shared/theme/useTheme.js';
+import { useRouteTracking, useTrackingStatus } from '../hooks/useRouteTracking.js';
+import { useNextWaypoint } from '../hooks/useWaypointDistances.js';
+
+function ActiveBar({ route, routeKey }) {
+  const { t } = useTranslation('routeTracking');
+  const { localize } = useLocale();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const status = useTrackingStatus();
+  const next = useNextWaypoint(route);
+  const isOnRoute = status === 'onRoute' && next !== null;
+  const isOffTrail = status === 'offTrail';
+  const routeTitle = localize(route.record, route.titleField);
+  const nextTitle = next?.waypoint ? localize(next.waypoint.poi, 'title') : t('routeEnd');
+  return (
+    <Touchable
+      aria-label={t('returnToRoute', { title: routeTitle })}
+      onPress={() => navigation.navigate('RouteTracking', routeKey, { pop: true })}
+      style={[styles.bar, isOffTrail && styles.alert]}
+    >
+      <Icon name={isOffTrail ? 'warning' : 'navigate'} color="onFill" />
+      <View style={styles.texts}>
+        <Text variant="strong" color="onFill" numberOfLines={1} style={styles.title}>
+          {isOnRoute ? nextTitle : t(`status.${status}.title`)}
+        </Text>
+        <Text variant="caption" color="onFill" numberOfLines={1}>
+          {routeTitle}
+        </Text>
+      </View>
+      {isOnRoute && (
+        <Text variant="strong" color="onFill">
+          {next.distance}
+        </Text>
+      )}
+      <Icon name="chevron-up" size={18} color="onFill" />
+    </Touchable>
+  );
+}
+
+/** Returns to the followed route from any tab. */
+export function TrackingBar() {
+  const { route, routeKey } = useRouteTracking(({ route, routeKey }) => ({ route, routeKey }));
+  return route && <ActiveBar route={route} routeKey={routeKey} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.page,
+    paddingVertical: 6,
+    backgroundColor: colors.accent,
+  },
+  alert: { backgroundColor: colors.dangerFill },
+  texts: { flex: 1 },
+  title: { fontSize: 15, lineHeight: 20 },
+}));

@@ -1,0 +1,18 @@
+import { useSummaries } from '../../content/useContent.js';
+
+// A cruise is no trail, but sails one if both lead from the same place to the same place.
+function isSameCourse(trail, { record, waypoints }) {
+  if (record.type) {
+    return trail.id === record.id;
+  }
+  const hasSameEnd = (index) => trail.object_ids.at(index) === waypoints.at(index)?.id;
+  return trail.type === 'water' && hasSameEnd(0) && hasSameEnd(-1);
+}
+
+/** Returns the summary of the quest that is played along `route`, if there is one. */
+export function useRouteQuest(route) {
+  const { data: quests = [] } = useSummaries('quests');
+  const { data: trails = [] } = useSummaries('trails');
+  const trailIds = trails.filter((trail) => isSameCourse(trail, route)).map((trail) => trail.id);
+  return quests.find((quest) => trailIds.includes(quest.trail_id));
+}

@@ -1,0 +1,52 @@
+import { sortBy } from 'es-toolkit/array';
+import { createLine, getPositionAtKm } from './routeLine.js';
+import { getThresholds } from './thresholds.js';
+
+const PLANE_ARTWORK = 'inclined-plane';
+
+/** Some cruises have no published course. */
+export function hasGeometry(record) {
+  return record.geometry.length >= 2;
+}
+
+function createWaypoints(record, pois) {
+  const poisById = new Map(pois.map((poi) => [poi.id, poi]));
+  return record.waypoints.map(({ object_id: id, km }, index) => {
+    const poi = poisById.get(id);
+    return { id, km, number: index + 1, poi, isPlane: poi.artwork === PLANE_ARTWORK };
+  });
+}
+
+// A cue is a narration at a km. Its `record` has the title, and `poi` is set for a place.
+function createCues(record, waypoints, line) {
+  const cues = [
+    ...waypoints.map(({ id, km, poi }) => ({ id, km, record: poi, poi, artwork: poi.artwork })),
+    ...record.route_narrations.map((narration) => ({
+      id: narration.id,
+      km: narration.km,
+      record: narration,
+      artwork: record.artwork,
+    })),
+  ];
+  return sortBy(cues, ['km']).map((cue) => ({ ...cue, position: getPositionAtKm(line, cue.km) }));
+}
+
+/** Gives a trail or a cruise one shape. `pois` includes the full records of its waypoints. */
+export function createTrackedRoute(record, pois) {
+  const line = createLine(record.geometry);
+  const activity = record.activity ?? 'boat';
+  const isSchematic = record.is_schematic;
+  const waypoints = createWaypoints(record, pois);
+  return {
+    record,
+    titleField: record.name_en ? 'name' : 'title',
+    activity,
+    line,
+    isSchematic,
+    isOutAndBack: Boolean(record.is_round_trip) && !line.isLoop,
+    hasOffTrailAlert: record.type === 'land' && !isSchematic,
+    thresholds: getThresholds({ activity, isSchematic, lengthKm: line.lengthKm }),
+    waypoints,
+    cues: createCues(record, waypoints, line),
+  };
+}

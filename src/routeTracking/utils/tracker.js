@@ -1,0 +1,127 @@
+import { clamp, median } from 'es-toolkit/math';
+import { matchPosition } from './matchPosition.js';
+
+const MAX_FIX_INTERVAL_MS = 30_000;
+const SAMPLE_COUNT = 3;
+const OFF_TRAIL_KM = 0.05;
+const ON_TRAIL_KM = 0.025;
+
+/**
+ * `progress` is null until a fix is near the route. It then has:
+ * - `km`: the position along the line, and `originKm`: the first such position;
+ * - `direction`: 1 or -1, which on an out-and-back route is also the leg;
+ * - `farthestKm`: the farthest `km` in `direction`, which jitter never moves back;
+ * - `minKm`, `maxKm`: the interval travelled;
+ * - `isFinished`.
+ *
+ * `trailStatus` is 'unknown' until the user has been on a land trail's line, then 'on' or 'off'.
+ */
+export function createTracker(progress = null) {
+  return { progress, samples: [], isFar: false, trailStatus: 'unknown' };
+}
+
+/** Returns `{ doneKm, leftKm }` along the line, for both legs of an out-and-back route. */
+export function measureProgress({ line, isOutAndBack }, progress) {
+  const { farthestKm, originKm, direction, isFinished } = progress ?? createProgress(0);
+  const totalKm = line.lengthKm * (isOutAndBack ? 2 : 1);
+  const openLineDoneKm = direction > 0 ? farthestKm : totalKm - farthestKm;
+  const measuredKm = line.isLoop ? Math.abs(farthestKm - originKm) : openLineDoneKm;
+  const doneKm = isFinished ? totalKm : clamp(measuredKm, 0, totalKm);
+  return { doneKm, leftKm: totalKm - doneKm };
+}
+
+function createProgress(km) {
+  return {
+    km,
+    originKm: km,
+    farthestKm: km,
+    minKm: km,
+    maxKm: km,
+    direction: 1,
+    isFinished: false,
+  };
+}
+
+function hasDeparted({ thresholds }, { minKm, maxKm }) {
+  return maxKm - minKm > 2 * thresholds.endZoneKm;
+}
+
+function findDirection(route, progress, accuracyKm) {
+  const { line, thresholds } = route;
+  const { km, farthestKm, direction } = progress;
+  // Someone who walks about at an end of the route is yet to set off from it.
+  const isInEndZone = Math.min(km, line.lengthKm - km) < thresholds.endZoneKm;
+  if (!line.isLoop && isInEndZone && !hasDeparted(route, progress)) {
+    return km < line.lengthKm / 2 ? 1 : -1;
+  }
+  const hasTurned = (farthestKm - km) * direction > thresholds.reversalKm + accuracyKm;
+  return hasTurned ? -direction : direction;
+}
+
+function isAtFinish(route, progress, offsetKm) {
+  const { arrivalKm, staleKm } = route.thresholds;
+  const { leftKm } = measureProgress(route, progress);
+  return hasDeparted(route, progress) && leftKm <= arrivalKm && offsetKm <= staleKm;
+}
+
+function advanceProgress(route, previous, km, { offsetKm, accuracyKm }) {
+  const moved = {
+    ...previous,
+    km,
+    minKm: Math.min(previous.minKm, km),
+    maxKm: Math.max(previous.maxKm, km),
+  };
+  const direction = findDirection(route, moved, accuracyKm);
+  const isFarthest = direction !== previous.direction || (km - previous.farthestKm) * direction > 0;
+  const progress = { ...moved, direction, farthestKm: isFarthest ? km : previous.farthestKm };
+  return { ...progress, isFinished: isAtFinish(route, progress, offsetKm) };
+}
+
+// An offset counts only by what exceeds the accuracy of its fix.
+function findTrailStatus(previousStatus, samples) {
+  const offsetsKm = samples.map(({ offsetKm, accuracyKm }) => offsetKm - accuracyKm);
+  const isConfirmed = samples.length === SAMPLE_COUNT;
+  if (previousStatus === 'on') {
+    return isConfirmed && Math.min(...offsetsKm) > OFF_TRAIL_KM ? 'off' : 'on';
+  }
+  const latestOffsetsKm = previousStatus === 'off' ? offsetsKm : offsetsKm.slice(-1);
+  return Math.max(...latestOffsetsKm) <= ON_TRAIL_KM ? 'on' : previousStatus;
+}
+
+function collectSamples(route, { progress, samples }, fix) {
+  const intervalMs = Math.abs(fix.timestamp - samples.at(-1)?.timestamp);
+  const isContinuous = intervalMs <= MAX_FIX_INTERVAL_MS;
+  const sample = {
+    ...matchPosition(route, fix, progress, isContinuous),
+    accuracyKm: fix.accuracyMeters / 1000,
+    timestamp: fix.timestamp,
+  };
+  // Without progress, samples at the seam of a loop can be a lap apart.
+  return isContinuous && progress ? [...samples, sample].slice(-SAMPLE_COUNT) : [sample];
+}
+
+// The median of three ignores one spike. With fewer samples, the first one stands.
+function estimateKm(samples) {
+  return samples.length === SAMPLE_COUNT ? median(samples.map(({ km }) => km)) : samples[0].km;
+}
+
+/** Returns the tracker's state after `fix`, a `{ lat, lon, accuracyMeters, timestamp }`. */
+export function updateTracker(route, tracker, fix) {
+  if (tracker.progress?.isFinished) {
+    return tracker;
+  }
+  const samples = collectSamples(route, tracker, fix);
+  const limitKm = tracker.progress ? route.thresholds.corridorKm : route.thresholds.joinKm;
+  const nearSamples = samples.filter(({ offsetKm }) => offsetKm <= limitKm);
+  const isFar = nearSamples.length === 0;
+  const trailStatus = route.hasOffTrailAlert
+    ? findTrailStatus(tracker.trailStatus, samples)
+    : tracker.trailStatus;
+  if (isFar) {
+    return { progress: tracker.progress, samples, isFar, trailStatus };
+  }
+  const km = estimateKm(nearSamples);
+  const previous = tracker.progress ?? createProgress(km);
+  const progress = advanceProgress(route, previous, km, nearSamples.at(-1));
+  return { progress, samples, isFar, trailStatus };
+}
