@@ -17,6 +17,10 @@ function selectLinkedAsArray(collectionName) {
   );
 }
 
+function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 /** Runs a statement whose one row has a JSON value, or NULL, in each column. */
 async function queryJson(database, sql, parameters) {
   const [row] = await database.query(sql, parameters);
@@ -52,6 +56,20 @@ export async function findRecord(database, collectionName, id) {
   return record;
 }
 
+/** Resolves with a trail or cruise and `poisById`, the summaries of its places; or with null. */
+export async function findRoute(database, collectionName, id) {
+  const { record, pois } = await queryJson(
+    database,
+    `SELECT (SELECT record FROM ${collectionName} WHERE id = ?1) AS record, ${selectAsArray(
+      `SELECT summary FROM pois WHERE id IN (
+         SELECT poi_id FROM poi_links WHERE collection = ?2 AND record_id = ?1
+       )`,
+    )} AS pois`,
+    [id, collectionName],
+  );
+  return record && { ...record, poisById: indexById(pois) };
+}
+
 /** Resolves with a Map from id to summary; ids that no longer exist are absent. */
 export async function findPoiSummaries(database, ids) {
   const { pois } = await queryJson(
@@ -59,7 +77,7 @@ export async function findPoiSummaries(database, ids) {
     `SELECT ${selectAsArray('SELECT summary FROM pois WHERE id IN (SELECT value FROM json_each(?))')} AS pois`,
     [JSON.stringify(ids)],
   );
-  return new Map(pois.map((poi) => [poi.id, poi]));
+  return indexById(pois);
 }
 
 /** Resolves with the summaries of the `{ trails, cruises }` that pass a place. */

@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
-import { findPoiSummaries, findRecord, listSummaries } from './contentRepository.js';
+import { findPoiSummaries, findRecord, findRoute, listSummaries } from './contentRepository.js';
 
 /** Selects from `{ status, progress, error, catalog }`. */
 export function useContentState(selector) {
@@ -39,6 +39,13 @@ export function useRecord(collectionName, id) {
   return useContentQuery(
     [collectionName, id],
     id && ((database) => findRecord(database, collectionName, id)),
+  );
+}
+
+/** Like `useRecord` for 'trails' or 'cruises', with the summaries of its places as `poisById`. */
+export function useRouteRecord(collectionName, id) {
+  return useContentQuery(['routes', collectionName, id], (database) =>
+    findRoute(database, collectionName, id),
   );
 }
 

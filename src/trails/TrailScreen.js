@@ -1,9 +1,9 @@
-import { useRecord } from '../content/useContent.js';
+import { useRouteRecord } from '../content/useContent.js';
 import { QueryScreen } from '../shared/components/QueryScreen.js';
 import { TrailDetails } from './components/TrailDetails.js';
 
 export function TrailScreen({ route }) {
-  const trailQuery = useRecord('trails', route.params.id);
+  const trailQuery = useRouteRecord('trails', route.params.id);
   if (!trailQuery.data) {
     return <QueryScreen query={trailQuery} />;
   }

@@ -58,7 +58,7 @@ export function CruiseCard({ cruise, port }) {
 }
 
 const styles = StyleSheet.create({
-  header: { aspectRatio: 16 / 7, justifyContent: 'flex-end', padding: spacing.gap },
+  header: { aspectRatio: 16 / 7, padding: spacing.gap },
   text: { gap: 6, padding: 14 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   factText: { flex: 1 },

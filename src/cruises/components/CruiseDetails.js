@@ -33,6 +33,7 @@ export function CruiseDetails({ cruise }) {
           <Artwork name={cruise.artwork} style={StyleSheet.absoluteFill} />
         )
       }
+      isHeroLight={hasRoute}
       eyebrow={cruise.operator}
       title={localize(cruise, 'title')}
     >

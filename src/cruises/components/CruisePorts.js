@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { usePoiSummaries } from '../../content/useContent.js';
 import { PoiRow } from '../../pois/components/PoiRow.js';
 import { Button } from '../../shared/components/Button.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
@@ -9,12 +8,7 @@ import { useLinks } from '../../shared/links/useLinks.js';
 export function CruisePorts({ cruise }) {
   const { t } = useTranslation('cruises');
   const { openDirections } = useLinks();
-  const portsById = usePoiSummaries(cruise.port_object_ids).data;
-  const ports = cruise.port_object_ids.map((id) => portsById?.get(id)).filter(Boolean);
-
-  if (ports.length === 0) {
-    return null;
-  }
+  const ports = cruise.port_object_ids.map((id) => cruise.poisById.get(id));
   return (
     <Section title={t('ports.title')}>
       <RowGroup>

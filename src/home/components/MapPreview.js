@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePoiSummaries } from '../../content/useContent.js';
+import { useRouteRecord } from '../../content/useContent.js';
 import { OverviewMap } from '../../map/components/OverviewMap.js';
 import { Card } from '../../shared/components/Card.js';
 import { Icon } from '../../shared/components/Icon.js';
@@ -9,23 +9,21 @@ import { Text } from '../../shared/components/Text.js';
 import { getFillColor, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme.js';
 
-// From Elbląg to the top of the inclined planes.
-const PREVIEW_BOUNDS = { south: 53.96, north: 54.18, west: 19.36, east: 19.68 };
-
-const PLANE_IDS = [
-  'buczyniec-plane',
-  'katy-plane',
-  'olesnica-plane',
-  'jelenie-plane',
-  'caluny-plane',
-];
+const PREVIEW_TRAIL_ID = 'elblag-buczyniec';
+const PREVIEW_BOUNDS = { south: 53.955, north: 54.185, west: 19.36, east: 19.68 };
 
 export function MapPreview() {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const navigation = useNavigation();
-  const planes = usePoiSummaries(PLANE_IDS).data?.values() ?? [];
-  const dots = [...planes].map((plane) => ({ ...plane, color: getFillColor('orange') }));
+  const theme = useTheme();
+  const trail = useRouteRecord('trails', PREVIEW_TRAIL_ID).data;
+  const lines = trail && [
+    { id: trail.id, geometry: trail.geometry, color: theme.colors.accentText },
+  ];
+  const dots = [...(trail?.poisById.values() ?? [])]
+    .filter((poi) => poi.id.endsWith('-plane'))
+    .map((plane) => ({ ...plane, color: getFillColor('orange') }));
   return (
     <Card
       isFlush
@@ -35,7 +33,8 @@ export function MapPreview() {
     >
       <OverviewMap
         bounds={PREVIEW_BOUNDS}
-        colorScheme={useTheme().name}
+        colorScheme={theme.name}
+        lines={lines ?? []}
         dots={dots}
         style={StyleSheet.absoluteFill}
       />

@@ -13,16 +13,42 @@ import { useBottomInset } from './useBottomInset.js';
 const HERO_HEIGHT = 260;
 const BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
 
-/**
- * The page of a place, trail, cruise or quest. `hero` fills the top, under the status bar; the back
- * button and `actions` (overlay `IconButton`s) lie on it, and gain a title bar once it scrolls away.
- */
-export function DetailLayout({ hero, eyebrow, eyebrowColor, title, actions, footer, children }) {
+function HeroStatusBar({ isHeroLight }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <StatusBar style={isHeroLight ? 'dark' : 'light'} />}
+      {!isHeroLight && (
+        <LinearGradient
+          colors={[colors.shade, 'transparent']}
+          style={[styles.statusBarShade, { height: top * 2 }]}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * The page of a place, trail, cruise or quest. `hero` fills the top, under the status bar; the back
+ * button and `actions` (overlay `IconButton`s) lie on it, and gain a title bar once it scrolls away.
+ * `isHeroLight` says that the hero is a map, over which the status bar is dark.
+ */
+export function DetailLayout({
+  hero,
+  isHeroLight,
+  eyebrow,
+  eyebrowColor,
+  title,
+  actions,
+  footer,
+  children,
+}) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const [isHeroHidden, setIsHeroHidden] = useState(false);
 
   function handleScroll({ nativeEvent }) {
@@ -31,14 +57,8 @@ export function DetailLayout({ hero, eyebrow, eyebrowColor, title, actions, foot
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
-      {isFocused && !isHeroHidden && <StatusBar style="light" />}
       <View style={[styles.bar, { paddingTop: top + spacing.sm }, isHeroHidden && styles.solidBar]}>
-        {!isHeroHidden && (
-          <LinearGradient
-            colors={[colors.scrim, 'transparent']}
-            style={[styles.statusBarShade, { height: top * 1.6 }]}
-          />
-        )}
+        {!isHeroHidden && <HeroStatusBar isHeroLight={isHeroLight} />}
         <BackButton variant="overlay" />
         <Text variant="strong" numberOfLines={1} aria-hidden style={styles.barTitle}>
           {isHeroHidden ? title : ''}

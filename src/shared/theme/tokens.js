@@ -38,6 +38,8 @@ const PALETTE = {
   slate: { fill: '#475569', onDark: '#A8B5C7', onLight: '#475569' },
 };
 
+export const HUES = Object.keys(PALETTE);
+
 /** Returns the fill of a palette hue. A content update may name a hue that this release lacks. */
 export function getFillColor(hue) {
   return (PALETTE[hue] ?? PALETTE.slate).fill;
@@ -56,6 +58,7 @@ const COMMON_COLORS = {
   heart: '#F43F7A',
   onFill: '#FFFFFF',
   overlay: 'rgba(13, 15, 20, 0.72)',
+  shade: 'rgba(13, 30, 60, 0.45)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -35,7 +35,6 @@ export function ExportGpxButton({ trail, waypoints }) {
       variant="secondary"
       icon="download-outline"
       label={t(trail.is_schematic ? 'exportWaypoints' : 'exportTrack')}
-      disabled={waypoints.length === 0}
       onPress={exportTrail}
     />
   );

@@ -44,6 +44,7 @@ export function TrailDetails({ trail }) {
   return (
     <DetailLayout
       hero={<RouteHero route={trail} waypoints={waypoints} />}
+      isHeroLight
       eyebrow={t(`types.${trail.type}`)}
       title={localize(trail, 'name')}
       actions={

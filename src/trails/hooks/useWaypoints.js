@@ -1,18 +1,14 @@
 import { useMemo } from 'react';
-import { usePoiSummaries } from '../../content/useContent.js';
 
-/** Returns a trail's or cruise's waypoints as `{ number, km, poi }`; empty while they load. */
+/** Returns the waypoints of a route from `useRouteRecord` as `{ number, km, poi }`. */
 export function useWaypoints(route) {
-  const poisById = usePoiSummaries(route.waypoints.map((waypoint) => waypoint.object_id)).data;
   return useMemo(
     () =>
-      route.waypoints
-        .map(({ object_id, km }, index) => ({
-          number: index + 1,
-          km,
-          poi: poisById?.get(object_id),
-        }))
-        .filter((waypoint) => waypoint.poi),
-    [route, poisById],
+      route.waypoints.map(({ object_id, km }, index) => ({
+        number: index + 1,
+        km,
+        poi: route.poisById.get(object_id),
+      })),
+    [route],
   );
 }

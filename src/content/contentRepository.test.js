@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { createFakeSqlite } from '../../dev/fakes/sqlite.js';
+import { readShippedContent } from '../../tests/support/shippedContent.js';
+import { createDatabase } from '../shared/database/database.js';
+import { calculateDistanceMeters } from '../shared/utils/geo.js';
+import { findRecord, listNearbyPois, listRoutesThroughPoi } from './contentRepository.js';
+import { importContent } from './importContent.js';
+
+const content = readShippedContent();
+let database;
+
+beforeAll(async () => {
+  const sqlite = await createFakeSqlite();
+  database = createDatabase(await sqlite.openDatabase('content.db'));
+  await importContent(database, content);
+});
+
+test('an id with SQL in it finds nothing', async () => {
+  expect(await findRecord(database, 'pois', "x' OR '1' = '1")).toBeNull();
+});
+
+test('the trails through a place are those that list it', async () => {
+  const expectedIds = content.trails
+    .filter((trail) => trail.object_ids.includes('buczyniec-plane'))
+    .map((trail) => trail.id);
+
+  const { trails } = await listRoutesThroughPoi(database, 'buczyniec-plane');
+
+  expect(trails.map((trail) => trail.id)).toEqual(expectedIds);
+});
+
+test('the first nearby place is the nearest other place', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...content.pois), async (poi) => {
+      const distances = content.pois
+        .filter((otherPoi) => otherPoi !== poi)
+        .map((otherPoi) => calculateDistanceMeters(poi, otherPoi));
+      fc.pre(Math.min(...distances) < 10_000);
+
+      const [nearestPoi] = await listNearbyPois(database, poi, 5);
+
+      expect(calculateDistanceMeters(poi, nearestPoi)).toBeCloseTo(Math.min(...distances), -1);
+    }),
+  );
+});
