@@ -30,13 +30,14 @@ function isInTransaction(database) {
 export async function createFakeSqlite() {
   const { Database } = await initSqlJs();
   const files = new Map();
+  const openConnections = new Map();
   const statementLog = [];
   let onStatement = null;
 
   function createConnection(fileName, database) {
     async function runStatement(sql, run) {
       await Promise.resolve();
-      if (files.get(fileName) !== database) {
+      if (openConnections.get(fileName) !== connection) {
         throw new Error(`The connection to "${fileName}" is closed.`);
       }
       statementLog.push({ fileName, sql });
@@ -44,31 +45,32 @@ export async function createFakeSqlite() {
       return run();
     }
 
-    return {
+    const connection = {
       execAsync: (sql) => runStatement(sql, () => void database.exec(sql)),
       getAllAsync: (sql, parameters) =>
         runStatement(sql, () => readRows(database, sql, parameters)),
       runAsync: (sql, parameters) =>
         runStatement(sql, () => ({ changes: database.run(sql, parameters).getRowsModified() })),
       isInTransactionAsync: async () => isInTransaction(database),
-      closeAsync: async () => {},
+      closeAsync: async () => void openConnections.delete(fileName),
     };
-  }
-
-  /** Returns the committed bytes. sql.js closes the file to export it, which rolls back. */
-  function readFile(fileName) {
-    return files.get(fileName)?.export();
+    return connection;
   }
 
   function writeFile(fileName, bytes) {
-    files.get(fileName)?.close();
+    openConnections.delete(fileName);
     files.set(fileName, new Database(bytes));
   }
 
   return {
     async openDatabase(fileName) {
-      writeFile(fileName, readFile(fileName));
-      return createConnection(fileName, files.get(fileName));
+      if (!files.has(fileName)) {
+        writeFile(fileName);
+      }
+      const database = files.get(fileName);
+      database.exec(`${isInTransaction(database) ? 'ROLLBACK;' : ''} PRAGMA foreign_keys = OFF`);
+      openConnections.set(fileName, createConnection(fileName, database));
+      return openConnections.get(fileName);
     },
     deleteDatabase: async (fileName) => void files.delete(fileName),
     async renameDatabase(fileName, newFileName) {
@@ -76,7 +78,8 @@ export async function createFakeSqlite() {
       files.delete(fileName);
     },
 
-    readFile,
+    /** The file must be a valid database with no open transaction. */
+    readFile: (fileName) => files.get(fileName).export(),
     writeFile,
     listFileNames: () => [...files.keys()],
     /** Every statement so far, as `{ fileName, sql }`. */
