@@ -10,6 +10,8 @@ import audioEn from '../media/audio/locales/en.json';
 import audioPl from '../media/audio/locales/pl.json';
 import mediaPackEn from '../media/pack/locales/en.json';
 import mediaPackPl from '../media/pack/locales/pl.json';
+import onboardingEn from '../onboarding/locales/en.json';
+import onboardingPl from '../onboarding/locales/pl.json';
 import poisEn from '../pois/locales/en.json';
 import poisPl from '../pois/locales/pl.json';
 import routeTrackingEn from '../routeTracking/locales/en.json';
@@ -33,6 +35,7 @@ export const TRANSLATIONS = {
   home: { en: homeEn, pl: homePl },
   mediaPack: { en: mediaPackEn, pl: mediaPackPl },
   map: { en: mapEn, pl: mapPl },
+  onboarding: { en: onboardingEn, pl: onboardingPl },
   pois: { en: poisEn, pl: poisPl },
   routeTracking: { en: routeTrackingEn, pl: routeTrackingPl },
   settings: { en: settingsEn, pl: settingsPl },

@@ -5,6 +5,7 @@ import { NoteScreen } from '../../favourites/NoteScreen.js';
 import { HomeScreen } from '../../home/HomeScreen.js';
 import { MapScreen } from '../../map/MapScreen.js';
 import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
+import { MediaDownloadBar } from '../../media/pack/MediaDownloadBar.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
 import { TrackingBar } from '../../routeTracking/components/TrackingBar.js';
 import { RouteTrackingScreen } from '../../routeTracking/RouteTrackingScreen.js';
@@ -39,4 +40,4 @@ export const FULL_SCREENS = {
 };
 
 /** Bars for whatever is running, shown above the tab bar. */
-export const ACTIVITY_BARS = { TrackingBar, MiniPlayer };
+export const ACTIVITY_BARS = { MediaDownloadBar, TrackingBar, MiniPlayer };

@@ -5,9 +5,9 @@ import { useMediaPackProgress, useMediaPackState } from './useMediaPack.js';
 import { useMediaPackActions } from './useMediaPackActions.js';
 
 const NOTICES = {
-  waitingForNetwork: { tone: 'neutral', icon: 'cloud-offline-outline' },
-  waitingForWifi: { tone: 'neutral', icon: 'wifi' },
-  hostBusy: { tone: 'neutral', icon: 'hourglass-outline' },
+  waitingForNetwork: { tone: 'warning', icon: 'cloud-offline-outline' },
+  waitingForWifi: { tone: 'warning', icon: 'wifi' },
+  hostBusy: { tone: 'warning', icon: 'hourglass-outline' },
   retrying: { tone: 'warning' },
   failed: { tone: 'danger' },
   lowStorage: { tone: 'danger' },
@@ -18,25 +18,21 @@ const IDLE_STATUSES = ['loading', 'absent', 'complete'];
 /** The media pack's state, progress and controls. */
 export function MediaPackCard({ style }) {
   const { t } = useTranslation('mediaPack');
-  const { formatMegabytes, formatNumber } = useLocale();
+  const { formatMegabytes } = useLocale();
   const status = useMediaPackState((state) => state.status);
-  const { downloadedBytes, totalBytes, progress } = useMediaPackProgress();
+  const { totalBytes, remainingBytes, progress, progressText } = useMediaPackProgress();
   const actions = useMediaPackActions(status);
   const isIdle = IDLE_STATUSES.includes(status);
 
-  const size = formatMegabytes(totalBytes);
-  const sizeText = isIdle
-    ? size
-    : t('progress', { done: formatNumber(downloadedBytes / 1e6), size });
-  const subtitleParts = [t(`status.${status}`), totalBytes > 0 && sizeText];
-  const requiredSize = formatMegabytes(totalBytes - downloadedBytes);
+  const sizeText = isIdle && totalBytes > 0 ? formatMegabytes(totalBytes) : progressText;
+  const requiredSize = formatMegabytes(remainingBytes);
 
   return (
     <DownloadCard
       icon="images"
       hue="violet"
       title={t('title')}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={[t(`status.${status}`), sizeText].filter(Boolean).join(' · ')}
       isComplete={status === 'complete'}
       progress={isIdle ? undefined : progress}
       notice={

@@ -26,6 +26,7 @@ export function createMediaPack({
   const mutex = new Mutex();
   let isLoaded = false;
   let isDisposed = false;
+  // Undefined until the first call of `setNetworkRestriction`; nothing downloads before that.
   let networkRestriction;
   let activity = 'downloading';
   let run = null;
@@ -56,7 +57,7 @@ export function createMediaPack({
     // A complete pack checks its manifest on mobile data too, so that it can report an update.
     const isManifestOnly = networkRestriction === 'waitingForWifi' && storage.isComplete;
     if (isDisposed || storage.intent !== 'download') return;
-    if (networkRestriction && !isManifestOnly) return;
+    if (networkRestriction !== null && !isManifestOnly) return;
     const controller = new AbortController();
     const options = { isManifestOnly, onActivity: setActivity, signal: controller.signal };
     run = { controller, promise: synchronizePack(context, options) };

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useContentState } from '../../content/useContent.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 
 // Sizes are shown to 0.1 MB, so a finer change would render nothing new.
@@ -24,13 +26,21 @@ export function useMediaPackBytes() {
   return manifestBytes || publishedBytes;
 }
 
-/** Renders its caller on every progress tick. */
+/** Renders its caller on every progress tick. `progressText` is null while the size is unknown. */
 export function useMediaPackProgress() {
+  const { t } = useTranslation('mediaPack');
+  const { formatMegabytes } = useLocale();
   const totalBytes = useMediaPackBytes();
   const downloadedBytes = useMediaPackState(
     (state) => state.downloadedBytes - (state.downloadedBytes % DISPLAY_STEP_BYTES),
   );
-  return { downloadedBytes, totalBytes, progress: totalBytes && downloadedBytes / totalBytes };
+  const sizes = { done: formatMegabytes(downloadedBytes), total: formatMegabytes(totalBytes) };
+  return {
+    totalBytes,
+    remainingBytes: totalBytes - downloadedBytes,
+    progress: totalBytes > 0 ? downloadedBytes / totalBytes : 0,
+    progressText: totalBytes > 0 ? t('progress', sizes) : null,
+  };
 }
 
 /** Returns a function that runs 'download', 'pause', 'redownload' or 'remove'. A failure shows a toast. */

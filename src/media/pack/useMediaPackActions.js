@@ -31,7 +31,7 @@ export function useMediaPackActions(status) {
     const isConfirmed = await requestConfirmation({
       title: t(`confirm.${commandName}.title`),
       message: t(`confirm.${commandName}.message`, { size }),
-      confirmLabel: t(`actions.${commandName}`),
+      confirmLabel: t(`confirm.${commandName}.action`),
       isDestructive,
     });
     if (isConfirmed) runCommand(commandName);

@@ -1,0 +1,105 @@
+import { findFocusedRoute, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../shared/components/Icon.js';
+import { IconButton } from '../../shared/components/IconButton.js';
+import { Text } from '../../shared/components/Text.js';
+import { showToast } from '../../shared/components/ToastHost.js';
+import { Touchable } from '../../shared/components/Touchable.js';
+import { useRuntime } from '../../shared/runtime/useRuntime.js';
+import { spacing } from '../../shared/theme/tokens.js';
+import { createThemedStyles } from '../../shared/theme/useTheme.js';
+import { useMediaPackProgress, useMediaPackState } from './useMediaPack.js';
+
+const ICONS_BY_STATUS = {
+  downloading: { name: 'cloud-download', color: 'accentText' },
+  hostBusy: { name: 'hourglass-outline', color: 'warning' },
+  waitingForNetwork: { name: 'cloud-offline-outline', color: 'warning' },
+  waitingForWifi: { name: 'wifi', color: 'warning' },
+  retrying: { name: 'warning', color: 'warning' },
+  failed: { name: 'alert-circle', color: 'danger' },
+  lowStorage: { name: 'alert-circle', color: 'danger' },
+};
+
+function useCompletionToast() {
+  const { mediaPack, i18n } = useRuntime();
+  useEffect(
+    () =>
+      mediaPack.store.subscribe(({ status }, previousState) => {
+        if (status === 'complete' && previousState.status === 'downloading') {
+          showToast({ message: i18n.t('mediaPack:completed') });
+        }
+      }),
+    [mediaPack, i18n],
+  );
+}
+
+function ProgressLine() {
+  const styles = useStyles();
+  const { progress } = useMediaPackProgress();
+  return <View style={[styles.progressLine, { width: `${progress * 100}%` }]} />;
+}
+
+function ProgressCaption() {
+  const { t } = useTranslation('mediaPack');
+  const { progressText } = useMediaPackProgress();
+  return (
+    <Text variant="caption" color="muted">
+      {[t('shortTitle'), progressText].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+/** Follows an unfinished download across the tabs. Once hidden, it returns when the status changes. */
+export function MediaDownloadBar() {
+  const { t } = useTranslation('mediaPack');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isInSettings = useNavigationState((state) => findFocusedRoute(state)?.name === 'Settings');
+  const status = useMediaPackState((state) => state.status);
+  const [hiddenStatus, setHiddenStatus] = useState(null);
+  useCompletionToast();
+
+  const icon = ICONS_BY_STATUS[status];
+  if (!icon || isInSettings || status === hiddenStatus) return null;
+  return (
+    <View style={styles.bar} testID="media-download-bar">
+      <ProgressLine />
+      <Touchable onPress={() => navigation.navigate('Settings')} style={styles.summary}>
+        <Icon {...icon} />
+        <View style={styles.text}>
+          <Text variant="label">{t(`status.${status}`)}</Text>
+          <ProgressCaption />
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        color="muted"
+        label={t('hideProgress')}
+        onPress={() => setHiddenStatus(status)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderTopWidth: 2,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  progressLine: { position: 'absolute', top: -2, height: 2, backgroundColor: colors.accentText },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingLeft: spacing.page,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+}));

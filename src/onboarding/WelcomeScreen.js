@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentState } from '../content/useContent.js';
+import { useMediaPackCommand } from '../media/pack/useMediaPack.js';
+import { Button } from '../shared/components/Button.js';
+import { useNetworkRestriction } from '../shared/device/useDevice.js';
+import { useRuntime } from '../shared/runtime/useRuntime.js';
+import { useSetting } from '../shared/settings/useSetting.js';
+import { spacing } from '../shared/theme/tokens.js';
+import { createThemedStyles } from '../shared/theme/useTheme.js';
+import { DownloadChoices } from './components/DownloadChoices.js';
+import { WelcomeHero } from './components/WelcomeHero.js';
+
+/** The first run: the guide installs while the visitor chooses what else to download. */
+export function WelcomeScreen() {
+  const { t } = useTranslation('onboarding');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { services, tilePack } = useRuntime();
+  const isInstalled = useContentState((state) => state.catalog !== null);
+  const networkRestriction = useNetworkRestriction();
+  const runMediaCommand = useMediaPackCommand();
+  const [, saveIsOnboarded] = useSetting('isOnboarded');
+  const [selection, setSelection] = useState({ media: true, tiles: services.map.isAvailable });
+  const hasSelection = selection.media || selection.tiles;
+
+  function downloadAndContinue() {
+    if (selection.media) runMediaCommand('download');
+    if (selection.tiles) tilePack.download();
+    saveIsOnboarded(true);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <WelcomeHero />
+        <DownloadChoices selection={selection} onChange={setSelection} />
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+        <Button
+          label={t(hasSelection ? `download.${networkRestriction ?? 'now'}` : 'start')}
+          disabled={!isInstalled}
+          onPress={downloadAndContinue}
+        />
+        <Button
+          variant="plain"
+          label={t('skip')}
+          disabled={!isInstalled}
+          onPress={() => saveIsOnboarded(true)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  footer: { paddingHorizontal: spacing.page, paddingTop: spacing.gap },
+}));
