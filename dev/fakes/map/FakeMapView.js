@@ -19,6 +19,7 @@ const OVERSCAN = 120;
 
 function CameraScene({
   controller,
+  overscan,
   pins = NO_PINS,
   selectedPinId,
   getClusterLabel,
@@ -27,10 +28,10 @@ function CameraScene({
 }) {
   const { camera, size } = useStore(controller.store);
   const area = {
-    top: -OVERSCAN,
-    left: -OVERSCAN,
-    right: size.width + OVERSCAN,
-    bottom: size.height + OVERSCAN,
+    top: -overscan,
+    left: -overscan,
+    right: size.width + overscan,
+    bottom: size.height + overscan,
   };
   const selectedItems = pins
     .filter(({ id }) => id === selectedPinId)
@@ -131,7 +132,12 @@ export function FakeMapView({
             style={styles.background}
           />
         )}
-        <CameraScene {...sceneProps} controller={controller} onItemPress={handleItemPress} />
+        <CameraScene
+          {...sceneProps}
+          controller={controller}
+          overscan={isInteractive ? OVERSCAN : 0}
+          onItemPress={handleItemPress}
+        />
       </View>
     </GestureDetector>
   );

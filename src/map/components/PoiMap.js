@@ -13,6 +13,9 @@ import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { searchPois } from '../utils/poiSearch.js';
 import { createRouteLines } from '../utils/routeLines.js';
 
+// Keeps the end of a fitted trail from under the location button.
+const LOCATION_BUTTON_CLEARANCE = 56;
+
 /** The places that pass the filter, and the selected one even if it does not. */
 function usePins(searchIndex, selectedPoi) {
   const { localize } = useLocale();
@@ -99,7 +102,7 @@ export function PoiMap({
       ref={mapRef}
       baseLayer={baseLayer}
       initialBounds={initialBounds}
-      padding={padding}
+      padding={visibleTrail ? { ...padding, right: LOCATION_BUTTON_CLEARANCE } : padding}
       pins={pins}
       selectedPinId={selectedPoi?.id}
       lines={lines}
