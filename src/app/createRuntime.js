@@ -4,6 +4,7 @@ import { createCategoryFilter } from '../map/services/categoryFilter.js';
 import { createTilePackController } from '../map/services/tilePackController.js';
 import { createNarrationController } from '../media/audio/narrationController.js';
 import { createMediaPackController } from '../media/pack/mediaPackController.js';
+import { createQuestSession } from '../quests/services/questSession.js';
 import { createRouteTrackingController } from '../routeTracking/services/routeTrackingController.js';
 import { createUserDatabase } from '../shared/database/userDatabase.js';
 import { createDeviceController } from '../shared/device/deviceController.js';
@@ -24,6 +25,7 @@ const FEATURE_CONTROLLER_FACTORIES = {
   tilePack: createTilePackController,
   narrationPlayer: createNarrationController,
   routeTracking: createRouteTrackingController,
+  questSession: createQuestSession,
 };
 
 function createCore(services) {

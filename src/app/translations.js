@@ -14,6 +14,8 @@ import onboardingEn from '../onboarding/locales/en.json';
 import onboardingPl from '../onboarding/locales/pl.json';
 import poisEn from '../pois/locales/en.json';
 import poisPl from '../pois/locales/pl.json';
+import questsEn from '../quests/locales/en.json';
+import questsPl from '../quests/locales/pl.json';
 import routeTrackingEn from '../routeTracking/locales/en.json';
 import routeTrackingPl from '../routeTracking/locales/pl.json';
 import settingsEn from '../settings/locales/en.json';
@@ -38,6 +40,7 @@ export const TRANSLATIONS = {
   onboarding: { en: onboardingEn, pl: onboardingPl },
   pois: { en: poisEn, pl: poisPl },
   routeTracking: { en: routeTrackingEn, pl: routeTrackingPl },
+  quests: { en: questsEn, pl: questsPl },
   settings: { en: settingsEn, pl: settingsPl },
   trails: { en: trailsEn, pl: trailsPl },
 };

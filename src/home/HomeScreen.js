@@ -10,6 +10,8 @@ import { CruisesTile } from './components/CruisesTile.js';
 import { FavouritesCard } from './components/FavouritesCard.js';
 import { HomeHeader } from './components/HomeHeader.js';
 import { MapPreview } from './components/MapPreview.js';
+import { QuestsTile } from './components/QuestsTile.js';
+import { RunningQuestCard } from './components/RunningQuestCard.js';
 import { StartHereCard } from './components/StartHereCard.js';
 import { TrailsTile } from './components/TrailsTile.js';
 
@@ -19,11 +21,13 @@ export function HomeScreen() {
   const publishedDate = getCanalDate(Date.parse(useCatalog().meta.published_at));
   return (
     <Screen header={<HomeHeader />}>
+      <RunningQuestCard />
       <MapPreview />
       <StartHereCard />
       <View style={styles.tiles}>
         <TrailsTile />
         <CruisesTile />
+        <QuestsTile />
       </View>
       <FavouritesCard />
       <Text variant="caption" color="muted" style={styles.updated}>

@@ -7,6 +7,12 @@ import { MapScreen } from '../../map/MapScreen.js';
 import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
 import { MediaDownloadBar } from '../../media/pack/MediaDownloadBar.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
+import { LeaderboardScreen } from '../../quests/LeaderboardScreen.js';
+import { QuestPlayScreen } from '../../quests/QuestPlayScreen.js';
+import { QuestResultsScreen } from '../../quests/QuestResultsScreen.js';
+import { QuestScreen } from '../../quests/QuestScreen.js';
+import { QuestsScreen } from '../../quests/QuestsScreen.js';
+import { TeamSetupScreen } from '../../quests/TeamSetupScreen.js';
 import { TrackingBar } from '../../routeTracking/components/TrackingBar.js';
 import { RouteTrackingScreen } from '../../routeTracking/RouteTrackingScreen.js';
 import { AboutScreen } from '../../settings/AboutScreen.js';
@@ -20,6 +26,7 @@ export const TABS = [
   { name: 'Map', icon: 'map', component: MapScreen },
   { name: 'Trails', icon: 'trail-sign', component: TrailsScreen },
   { name: 'Cruises', icon: 'boat', component: CruisesScreen },
+  { name: 'Quests', icon: 'flag', component: QuestsScreen },
 ];
 
 /** Screens of every stack: they open inside the current tab, or over a full-screen route. */
@@ -27,8 +34,11 @@ export const STACK_SCREENS = {
   About: AboutScreen,
   Cruise: CruiseScreen,
   Favourites: FavouritesScreen,
+  Leaderboard: LeaderboardScreen,
   Map: MapScreen,
   Poi: PoiScreen,
+  Quest: QuestScreen,
+  QuestResults: QuestResultsScreen,
   Settings: SettingsScreen,
   Trail: TrailScreen,
 };
@@ -36,7 +46,9 @@ export const STACK_SCREENS = {
 /** Screens that cover the tab bar. None is a native modal, which toasts could not lie over. */
 export const FULL_SCREENS = {
   Note: NoteScreen,
+  QuestPlay: QuestPlayScreen,
   RouteTracking: RouteTrackingScreen,
+  TeamSetup: TeamSetupScreen,
 };
 
 /** Bars for whatever is running, shown above the tab bar. */

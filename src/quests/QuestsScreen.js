@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSummaries } from '../content/useContent.js';
+import { EmptyState } from '../shared/components/EmptyState.js';
+import { Notice } from '../shared/components/Notice.js';
+import { QueryState } from '../shared/components/QueryState.js';
+import { Screen } from '../shared/components/Screen.js';
+import { LargeHeader } from '../shared/components/ScreenHeader.js';
+import { spacing } from '../shared/theme/tokens.js';
+import { BadgeCollection } from './components/BadgeCollection.js';
+import { QuestListItem } from './components/QuestListItem.js';
+import { useBestScores, useOpenAttempts } from './hooks/useAttempts.js';
+import { createQuestListItems } from './utils/questList.js';
+
+/** The quests stay readable when the user's own records fail to load. */
+function QuestList({ quests, trails }) {
+  const { t } = useTranslation('quests');
+  const userQueries = [useOpenAttempts(), useBestScores()];
+  const [openAttempts, bestScores] = userQueries.map((query) => query.data ?? []);
+  const items = createQuestListItems({ quests, trails, openAttempts, bestScores });
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="flag-outline"
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+      />
+    );
+  }
+  const header = userQueries.some((query) => query.isError) ? (
+    <Notice
+      tone="danger"
+      title={t('list.loadFailed')}
+      action={{
+        label: t('common:retry'),
+        onPress: () => userQueries.forEach((query) => query.refetch()),
+      }}
+    />
+  ) : (
+    <BadgeCollection quests={quests} bestScores={bestScores} />
+  );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <QuestListItem item={item} />
+        </View>
+      )}
+    />
+  );
+}
+
+export function QuestsScreen() {
+  const { t } = useTranslation('quests');
+  const questsQuery = useSummaries('quests');
+  const trailsQuery = useSummaries('trails');
+  const pendingQuery = [questsQuery, trailsQuery].find((query) => !query.data);
+  return (
+    <Screen isScrollable={false} header={<LargeHeader eyebrow={t('tagline')} title={t('title')} />}>
+      {pendingQuery ? (
+        <QueryState query={pendingQuery} />
+      ) : (
+        <QuestList quests={questsQuery.data} trails={trailsQuery.data} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: spacing.page, paddingTop: spacing.sm },
+  item: { paddingTop: spacing.gap },
+});

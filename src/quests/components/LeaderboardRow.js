@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../shared/components/Text.js';
+import { Touchable } from '../../shared/components/Touchable.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { getFillColor, radii, spacing } from '../../shared/theme/tokens.js';
+import { useTheme } from '../../shared/theme/useTheme.js';
+import { formatStopwatchTime, getCanalDate } from '../../shared/utils/time.js';
+
+const MEDAL_HUES = ['amber', 'slate', 'orange'];
+const DATE_OPTIONS = { day: 'numeric', month: 'short' };
+
+/** A finished attempt with its `rank`, which opens its results. */
+export function LeaderboardRow({ attempt, style }) {
+  const { t } = useTranslation('quests');
+  const { formatDate } = useLocale();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { id, rank, score, team_name: team } = attempt;
+  const medalHue = MEDAL_HUES[rank - 1];
+  const time = formatStopwatchTime(attempt.elapsed_s);
+  const date = formatDate(getCanalDate(attempt.finished_at), DATE_OPTIONS);
+
+  return (
+    <Touchable
+      aria-label={t('leaderboard.row', { rank, team, points: score, time })}
+      onPress={() => navigation.push('QuestResults', { attemptId: id })}
+      style={[styles.row, style]}
+    >
+      <View
+        style={[
+          styles.rank,
+          { backgroundColor: medalHue ? getFillColor(medalHue) : colors.raised },
+        ]}
+      >
+        <Text variant="strong" color={medalHue ? 'onFill' : 'text'}>
+          {rank}
+        </Text>
+      </View>
+      <View style={styles.text}>
+        <Text variant="strong">{team}</Text>
+        <Text variant="caption" color="muted">
+          {[time, `${attempt.correct}/${attempt.stop_count}`, date].join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.score}>
+        <Text variant="heading">{score}</Text>
+        <Text variant="caption" color="muted">
+          {t('pointsUnit')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.gap },
+  rank: {
+    minWidth: 34,
+    minHeight: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+  },
+  text: { flex: 1, gap: 2 },
+  score: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../shared/components/Notice.js';
+import { useEnableLocation, useLocationStatus } from '../../shared/location/useLocation.js';
+import { canConfirmByLocation } from '../utils/stopGuidance.js';
+
+/** Says why arrival cannot be detected, and offers the remedy. Renders nothing when it can be. */
+export function LocationNotice() {
+  const { t } = useTranslation('quests');
+  const status = useLocationStatus();
+  const enableLocation = useEnableLocation();
+  if (canConfirmByLocation(status)) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="location-outline"
+      title={t(`location.${status}`)}
+      message={t(status === 'approximate' ? 'location.needsPrecise' : 'location.manualOnly')}
+      action={{
+        label: t(status === 'undetermined' ? 'location.allow' : 'location.openSettings'),
+        onPress: enableLocation,
+      }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../../content/Artwork.js';
+import { Badge } from '../../shared/components/Badge.js';
+import { Card } from '../../shared/components/Card.js';
+import { Text } from '../../shared/components/Text.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
+import { spacing } from '../../shared/theme/tokens.js';
+import { Medallion } from './Medallion.js';
+
+const PORTRAIT_SIZE = 72;
+
+/** `quest` and `trail` are summaries. `best` is the quest's best score row, if it has one. */
+export function QuestCard({ quest, trail, best, onPress }) {
+  const { t } = useTranslation('quests');
+  const { localize, formatDuration } = useLocale();
+  return (
+    <Card isFlush onPress={onPress}>
+      <Artwork name={quest.artwork} style={styles.artwork} />
+      <View style={styles.portrait}>
+        <Medallion name={quest.guide_artwork} size={PORTRAIT_SIZE} />
+      </View>
+      <View style={styles.text}>
+        {trail && (
+          <Text variant="label" color="accentText" style={styles.trail}>
+            {localize(trail, 'name')}
+          </Text>
+        )}
+        <Text variant="heading">{localize(quest, 'title')}</Text>
+        <View style={styles.facts}>
+          <Badge icon="flag-outline" label={t('stopCount', { count: quest.stop_count })} />
+          <Badge icon="time-outline" label={formatDuration(quest.est_minutes)} />
+          {best && (
+            <Badge icon="trophy" tone="warning" label={t('bestScore', { points: best.score })} />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { height: 150 },
+  portrait: { position: 'absolute', top: 150 - PORTRAIT_SIZE + 26, right: spacing.gap },
+  text: { gap: 2, padding: 14 },
+  trail: { marginRight: PORTRAIT_SIZE },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.sm },
+});

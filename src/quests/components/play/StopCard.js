@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../../../content/Artwork.js';
+import { Badge } from '../../../shared/components/Badge.js';
+import { Card } from '../../../shared/components/Card.js';
+import { Icon } from '../../../shared/components/Icon.js';
+import { Text } from '../../../shared/components/Text.js';
+import { Touchable } from '../../../shared/components/Touchable.js';
+import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { spacing } from '../../../shared/theme/tokens.js';
+import { createThemedStyles } from '../../../shared/theme/useTheme.js';
+import { StopDirection } from './StopDirection.js';
+import { StopMap } from './StopMap.js';
+
+function CardAction({ icon, label, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+      <Icon name={icon} size={17} color="accentText" />
+      <Text variant="label" color="accentText">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The current stop: its picture or map, which takes any spare height, its hint and distance. */
+export function StopCard({ attempt }) {
+  const { t } = useTranslation('quests');
+  const { localize } = useLocale();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { quest, current_stop: stopIndex } = attempt;
+  const stop = quest.stops[stopIndex];
+  const [isMapShown, setIsMapShown] = useState(stop.task_type === 'arrive');
+  const stopNumber = t('stopOfCount', { number: stopIndex + 1, total: attempt.stop_count });
+
+  return (
+    <Card isFlush style={styles.card}>
+      <View style={[styles.picture, isMapShown && styles.map]}>
+        {isMapShown ? (
+          <StopMap quest={quest} stopIndex={stopIndex} style={StyleSheet.absoluteFill} />
+        ) : (
+          <Artwork name={stop.artwork} style={StyleSheet.absoluteFill} />
+        )}
+        {isMapShown && stop.is_approximate && (
+          <Badge tone="overlay" label={t('play.approximate')} style={styles.mapNote} />
+        )}
+      </View>
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <Text variant="caption" color="muted">
+            {`${stopNumber} · ${attempt.team_name}`}
+          </Text>
+          <Text role="heading" variant="heading">
+            {localize(stop, 'title')}
+          </Text>
+          <Text variant="caption" color="muted">
+            {localize(stop, 'hint')}
+          </Text>
+        </View>
+        <StopDirection stop={stop} />
+      </View>
+      <View style={styles.actions}>
+        <CardAction
+          icon={isMapShown ? 'image-outline' : 'map-outline'}
+          label={t(isMapShown ? 'play.picture' : 'play.map')}
+          onPress={() => setIsMapShown(!isMapShown)}
+        />
+        <CardAction
+          icon="book-outline"
+          label={t('play.place')}
+          onPress={() => navigation.push('Poi', { id: stop.object_id })}
+        />
+        <CardAction
+          icon="navigate-outline"
+          label={t('play.follow')}
+          onPress={() =>
+            navigation.navigate('RouteTracking', { routeType: 'trails', routeId: quest.trail_id })
+          }
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 110 },
+  map: { minHeight: 180 },
+  mapNote: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  action: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: spacing.xs,
+  },
+}));
