@@ -13,11 +13,14 @@ import { speech } from './src/adapters/speech.js';
 import { sqlite } from './src/adapters/sqlite.js';
 import { systemServices } from './src/adapters/system.js';
 import { App } from './src/app/App.js';
+import { OPEN_METEO_URL } from './src/weather/services/openMeteo.js';
 
 const services = {
   ...systemServices,
   config: {
     contentHostUrl: process.env.EXPO_PUBLIC_CONTENT_HOST_URL,
+    weatherUrl: process.env.EXPO_PUBLIC_WEATHER_URL || OPEN_METEO_URL,
+    weatherApiKey: process.env.EXPO_PUBLIC_WEATHER_API_KEY,
   },
   appState,
   audio,

@@ -12,6 +12,7 @@ import { ChoiceRow } from './ChoiceRow.js';
 import { DEV_POSITIONS } from './devPositions.js';
 import { DownloadControls } from './DownloadControls.js';
 import { TripControls } from './TripControls.js';
+import { WeatherControls } from './WeatherControls.js';
 
 function NetworkControls() {
   const { network } = useServices();
@@ -72,6 +73,7 @@ export function DevPanel() {
         <Dialog title="Developer panel" onDismiss={() => setIsOpen(false)}>
           <NetworkControls />
           <DownloadControls />
+          <WeatherControls />
           <LocationControls />
           <TripControls />
           <Button label="Done" onPress={() => setIsOpen(false)} />

@@ -13,6 +13,8 @@ const FAULTS_BY_CHOICE = {
   'ignore Range': [{ type: 'ignoreRange' }],
   refuse: [{ type: 'refuse' }],
   'login page': [{ type: 'html' }],
+  'slow forecast': [{ type: 'delay', pathPrefix: '/v1/', delayMs: 5000 }],
+  'forecast 429': [{ type: 'refuse', pathPrefix: '/v1/', status: 429, retryAfterSeconds: 60 }],
 };
 
 const LOW_FREE_BYTES = 1_000_000;

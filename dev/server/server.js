@@ -5,15 +5,24 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import cors from 'cors';
 import express from 'express';
 import { createFaultInjector } from './faults.js';
+import { createWeatherFake } from './weather.js';
 
 const MANIFEST_POLL_INTERVAL_MS = 50;
 
 /**
- * Starts a fake of the static host for `directory`. Port 0 selects a free port.
- * Resolves with `{ url, requests, setFaults, close }`; `requests` logs `{ path, query, range }`.
+ * Starts a fake of the static host for `directory`, and of Open-Meteo. Port 0 selects a free port.
+ * Resolves with `{ url, requests, setFaults, setWeatherScenario, close }`;
+ * `requests` logs `{ path, query, range }`.
  */
-export async function startServer({ directory, port = 0, host = '127.0.0.1', mediaHoldMs = 5000 }) {
+export async function startServer({
+  directory,
+  port = 0,
+  host = '127.0.0.1',
+  mediaHoldMs = 5000,
+  getTime = Date.now,
+}) {
   const { setFaults, injectFault } = createFaultInjector();
+  const { setWeatherScenario, sendForecast } = createWeatherFake(getTime);
   const requests = [];
   const app = express();
 
@@ -26,6 +35,10 @@ export async function startServer({ directory, port = 0, host = '127.0.0.1', med
       response.status(400).json({ error: true, reason: error.message });
     }
   });
+  app.put('/weather/:scenario', (request, response) => {
+    setWeatherScenario(request.params.scenario);
+    response.sendStatus(204);
+  });
   app.use((request, response, next) => {
     requests.push({ path: request.path, query: request.query, range: request.headers.range });
     response.set('Cache-Control', 'no-store');
@@ -34,6 +47,7 @@ export async function startServer({ directory, port = 0, host = '127.0.0.1', med
 
   // Faults apply to every route below this line.
   app.use(injectFault);
+  app.get('/v1/forecast', sendForecast);
   app.use('/media', createMediaBuildGate(directory, mediaHoldMs));
   app.use(express.static(directory));
   // Express's own error handler would print a stack trace for every status 416.
@@ -47,6 +61,7 @@ export async function startServer({ directory, port = 0, host = '127.0.0.1', med
     url: `http://127.0.0.1:${server.address().port}`,
     requests,
     setFaults,
+    setWeatherScenario,
     async close() {
       const closed = once(server.close(), 'close');
       server.closeAllConnections();

@@ -64,7 +64,7 @@ export async function createDevServices() {
 
   return {
     ...systemServices,
-    config: { contentHostUrl: getServerUrl() },
+    config: { contentHostUrl: getServerUrl(), weatherUrl: `${getServerUrl()}/v1/forecast` },
     appState,
     audio,
     bundledContent: await createDevBundledContent({ keyValueStorage, sqlite }),

@@ -11,6 +11,7 @@ import { createDeviceController } from '../shared/device/deviceController.js';
 import { createI18n } from '../shared/i18n/createI18n.js';
 import { createLocationController } from '../shared/location/locationController.js';
 import { createSettingsController } from '../shared/settings/settingsController.js';
+import { createWeatherController } from '../weather/services/weatherController.js';
 import { createQueryClient } from './createQueryClient.js';
 import { TRANSLATIONS } from './translations.js';
 
@@ -23,6 +24,7 @@ const FEATURE_CONTROLLER_FACTORIES = {
   mediaPack: createMediaPackController,
   categoryFilter: createCategoryFilter,
   tilePack: createTilePackController,
+  weather: createWeatherController,
   narrationPlayer: createNarrationController,
   routeTracking: createRouteTrackingController,
   questSession: createQuestSession,

@@ -23,10 +23,12 @@ function createKeepAwake() {
 
 /**
  * The services of one English phone, past its first run. It is offline, unless `hostUrl` names a
- * test host. Launching the app again with the same services is a restart.
+ * test host. Launching the app again with the same services is a restart. Without `weatherUrl`,
+ * a forecast refresh fails before it sends a request.
  */
 export async function createTestServices({
   hostUrl,
+  weatherUrl,
   connection = hostUrl ? 'wifi' : 'offline',
   content = readShippedContent(),
   languageCode = 'en',
@@ -40,7 +42,7 @@ export async function createTestServices({
     'settings.isOnboarded': JSON.stringify(isOnboarded),
   });
   return {
-    config: { contentHostUrl: hostUrl },
+    config: { contentHostUrl: hostUrl, weatherUrl },
     appState: createFakeAppState(),
     audio: createFakeAudio(fileSystem),
     bundledContent: createBundledContent(content),

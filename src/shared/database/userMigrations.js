@@ -60,5 +60,12 @@ export const USER_MIGRATIONS = [
     tries INTEGER NOT NULL CHECK (tries IN (1, 2)),
     PRIMARY KEY (attempt_id, stop_id)
   );
+
+  CREATE TABLE weather_cache (
+    municipality_id TEXT PRIMARY KEY,
+    fetched_at INTEGER NOT NULL,
+    "current" TEXT NOT NULL,
+    days TEXT NOT NULL
+  );
   `,
 ];
