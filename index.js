@@ -8,6 +8,7 @@ import { keepAwake } from './src/adapters/keepAwake.js';
 import { location } from './src/adapters/location.js';
 import { createMapboxMap } from './src/adapters/mapbox/mapboxMap.js';
 import { network } from './src/adapters/network.js';
+import { PagerView } from './src/adapters/pagerView.js';
 import { sharing } from './src/adapters/sharing.js';
 import { speech } from './src/adapters/speech.js';
 import { sqlite } from './src/adapters/sqlite.js';
@@ -32,6 +33,7 @@ const services = {
   location,
   map: createMapboxMap({ accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN }),
   network,
+  PagerView,
   sharing,
   speech,
   sqlite,

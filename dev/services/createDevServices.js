@@ -10,6 +10,7 @@ import { speech } from '../../src/adapters/speech.js';
 import { sqlite } from '../../src/adapters/sqlite.js';
 import { systemServices } from '../../src/adapters/system.js';
 import { showToast } from '../../src/shared/components/ToastHost.js';
+import { FakePagerView } from '../fakes/FakePagerView.js';
 import { createBrowserFileSystem } from '../fakes/fileSystemBrowser.js';
 import { createFakeLocation } from '../fakes/location.js';
 import { createFakeMap } from '../fakes/map/fakeMap.js';
@@ -72,6 +73,8 @@ export async function createDevServices() {
     location,
     map: createFakeMap({ storage: keyValueStorage, isAnimated: true }),
     network,
+    // The native pager cannot be imported in a browser, and one entry serves both.
+    PagerView: FakePagerView,
     sqlite,
     ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices()),
   };

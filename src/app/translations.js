@@ -8,6 +8,8 @@ import mapEn from '../map/locales/en.json';
 import mapPl from '../map/locales/pl.json';
 import audioEn from '../media/audio/locales/en.json';
 import audioPl from '../media/audio/locales/pl.json';
+import galleryEn from '../media/gallery/locales/en.json';
+import galleryPl from '../media/gallery/locales/pl.json';
 import mediaPackEn from '../media/pack/locales/en.json';
 import mediaPackPl from '../media/pack/locales/pl.json';
 import onboardingEn from '../onboarding/locales/en.json';
@@ -34,6 +36,7 @@ export const TRANSLATIONS = {
   common: { en: commonEn, pl: commonPl },
   cruises: { en: cruisesEn, pl: cruisesPl },
   favourites: { en: favouritesEn, pl: favouritesPl },
+  gallery: { en: galleryEn, pl: galleryPl },
   home: { en: homeEn, pl: homePl },
   mediaPack: { en: mediaPackEn, pl: mediaPackPl },
   map: { en: mapEn, pl: mapPl },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeAppState } from '../../dev/fakes/appState.js';
 import { createFakeAudio } from '../../dev/fakes/audio.js';
 import { createFakeClock } from '../../dev/fakes/clock.js';
+import { FakePagerView } from '../../dev/fakes/FakePagerView.js';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem.js';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage.js';
 import { createFakeLocation } from '../../dev/fakes/location.js';
@@ -63,6 +64,7 @@ export async function createTestServices({
     location: createFakeLocation(clock, locationState),
     map: createFakeMap({ storage: keyValueStorage }),
     network,
+    PagerView: FakePagerView,
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
     sqlite: await createFakeSqlite(),

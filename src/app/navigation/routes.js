@@ -5,6 +5,7 @@ import { NoteScreen } from '../../favourites/NoteScreen.js';
 import { HomeScreen } from '../../home/HomeScreen.js';
 import { MapScreen } from '../../map/MapScreen.js';
 import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
+import { GalleryScreen } from '../../media/gallery/GalleryScreen.js';
 import { MediaDownloadBar } from '../../media/pack/MediaDownloadBar.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
 import { LeaderboardScreen } from '../../quests/LeaderboardScreen.js';
@@ -45,6 +46,7 @@ export const STACK_SCREENS = {
 
 /** Screens that cover the tab bar. None is a native modal, which toasts could not lie over. */
 export const FULL_SCREENS = {
+  Gallery: GalleryScreen,
   Note: NoteScreen,
   QuestPlay: QuestPlayScreen,
   RouteTracking: RouteTrackingScreen,

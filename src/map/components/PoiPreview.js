@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
+import { ListenButton } from '../../pois/components/ListenButton.js';
 import { PoiThumbnail } from '../../pois/components/PoiThumbnail.js';
 import { useCategoryTextColor } from '../../pois/hooks/useCategoryTextColor.js';
 import { Button } from '../../shared/components/Button.js';
@@ -63,6 +64,7 @@ export function PoiPreview({ poi, onClose }) {
           onPress={() => navigation.navigate('Poi', { id: poi.id })}
           style={styles.details}
         />
+        <ListenButton poiId={poi.id} variant="secondary" size={50} style={styles.action} />
         <FavouriteButton poi={poi} variant="secondary" size={50} style={styles.action} />
       </View>
     </>

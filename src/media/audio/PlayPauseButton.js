@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { useMediaUri } from '../pack/useMediaPack.js';
 import { useNarration } from './useNarrationPlayer.js';
 
 /** Starts, pauses or resumes `narration`. Other props go to `IconButton`. */
 export function PlayPauseButton({ narration, playIcon = 'play', ...iconButtonProps }) {
   const { t } = useTranslation('audio');
-  const { isPlaying, togglePlayback } = useNarration(narration);
+  const { isActive, isPlaying, togglePlayback } = useNarration(narration);
+  const hasFile = useMediaUri(narration?.audioKey) !== null;
+  const playLabel = t(hasFile || isActive ? 'play' : 'readAloud');
   return (
     <IconButton
       icon={isPlaying ? 'pause' : playIcon}
-      label={t(isPlaying ? 'pause' : 'play')}
+      label={isPlaying ? t('pause') : playLabel}
       onPress={togglePlayback}
       {...iconButtonProps}
     />

@@ -59,7 +59,11 @@ export function createSpeechPlayer(speech, { narration, onStatus, onFinish, onEr
     release: stopSpeaking,
 
     async seek(seconds) {
-      sentenceIndex = sentences.findLastIndex(({ startSeconds }) => startSeconds <= seconds);
+      const targetIndex = sentences.findLastIndex(({ startSeconds }) => startSeconds <= seconds);
+      // A forward step within one long sentence would otherwise never get past it.
+      const isForward = seconds > sentences[sentenceIndex].startSeconds;
+      const minimumIndex = isForward ? Math.min(sentenceIndex + 1, sentences.length - 1) : 0;
+      sentenceIndex = Math.max(targetIndex, minimumIndex);
       if (currentRequest) {
         play();
       } else {

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
 import { useCatalog } from '../../content/useContent.js';
 import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
@@ -16,6 +14,7 @@ import { useCategoryTextColor } from '../hooks/useCategoryTextColor.js';
 import { NearbyPois } from './NearbyPois.js';
 import { PoiActions } from './PoiActions.js';
 import { PoiFacts } from './PoiFacts.js';
+import { PoiAudio, PoiHero, PoiPictures } from './PoiMedia.js';
 import { PoiRoutes } from './PoiRoutes.js';
 
 function SharePoiButton({ poi }) {
@@ -49,7 +48,7 @@ export function PoiDetails({ poi }) {
 
   return (
     <DetailLayout
-      hero={<Artwork name={poi.artwork} style={StyleSheet.absoluteFill} />}
+      hero={<PoiHero poi={poi} />}
       eyebrow={`${localize(poi, 'type')} · ${municipality?.name ?? poi.locality}`}
       eyebrowColor={useCategoryTextColor(poi.category_id)}
       title={localize(poi, 'title')}
@@ -64,8 +63,10 @@ export function PoiDetails({ poi }) {
         <Badge tone="warning" icon="help-circle-outline" label={t('approximate')} />
       )}
       {figures.length > 0 && <FigureRow figures={figures} />}
+      <PoiAudio poi={poi} />
       <PoiActions poi={poi} />
       <Paragraphs text={localize(poi, 'description')} />
+      <PoiPictures poi={poi} />
       <PoiFacts poi={poi} />
       <PoiRoutes poiId={poi.id} />
       <NearbyPois poi={poi} />
