@@ -2,9 +2,11 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
@@ -12,15 +14,19 @@ import { Thumbnail } from '../gallery/Thumbnail.js';
 import { PlayPauseButton } from './PlayPauseButton.js';
 import { useNarrationPlayer } from './useNarrationPlayer.js';
 
-function useIsPoiOpen(poiId) {
+/** Returns the current narration, or null if the open screen has its audio card. */
+function useBarNarration() {
   const navigation = useContext(NavigationContainerRefContext);
+  const { language } = useLocale();
+  const narration = useNarrationPlayer((state) => state.narration);
   const subscribe = useCallback(
     (listener) => navigation.addListener('state', listener),
     [navigation],
   );
   return useSyncExternalStore(subscribe, () => {
-    const route = poiId ? navigation.getCurrentRoute() : undefined;
-    return route?.name === 'Poi' && route.params.id === poiId;
+    const route = narration && navigation.getCurrentRoute();
+    const isPoiOpen = route?.name === 'Poi' && route.params.id === narration.poiId;
+    return isPoiOpen && narration.language === language ? null : narration;
   });
 }
 
@@ -47,7 +53,7 @@ function NarrationSummary({ narration }) {
     <Container
       accessible
       aria-label={t('openPoi', { title: narration.title })}
-      onPress={() => navigation.navigate('Poi', { id: narration.poiId })}
+      onPress={narration.poiId && (() => navigation.navigate('Poi', { id: narration.poiId }))}
       style={styles.summary}
     >
       <Thumbnail pictureKey={narration.coverKey} artwork={narration.artwork} style={styles.cover} />
@@ -63,18 +69,12 @@ function NarrationSummary({ narration }) {
   );
 }
 
-/** A bar for the current narration. Its own place's screen has the audio card instead. */
-export function MiniPlayer() {
+function NarrationBar({ narration, bottomInset }) {
   const { t } = useTranslation('audio');
   const styles = useStyles();
   const { narrationPlayer } = useRuntime();
-  const narration = useNarrationPlayer((state) => state.narration);
-  const isPoiOpen = useIsPoiOpen(narration?.poiId);
-  if (!narration || isPoiOpen) {
-    return null;
-  }
   return (
-    <View testID="mini-player" style={styles.bar}>
+    <View testID="mini-player" style={[styles.bar, { paddingBottom: bottomInset }]}>
       <ProgressLine />
       <View style={styles.row}>
         <NarrationSummary narration={narration} />
@@ -85,7 +85,29 @@ export function MiniPlayer() {
   );
 }
 
+/** The current narration's bar, for above the tab bar. */
+export function MiniPlayer() {
+  const narration = useBarNarration();
+  return narration && <NarrationBar narration={narration} />;
+}
+
+/** Puts the bar below a screen that covers the tab bar. The bar then clears the home indicator. */
+export function MiniPlayerLayout({ children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const narration = useBarNarration();
+  return (
+    <View style={styles.layout}>
+      <SafeAreaInsetsContext value={narration ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {narration && <NarrationBar narration={narration} bottomInset={insets.bottom} />}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
+  layout: { flex: 1 },
   bar: { backgroundColor: colors.card },
   track: { height: 2, backgroundColor: colors.raised },
   progress: { height: 2, backgroundColor: colors.accentText },

@@ -111,6 +111,12 @@ describe('a narration that is not in the media pack', () => {
     expect(speech.getCurrentRequest().texts).toEqual(['The boat leaves.']);
   });
 
+  test('leaves its sentence on a short step forward', async () => {
+    const { speech, player } = await startNarration(UNRECORDED);
+    player.seek(0.1);
+    expect(speech.getCurrentRequest().texts[0]).toBe('The water rises.');
+  });
+
   test('changes its rate at once', async () => {
     const { speech, player } = await startNarration(UNRECORDED);
     player.setRate(1.25);

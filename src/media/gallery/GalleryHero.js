@@ -7,28 +7,16 @@ import { useServices } from '../../shared/runtime/useRuntime.js';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { Picture } from './Picture.js';
-import { formatPictureLabel } from './pictures.js';
-
-const BACKDROP_BLUR_RADIUS = 24;
+import { DRAWING_ASPECT_RATIO, formatPictureLabel } from './pictures.js';
 
 /** A diagram has labels up to its edges, so it is shown whole, below the screen's buttons. */
 function HeroDiagram(pictureProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <>
-      <Picture
-        {...pictureProps}
-        testID="diagram-backdrop"
-        blurRadius={BACKDROP_BLUR_RADIUS}
-        style={styles.backdrop}
-      />
-      <Picture
-        {...pictureProps}
-        contentFit="contain"
-        style={[styles.picture, { marginTop: top + MIN_TOUCH_SIZE + spacing.sm }]}
-      />
-    </>
+    <View style={[styles.diagramFrame, { paddingTop: top + MIN_TOUCH_SIZE + spacing.gap }]}>
+      <Picture {...pictureProps} contentFit="contain" style={[styles.picture, styles.diagram]} />
+    </View>
   );
 }
 
@@ -87,9 +75,15 @@ export function GalleryHero({ pictures, artwork, onOpen, onFailure }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  page: { flex: 1, overflow: 'hidden' },
+  page: { flex: 1 },
   picture: { flex: 1, pointerEvents: 'none' },
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, pointerEvents: 'none' },
+  diagramFrame: {
+    flex: 1,
+    alignItems: 'center',
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.accentSurface,
+  },
+  diagram: { aspectRatio: DRAWING_ASPECT_RATIO, borderRadius: radii.small },
   label: {
     position: 'absolute',
     right: spacing.gap,

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { spacing } from '../../shared/theme/tokens.js';
 import { Picture } from './Picture.js';
+import { DRAWING_ASPECT_RATIO } from './pictures.js';
 
-const DRAWING_ASPECT_RATIO = 4 / 3;
 const MAX_PINCH_SCALE = 3;
 const ENLARGED_SCALE = 2;
 

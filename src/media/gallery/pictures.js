@@ -1,3 +1,5 @@
+export const DRAWING_ASPECT_RATIO = 4 / 3;
+
 const KINDS_BY_DIRECTORY = { diagrams: 'diagram', maps: 'map', photos: 'photo' };
 
 const PLACEHOLDER = { key: 'placeholder', kind: 'placeholder' };
