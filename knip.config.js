@@ -1,0 +1,10 @@
+export default {
+  workspaces: {
+    '.': {
+      entry: ['scripts/*.js', '**/*.test.js'],
+    },
+    dev: {
+      entry: ['**/*.test.js'],
+    },
+  },
+};
