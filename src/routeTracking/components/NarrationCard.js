@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayPauseButton } from '../../media/audio/PlayPauseButton.js';
 import { useNarration } from '../../media/audio/useNarrationPlayer.js';
-import { Thumbnail } from '../../media/gallery/Thumbnail.js';
 import { Card } from '../../shared/components/Card.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
@@ -12,7 +11,7 @@ import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { radii, spacing } from '../../shared/theme/tokens.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { collapseWhitespace } from '../../shared/utils/text.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { createCueNarration } from '../utils/cueNarration.js';
@@ -73,18 +72,18 @@ export function NarrationCard({ cue }) {
   const { language } = useLocale();
   const { narrationPlayer } = useRuntime();
   const narration = createCueNarration(cue, language);
-  const { isActive, source } = useNarration(narration);
+  const { isActive, isPlaying, source } = useNarration(narration);
   const hasQueue = useRouteTracking((state) => state.queuedIds.length > 0);
+  const silentLabel = t(isActive ? 'audio:paused' : 'narration.latest');
   return (
     <Card testID="narration-card" style={styles.card}>
       <View style={styles.header}>
-        <Thumbnail pictureKey={narration.coverKey} artwork={cue.artwork} style={styles.picture} />
         <View style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="strong">
+          <Text role="heading" aria-level={2} variant="heading">
             {narration.title}
           </Text>
-          <Text variant="caption" color={isActive ? 'accentText' : 'muted'}>
-            {isActive ? getVoiceLabel(t, cue, narration, source) : t('narration.latest')}
+          <Text variant="caption" color={isPlaying ? 'accentText' : 'muted'}>
+            {isPlaying ? getVoiceLabel(t, cue, narration, source) : silentLabel}
           </Text>
         </View>
         <PlayPauseButton narration={narration} variant="primary" />
@@ -105,7 +104,6 @@ export function NarrationCard({ cue }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.gap, paddingBottom: 0, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  picture: { width: 44, height: 44, borderRadius: radii.small },
   titles: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   link: { justifyContent: 'center' },

@@ -14,9 +14,9 @@ export function NextPlaneRow({ route }) {
   if (!plane) {
     return null;
   }
-  const { waypoint, number, count: total, isReached } = plane;
+  const { poi, planeNumber: number, planeCount: total, isReached } = plane;
   const distance = isReached ? t('plane.now') : plane.distance;
-  const title = localize(waypoint.poi, 'title');
+  const title = localize(poi, 'title');
   return (
     <View
       accessible

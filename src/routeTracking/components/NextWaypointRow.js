@@ -37,8 +37,8 @@ export function NextWaypointRow({ route }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();
   const navigation = useNavigation();
-  const { waypoint, distance } = useNextWaypoint(route) ?? {};
-  if (!waypoint) {
+  const { poi, distance } = useNextWaypoint(route) ?? {};
+  if (!poi) {
     return (
       <View accessible style={styles.row}>
         <RowContent
@@ -49,7 +49,6 @@ export function NextWaypointRow({ route }) {
       </View>
     );
   }
-  const { poi } = waypoint;
   const title = localize(poi, 'title');
   return (
     <Touchable
@@ -62,7 +61,7 @@ export function NextWaypointRow({ route }) {
           <Thumbnail pictureKey={poi.photo_keys[0]} artwork={poi.artwork} style={styles.picture} />
         }
         distance={distance}
-        caption={t(route.isSchematic ? 'straightLine' : 'nextPlace')}
+        caption={t(route.isSchematic && !poi.is_approximate ? 'straightLine' : 'nextPlace')}
         title={title}
       />
     </Touchable>

@@ -20,7 +20,7 @@ function ActiveBar({ route, routeKey }) {
   const isOnRoute = status === 'onRoute' && next !== null;
   const isOffTrail = status === 'offTrail';
   const routeTitle = localize(route.record, route.titleField);
-  const nextTitle = next?.waypoint ? localize(next.waypoint.poi, 'title') : t('routeEnd');
+  const nextTitle = next?.poi ? localize(next.poi, 'title') : t('routeEnd');
   return (
     <Touchable
       aria-label={t('returnToRoute', { title: routeTitle })}

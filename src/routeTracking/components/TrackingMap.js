@@ -12,7 +12,7 @@ import { useWaypointStates } from '../hooks/useWaypointDistances.js';
 import { sliceGeometry } from '../utils/routeLine.js';
 import { getDoneInterval } from '../utils/tripSummary.js';
 
-const ZOOM_BY_ACTIVITY = { boat: 12.5, kayak: 13, bike: 14, walk: 16 };
+const ZOOM_BY_ACTIVITY = { boat: 12, kayak: 12.5, bike: 13.5, walk: 15.5 };
 // A long schematic trail has kilometres between its vertices, and the road is not on the line.
 const LONG_SCHEMATIC_ZOOM = 11;
 const LONG_SCHEMATIC_KM = 10;

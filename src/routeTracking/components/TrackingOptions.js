@@ -7,23 +7,37 @@ import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useRouteQuest } from '../hooks/useRouteQuest.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
+import { useNextCue } from '../hooks/useWaypointDistances.js';
+
+function NarrationSwitch({ route }) {
+  const { t } = useTranslation('routeTracking');
+  const { localize } = useLocale();
+  const { routeTracking } = useRuntime();
+  const isEnabled = useRouteTracking((state) => state.isNarrationEnabled);
+  const next = useNextCue(route);
+  const subtitle =
+    isEnabled && next
+      ? t('narration.next', { title: localize(next.record, 'title'), distance: next.distance })
+      : t('narration.switchSubtitle');
+  return (
+    <SwitchRow
+      icon={isEnabled ? 'volume-high-outline' : 'volume-mute-outline'}
+      title={t('narration.switchTitle')}
+      subtitle={subtitle}
+      value={isEnabled}
+      onValueChange={routeTracking.setNarrationEnabled}
+    />
+  );
+}
 
 export function TrackingOptions({ route }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();
   const navigation = useNavigation();
-  const { routeTracking } = useRuntime();
-  const isNarrationEnabled = useRouteTracking((state) => state.isNarrationEnabled);
   const quest = useRouteQuest(route);
   return (
     <RowGroup>
-      <SwitchRow
-        icon={isNarrationEnabled ? 'volume-high-outline' : 'volume-mute-outline'}
-        title={t('narration.switchTitle')}
-        subtitle={t('narration.switchSubtitle')}
-        value={isNarrationEnabled}
-        onValueChange={routeTracking.setNarrationEnabled}
-      />
+      <NarrationSwitch route={route} />
       {quest && (
         <ListRow
           icon="flag-outline"

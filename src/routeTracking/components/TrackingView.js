@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
+import { useNarrationPlayer } from '../../media/audio/useNarrationPlayer.js';
+import { Card } from '../../shared/components/Card.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { useKeepAwake } from '../../shared/device/useKeepAwake.js';
-import { radii, spacing } from '../../shared/theme/tokens.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { findCue } from '../utils/narrationQueue.js';
@@ -19,26 +22,41 @@ import { TrackingMap } from './TrackingMap.js';
 import { TrackingOptions } from './TrackingOptions.js';
 import { WaypointList } from './WaypointList.js';
 
-const MIN_UNCOVERED_MAP_HEIGHT = 110;
+const MIN_UNCOVERED_MAP_HEIGHT = 96;
+const MAX_ENLARGED_MAP_HEIGHT = 320;
 
+// On a small phone the map grows with the banner. With large text too, the banner scrolls.
 function MapArea({ route }) {
   const styles = useStyles();
   const [bannerHeight, setBannerHeight] = useState(0);
+  const minHeight = Math.min(bannerHeight + MIN_UNCOVERED_MAP_HEIGHT, MAX_ENLARGED_MAP_HEIGHT);
   return (
-    <View style={[styles.mapArea, { minHeight: bannerHeight + MIN_UNCOVERED_MAP_HEIGHT }]}>
+    <View style={[styles.mapArea, { minHeight }]}>
       <TrackingMap route={route} topPadding={bannerHeight} />
-      <View
+      <ScrollView
+        alwaysBounceVertical={false}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
         style={styles.bannerFrame}
+        contentContainerStyle={styles.bannerContent}
       >
         <TrackingBanner route={route} />
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 function CurrentNarration({ route }) {
   const cue = useRouteTracking((state) => findCue(route, state.currentCueId));
+  const isPlayingOther = useNarrationPlayer(
+    ({ narration }) => narration !== null && narration.id !== cue?.id,
+  );
+  if (isPlayingOther) {
+    return (
+      <Card isFlush>
+        <MiniPlayer />
+      </Card>
+    );
+  }
   return cue ? <NarrationCard cue={cue} /> : null;
 }
 
@@ -77,13 +95,9 @@ export function TrackingView({ route }) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  mapArea: {
-    flex: 9,
-    marginHorizontal: spacing.sm,
-    borderRadius: radii.chip,
-    overflow: 'hidden',
-  },
-  bannerFrame: { padding: spacing.sm, paddingBottom: 0 },
-  details: { flex: 10 },
+  mapArea: { height: '42%' },
+  bannerFrame: { flexGrow: 0, maxHeight: '80%' },
+  bannerContent: { padding: spacing.gap, paddingTop: 10 },
+  details: { flex: 1 },
   content: { gap: spacing.gap, paddingHorizontal: spacing.page, paddingTop: spacing.gap },
 }));

@@ -51,7 +51,7 @@ export function WaypointList({ route }) {
       key={waypoint.id}
       waypoint={waypoint}
       state={states[index]}
-      distance={distances[waypoint.id]}
+      distance={distances?.[waypoint.id]}
     />
   ));
   return (

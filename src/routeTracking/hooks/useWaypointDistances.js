@@ -1,8 +1,10 @@
+import { pick } from 'es-toolkit/object';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { getLiveProgress } from '../utils/sessionState.js';
 import { measureProgress } from '../utils/tracker.js';
 import {
+  findNextCue,
   findNextPlane,
   listUpcomingWaypoints,
   measureDistanceMeters,
@@ -11,73 +13,79 @@ import { useRouteTracking } from './useRouteTracking.js';
 
 const APPROXIMATE_STEP_METERS = 500;
 
-// These hooks select formatted text, so a fix re-renders nothing until a shown digit changes.
-function useDistanceFormatter(route) {
+/**
+ * Returns `selector({ progress, startedIds, describeDistance })`, or null without a position on the
+ * route. Distances are selected as text, so a fix re-renders nothing until a shown digit changes.
+ */
+function useLiveProgress(route, selector) {
   const { t } = useTranslation('routeTracking');
   const { formatDistance } = useLocale();
-  return function formatEntryDistance(entry, fix) {
-    const meters = measureDistanceMeters(route, entry, fix);
-    if (!entry.waypoint.poi.is_approximate) {
+
+  function formatPointDistance(point, fix) {
+    const meters = measureDistanceMeters(route, point, fix);
+    if (!point.poi?.is_approximate) {
       return formatDistance(meters);
     }
     const roundedMeters = Math.round(meters / APPROXIMATE_STEP_METERS) * APPROXIMATE_STEP_METERS;
     return roundedMeters === 0
       ? t('nearby')
       : t('approximately', { distance: formatDistance(roundedMeters) });
-  };
-}
+  }
 
-/** Returns `{ waypoint, distance }`, without `waypoint` after the last; null without a position. */
-export function useNextWaypoint(route) {
-  const { formatDistance } = useLocale();
-  const formatEntryDistance = useDistanceFormatter(route);
   return useRouteTracking((state) => {
     const progress = getLiveProgress(state);
-    if (!progress) {
-      return null;
-    }
-    const [entry] = listUpcomingWaypoints(route, progress);
-    return entry
-      ? { waypoint: entry.waypoint, distance: formatEntryDistance(entry, state.fix) }
-      : { distance: formatDistance(measureProgress(route, progress).leftKm * 1000) };
+    const describeDistance = (point) => formatPointDistance(point, state.fix);
+    return progress && selector({ progress, startedIds: state.startedIds, describeDistance });
   });
 }
 
-/** Returns `{ waypoint, distance, isReached, number, count }`, or null without a plane ahead. */
+/** Returns `{ poi, distance }`. After the last place, `distance` is to the route's end. */
+export function useNextWaypoint(route) {
+  return useLiveProgress(route, ({ progress, describeDistance }) => {
+    const routeEnd = { remainingKm: measureProgress(route, progress).leftKm };
+    const [point = routeEnd] = listUpcomingWaypoints(route, progress);
+    return { poi: point.poi, distance: describeDistance(point) };
+  });
+}
+
+/** Returns `{ poi, distance, isReached, planeNumber, planeCount }` while a plane lies ahead. */
 export function useNextPlane(route) {
-  const formatEntryDistance = useDistanceFormatter(route);
-  return useRouteTracking((state) => {
-    const progress = getLiveProgress(state);
-    const entry = progress && findNextPlane(route, progress);
-    if (!entry) {
-      return null;
-    }
-    const { waypoint, isReached, number, count } = entry;
-    return { waypoint, isReached, number, count, distance: formatEntryDistance(entry, state.fix) };
+  return useLiveProgress(route, ({ progress, describeDistance }) => {
+    const plane = findNextPlane(route, progress);
+    return (
+      plane && {
+        ...pick(plane, ['poi', 'isReached', 'planeNumber', 'planeCount']),
+        distance: describeDistance(plane),
+      }
+    );
+  });
+}
+
+/** Returns `{ record, distance }` while a narration that has not started lies ahead. */
+export function useNextCue(route) {
+  return useLiveProgress(route, ({ progress, startedIds, describeDistance }) => {
+    const cue = findNextCue(route, progress, startedIds);
+    return cue && { record: cue.record, distance: describeDistance(cue) };
   });
 }
 
 /** Returns the distance text of each upcoming waypoint, by id. */
 export function useUpcomingDistances(route) {
-  const formatEntryDistance = useDistanceFormatter(route);
-  return useRouteTracking((state) => {
-    const progress = getLiveProgress(state);
-    const entries = progress ? listUpcomingWaypoints(route, progress) : [];
-    return Object.fromEntries(
-      entries.map((entry) => [entry.waypoint.id, formatEntryDistance(entry, state.fix)]),
-    );
-  });
+  return useLiveProgress(route, ({ progress, describeDistance }) =>
+    Object.fromEntries(
+      listUpcomingWaypoints(route, progress).map((point) => [point.id, describeDistance(point)]),
+    ),
+  );
 }
 
 /** Returns a map marker state per waypoint: 'active' for the next, 'done' for those behind. */
 export function useWaypointStates(route) {
   return useRouteTracking(({ tracker: { progress } }) => {
-    const upcoming = progress
-      ? listUpcomingWaypoints(route, progress).map((entry) => entry.waypoint)
-      : route.waypoints;
-    return route.waypoints.map((waypoint) => {
-      if (!upcoming.includes(waypoint)) return 'done';
-      return progress && waypoint === upcoming[0] ? 'active' : undefined;
+    const upcoming = progress ? listUpcomingWaypoints(route, progress) : route.waypoints;
+    const upcomingIds = upcoming.map((waypoint) => waypoint.id);
+    return route.waypoints.map(({ id }) => {
+      if (!upcomingIds.includes(id)) return 'done';
+      return progress && id === upcomingIds[0] ? 'active' : undefined;
     });
   });
 }

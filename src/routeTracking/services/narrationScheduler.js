@@ -1,17 +1,21 @@
 import { union, without } from 'es-toolkit/array';
 import { createCueNarration } from '../utils/cueNarration.js';
-import { findCue } from '../utils/narrationQueue.js';
-import { isFinished } from '../utils/sessionState.js';
+import { findCue, isCueNear } from '../utils/narrationQueue.js';
 
 /** Hands the session's queued cues to the narration player, one at a time. */
-export function createNarrationScheduler({ narrationPlayer, settings, device, services }, store) {
+export function createNarrationScheduler({ narrationPlayer, settings, services }, store) {
+  // A pause, such as for a call, holds the queue only until its place has been left behind.
+  function isPlayerAvailable({ route, tracker }) {
+    const { status, narration } = narrationPlayer.store.getState();
+    return status === 'paused'
+      ? !isCueNear(route, tracker.progress, narration.id)
+      : status === 'idle';
+  }
+
   function playNext() {
     const state = store.getState();
     // Without a fix, nothing says that the queued place is still near.
-    const isPositionKnown = state.fix !== null || isFinished(state);
-    const isPlayerIdle = narrationPlayer.store.getState().status === 'idle';
-    const canPlay = isPositionKnown && isPlayerIdle && device.store.getState().isForeground;
-    if (canPlay && state.queuedIds.length > 0) {
+    if (state.queuedIds.length > 0 && state.fix && isPlayerAvailable(state)) {
       const cue = findCue(state.route, state.queuedIds[0]);
       services.haptics.playSelection();
       narrationPlayer.play(createCueNarration(cue, settings.store.getState().language));

@@ -41,7 +41,7 @@ function playHaptics(haptics, state, previousState) {
 
 /** Owns the one followed route. `IDLE_STATE` describes `store`. */
 export function createRouteTrackingController(runtime) {
-  const { services, content, location, i18n } = runtime;
+  const { services, content, device, location, i18n } = runtime;
   const store = createStore(() => IDLE_STATE);
   const storage = createSessionStorage(services);
   const scheduler = createNarrationScheduler(runtime, store);
@@ -134,6 +134,8 @@ export function createRouteTrackingController(runtime) {
         store.subscribe(handleStateChange),
         scheduler.subscribe(),
         subscribeToField(location.store, 'fix', handleFixChange),
+        // What waits when the phone is locked is offered afterwards, unless it is still due.
+        subscribeToField(device.store, 'isForeground', () => store.setState({ queuedIds: [] })),
         subscribeToField(content.store, 'catalog', loadRoute),
       ];
       handleStateChange(store.getState());

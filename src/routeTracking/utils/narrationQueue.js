@@ -18,15 +18,18 @@ function isDue(route, progress, fix, cue) {
   return !route.isSchematic || calculateDistanceMeters(fix, cue.position) <= staleKm * 1000;
 }
 
+/** Returns whether `id` names a cue of the route that is near enough to be worth hearing now. */
+export function isCueNear(route, progress, id) {
+  const cue = findCue(route, id);
+  return Boolean(cue) && Math.abs(measureAheadKm(route, progress, cue)) <= route.thresholds.staleKm;
+}
+
 /**
- * Returns the ids that wait to be played after `fix`: those of `queuedIds` that are not yet far
- * behind, then those that have come due, in travel order. No id of `startedIds` is queued again.
+ * Returns the ids that wait to be played after `fix`: those of `queuedIds` that are still
+ * near, then those that have come due, in travel order. No id of `startedIds` is queued again.
  */
 export function updateQueue(route, progress, fix, { queuedIds, startedIds }) {
-  const waitingIds = queuedIds.filter((id) => {
-    const cue = findCue(route, id);
-    return measureAheadKm(route, progress, cue) >= -route.thresholds.staleKm;
-  });
+  const waitingIds = queuedIds.filter((id) => isCueNear(route, progress, id));
   const dueCues = sortInTravelOrder(
     route,
     progress,

@@ -3,7 +3,7 @@ import { createTracker, updateTracker } from './tracker.js';
 
 /**
  * `routeKey` is `{ routeType, routeId }`, and `route` is null until it has loaded. `fix` is the
- * one that `tracker` last used, and is null while there is no usable fix. `startedIds`,
+ * one that `tracker` last used, and is null while a running trip has no usable fix. `startedIds`,
  * `queuedIds` and `currentCueId` name cues.
  */
 export const IDLE_STATE = {
@@ -47,7 +47,7 @@ export function applyRoute(state, route) {
     loadError: null,
     lineChecksum,
     tracker: lineChecksum === state.lineChecksum ? state.tracker : createTracker(),
-    queuedIds: state.queuedIds.filter((id) => findCue(route, id)),
+    queuedIds: [],
     currentCueId: findCue(route, state.currentCueId) ? state.currentCueId : null,
   };
 }

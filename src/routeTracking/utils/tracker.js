@@ -46,16 +46,20 @@ function hasDeparted({ thresholds }, { minKm, maxKm }) {
   return maxKm - minKm > 2 * thresholds.endZoneKm;
 }
 
-function findDirection(route, progress, accuracyKm) {
+/** Returns the `direction` and `farthestKm` that follow from the new `progress.km`. */
+function findHeading(route, progress, accuracyKm) {
   const { line, thresholds } = route;
   const { km, farthestKm, direction } = progress;
   // Someone who walks about at an end of the route is yet to set off from it.
   const isInEndZone = Math.min(km, line.lengthKm - km) < thresholds.endZoneKm;
   if (!line.isLoop && isInEndZone && !hasDeparted(route, progress)) {
-    return km < line.lengthKm / 2 ? 1 : -1;
+    return { direction: km < line.lengthKm / 2 ? 1 : -1, farthestKm: km };
   }
-  const hasTurned = (farthestKm - km) * direction > thresholds.reversalKm + accuracyKm;
-  return hasTurned ? -direction : direction;
+  const retreatKm = (farthestKm - km) * direction;
+  if (retreatKm > thresholds.reversalKm + accuracyKm) {
+    return { direction: -direction, farthestKm: km };
+  }
+  return { direction, farthestKm: retreatKm < 0 ? km : farthestKm };
 }
 
 function isAtFinish(route, progress, offsetKm) {
@@ -71,9 +75,7 @@ function advanceProgress(route, previous, km, { offsetKm, accuracyKm }) {
     minKm: Math.min(previous.minKm, km),
     maxKm: Math.max(previous.maxKm, km),
   };
-  const direction = findDirection(route, moved, accuracyKm);
-  const isFarthest = direction !== previous.direction || (km - previous.farthestKm) * direction > 0;
-  const progress = { ...moved, direction, farthestKm: isFarthest ? km : previous.farthestKm };
+  const progress = { ...moved, ...findHeading(route, moved, accuracyKm) };
   return { ...progress, isFinished: isAtFinish(route, progress, offsetKm) };
 }
 

@@ -14,52 +14,56 @@ function measureRemainingKm({ line, isOutAndBack }, { farthestKm, direction }, k
   return isOnReturnLeg ? 2 * line.lengthKm - farthestKm - km : aheadKm;
 }
 
-function listAhead(route, progress, waypoints, marginKm) {
+function listAhead(route, progress, points, marginKm) {
   if (progress.isFinished) {
     return [];
   }
-  // The build rounds km, so the last waypoint can lie a little beyond the line's end.
+  // The build rounds km, so the last point can lie a little beyond the line's end.
   const maxKm = measureProgress(route, progress).leftKm + route.thresholds.arrivalKm;
-  const entries = waypoints.map((waypoint) => ({
-    waypoint,
-    remainingKm: measureRemainingKm(route, progress, waypoint.km, marginKm),
-  }));
-  return sortBy(
-    entries.filter(({ remainingKm }) => remainingKm > -marginKm && remainingKm <= maxKm),
-    ['remainingKm'],
-  );
+  const pointsAhead = points
+    .map((point) => ({
+      ...point,
+      remainingKm: measureRemainingKm(route, progress, point.km, marginKm),
+    }))
+    .filter(({ remainingKm }) => remainingKm > -marginKm && remainingKm <= maxKm);
+  return sortBy(pointsAhead, ['remainingKm']);
 }
 
-/** Returns the `{ waypoint, remainingKm }` still to come, nearest first. */
+/** Returns the waypoints still to come, nearest first, each with its `remainingKm`. */
 export function listUpcomingWaypoints(route, progress) {
   return listAhead(route, progress, route.waypoints, 0);
 }
 
+/** Returns the nearest cue ahead that has not started. */
+export function findNextCue(route, progress, startedIds) {
+  return listAhead(route, progress, route.cues, 0).find((cue) => !startedIds.includes(cue.id));
+}
+
 /** Along the route, or in a straight line from `fix` where the route's line is schematic. */
-export function measureDistanceMeters(route, { waypoint, remainingKm }, fix) {
-  return route.isSchematic
-    ? calculateDistanceMeters(fix, waypoint.poi)
+export function measureDistanceMeters(route, { poi, remainingKm }, fix) {
+  return route.isSchematic && poi
+    ? calculateDistanceMeters(fix, poi)
     : Math.max(0, remainingKm) * 1000;
 }
 
 /**
- * Returns `{ waypoint, remainingKm, isReached, number, count }` for the inclined plane that is
- * under the boat or comes next, and undefined after the last. `number` counts in travel order.
+ * Returns the waypoint of the inclined plane that is under the boat or comes next, with
+ * `remainingKm`, `isReached`, `planeCount` and `planeNumber`, which counts in travel order.
  */
 export function findNextPlane(route, progress) {
   const planes = route.waypoints.filter((waypoint) => waypoint.isPlane);
   const marginKm = route.isSchematic ? 0 : PLANE_HALF_LENGTH_KM;
-  const [entry] = listAhead(route, progress, planes, marginKm);
-  if (!entry) {
+  const [plane] = listAhead(route, progress, planes, marginKm);
+  if (!plane) {
     return undefined;
   }
-  const index = planes.indexOf(entry.waypoint);
-  const isForward = progress.direction > 0 && entry.waypoint.km >= progress.farthestKm - marginKm;
+  const index = planes.findIndex(({ id }) => id === plane.id);
+  const isForward = progress.direction > 0 && plane.km >= progress.farthestKm - marginKm;
   return {
-    ...entry,
-    isReached: entry.remainingKm < marginKm,
-    number: isForward ? index + 1 : planes.length - index,
-    count: planes.length,
+    ...plane,
+    isReached: plane.remainingKm < marginKm,
+    planeNumber: isForward ? index + 1 : planes.length - index,
+    planeCount: planes.length,
   };
 }
 
