@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
+import { FollowButton } from '../../routeTracking/components/FollowButton.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
@@ -40,6 +41,7 @@ export function CruiseDetails({ cruise }) {
       <FigureRow figures={figures.filter(Boolean)} />
       <SeasonBadge cruise={cruise} />
       <LevelProfileCard profile={cruise.level_profile} />
+      {hasRoute && <FollowButton routeType="cruises" routeId={cruise.id} />}
       <Paragraphs text={localize(cruise, 'description')} />
       <CruiseTimetable cruise={cruise} />
       <CruisePorts cruise={cruise} />

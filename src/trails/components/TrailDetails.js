@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SourceList } from '../../content/SourceList.js';
+import { PlayQuestButton } from '../../quests/components/PlayQuestButton.js';
+import { FollowButton } from '../../routeTracking/components/FollowButton.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { useWaypoints } from '../hooks/useWaypoints.js';
 import { ExportGpxButton } from './ExportGpxButton.js';
 import { LevelProfileCard } from './LevelProfileCard.js';
@@ -58,6 +62,10 @@ export function TrailDetails({ trail }) {
     >
       <FigureRow figures={figures} />
       <LevelProfileCard profile={trail.level_profile} />
+      <View style={styles.actions}>
+        <FollowButton routeType="trails" routeId={trail.id} style={styles.action} />
+        <PlayQuestButton trailId={trail.id} style={styles.action} />
+      </View>
       <Paragraphs text={localize(trail, 'description')} />
       <TrailNotices trail={trail} />
       <WaypointList waypoints={waypoints} isSchematic={trail.is_schematic} />
@@ -66,3 +74,8 @@ export function TrailDetails({ trail }) {
     </DetailLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  action: { flexGrow: 1, flexShrink: 1 },
+});
