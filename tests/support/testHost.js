@@ -14,12 +14,17 @@ export async function startTestHost(serverOptions) {
     writeFileSync(path.join(directory, filePath), data);
   }
 
+  function removeMedia() {
+    rmSync(path.join(directory, 'media'), { recursive: true, force: true });
+  }
+
   return {
     ...server,
     writeFile,
+    removeMedia,
     /** Replaces the media pack with `{ [key]: data }` and returns the manifest's entries. */
     publishMedia(dataByKey) {
-      rmSync(path.join(directory, 'media'), { recursive: true, force: true });
+      removeMedia();
       const files = Object.entries(dataByKey).map(([key, data]) => {
         const md5 = createHash('md5').update(data).digest('hex');
         const filePath = `media/${md5}${path.extname(key)}`;

@@ -152,11 +152,12 @@ test('downloads the other files when the first five are missing on the host', as
   expect(harness.getState().downloadedBytes).toBe(5000);
 });
 
-test('waits for a host that sends Retry-After, without using up its retries', async () => {
+test('waits for a pack that is still being built, without using up its retries', async () => {
   await harness.launch({ retryDelaysMs: [] });
-  host.setFaults([{ type: 'refuse', retryAfterSeconds: 1, count: 1 }]);
+  host.removeMedia();
   await harness.pack.download();
   await harness.waitForStatus('hostBusy');
+  host.publishMedia(MEDIA);
   await harness.waitForStatus('complete');
   expect(readAllMedia()).toEqual(MEDIA);
 });

@@ -4,6 +4,7 @@ import { MediaPackCard } from '../../media/pack/MediaPackCard.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { ContentUpdateRow } from './ContentUpdateRow.js';
+import { ForecastRow } from './ForecastRow.js';
 import { OfflineSummary } from './OfflineSummary.js';
 import { WifiOnlyRow } from './WifiOnlyRow.js';
 
@@ -17,6 +18,7 @@ export function OfflineSection() {
       <RowGroup>
         <WifiOnlyRow />
         <ContentUpdateRow />
+        <ForecastRow />
       </RowGroup>
     </Section>
   );

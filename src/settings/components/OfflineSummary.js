@@ -7,15 +7,18 @@ import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
+import { useIsForecastCached } from '../../weather/hooks/useForecasts.js';
 
 /** Returns `[{ name, isReady }]`. A build without a map has no tiles to wait for. */
 function useOfflineParts() {
   const isMediaReady = useMediaPackState((state) => state.status === 'complete');
   const tileStatus = useTilePackState((state) => state.status);
+  const isForecastCached = useIsForecastCached();
   return [
     { name: 'guide', isReady: true },
     { name: 'media', isReady: isMediaReady },
     tileStatus !== 'unavailable' && { name: 'tiles', isReady: tileStatus === 'downloaded' },
+    { name: 'forecast', isReady: isForecastCached },
   ].filter(Boolean);
 }
 
