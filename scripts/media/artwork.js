@@ -1,6 +1,5 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { SCENES } from '../../content/illustrations/index.js';
 import { readOrCreate, writeFileAtomically } from './fileCache.js';
 import { CACHE_DIRECTORY } from './paths.js';
 import { getRendererVersion } from './rendererVersion.js';
@@ -16,12 +15,12 @@ function listArtworkScenes({ categories, pois, trails, cruises, quests }) {
 }
 
 function renderScene(scene) {
-  const inputs = { svg: SCENES[scene](), ...ARTWORK_ENCODING };
+  const inputs = { name: scene, ...ARTWORK_ENCODING };
   return readOrCreate({
     cacheDirectory: path.join(CACHE_DIRECTORY, 'artwork'),
-    inputs: [getRendererVersion('svg'), inputs],
+    inputs: [getRendererVersion('illustration'), inputs],
     // Imported on a cache miss only: loading the native libraries dominates an unchanged build.
-    createBytes: async () => (await import('./renderPicture.js')).renderSvg(inputs),
+    createBytes: async () => (await import('./renderPicture.js')).renderIllustration(inputs),
   });
 }
 

@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { memoize } from 'es-toolkit/function';
-import { DIAGRAMS, SCENES } from '../../content/illustrations/index.js';
 import { drawPoiMap } from './map/drawPoiMap.js';
 import { createMapData } from './map/mapData.js';
 import { listStories, listSuppliedMedia } from './mediaKeys.js';
@@ -51,11 +50,10 @@ export function createJobFactory({ content, overview, contentDirectory }) {
     return { type: 'narration', ...createSpeechScript({ language, title, text, pronunciations }) };
   }
 
-  const createSvgJob = (svg) => ({ type: 'svg', svg, ...DRAWING_ENCODING });
   const factoriesByDirectory = {
-    illustrations: (name) => createSvgJob(SCENES[name]()),
-    diagrams: (name) => createSvgJob(DIAGRAMS[name]()),
-    maps: (id) => createSvgJob(drawPoiMap(records.get(id), mapData)),
+    illustrations: (name) => ({ type: 'illustration', name, ...DRAWING_ENCODING }),
+    diagrams: (name) => ({ type: 'illustration', name, isDiagram: true, ...DRAWING_ENCODING }),
+    maps: (id) => ({ type: 'svg', svg: drawPoiMap(records.get(id), mapData), ...DRAWING_ENCODING }),
     photos: (name, key) => ({ type: 'photo', filePath: filePaths.get(key), ...PHOTO_ENCODING }),
     recordings: (id, key) => ({ type: 'recording', filePath: filePaths.get(key) }),
     narrations: createNarrationJob,

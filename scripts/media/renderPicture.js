@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
+import { DIAGRAMS, SCENES } from '../../content/illustrations/index.js';
 
 const require = createRequire(import.meta.url);
 
@@ -32,6 +33,12 @@ export async function renderSvg({ svg, ...encoding }) {
   });
   const raw = { width, height, channels: 4, premultiplied: true };
   return encodeWebp(sharp(pixels, { raw }), encoding);
+}
+
+/** Renders the scene, or if `isDiagram` the diagram, that content/illustrations calls `name`. */
+export function renderIllustration({ name, isDiagram = false, ...encoding }) {
+  const drawSvg = (isDiagram ? DIAGRAMS : SCENES)[name];
+  return renderSvg({ svg: drawSvg(), ...encoding });
 }
 
 /** Converts the photograph at `filePath` to upright WebP, at most `size` pixels on a side. */

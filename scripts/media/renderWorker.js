@@ -1,7 +1,12 @@
-import { renderPhoto, renderSvg } from './renderPicture.js';
+import { renderIllustration, renderPhoto, renderSvg } from './renderPicture.js';
 import { synthesizeNarration } from './speech/synthesizeNarration.js';
 
-const RENDERERS = { svg: renderSvg, photo: renderPhoto, narration: synthesizeNarration };
+const RENDERERS = {
+  illustration: renderIllustration,
+  svg: renderSvg,
+  photo: renderPhoto,
+  narration: synthesizeNarration,
+};
 
 /** The entry of a Piscina worker thread. */
 export default function renderJob({ type, ...parameters }) {

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { memoize } from 'es-toolkit/function';
 import { calculateMd5 } from './fileCache.js';
-import { PROJECT_DIRECTORY } from './paths.js';
+import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from './paths.js';
 
 const PICTURE_RENDERER = {
   modules: ['renderPicture.js'],
@@ -14,11 +14,23 @@ const PICTURE_RENDERER = {
   ],
 };
 
+const ILLUSTRATION_DIRECTORY = path.join(CONTENT_DIRECTORY, 'illustrations');
+
+// Hashing the code of all illustrations is much faster than running it to hash the SVG.
+const ILLUSTRATION_MODULES = readdirSync(ILLUSTRATION_DIRECTORY, { recursive: true })
+  .filter((name) => name.endsWith('.js'))
+  .sort()
+  .map((name) => path.join(ILLUSTRATION_DIRECTORY, name));
+
 const RENDERERS = {
+  illustration: {
+    ...PICTURE_RENDERER,
+    modules: [...PICTURE_RENDERER.modules, ...ILLUSTRATION_MODULES],
+  },
   svg: PICTURE_RENDERER,
   photo: PICTURE_RENDERER,
   narration: {
-    modules: ['speech/synthesizeNarration.js', 'speech/englishPhonemes.js'],
+    modules: ['speech/synthesizeNarration.js', 'speech/englishPhonemes.js', 'speech/espeak.js'],
     packages: ['@echogarden/espeak-ng-emscripten', 'wasm-media-encoders'],
   },
 };
@@ -27,7 +39,7 @@ const RENDERERS = {
 export const getRendererVersion = memoize((type) => {
   const { modules, packages } = RENDERERS[type];
   const filePaths = [
-    ...modules.map((name) => path.join(import.meta.dirname, name)),
+    ...modules.map((name) => path.resolve(import.meta.dirname, name)),
     ...packages.map((name) => path.join(PROJECT_DIRECTORY, 'node_modules', name, 'package.json')),
   ];
   return calculateMd5(Buffer.concat(filePaths.map((filePath) => readFileSync(filePath))));

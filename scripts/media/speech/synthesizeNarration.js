@@ -1,6 +1,7 @@
-import createEspeakModule from '@echogarden/espeak-ng-emscripten';
+import { once } from 'es-toolkit/function';
 import { createMp3Encoder } from 'wasm-media-encoders';
 import { convertToEnglishPhonemes } from './englishPhonemes.js';
+import { loadEspeak, MAX_TEXT_BYTES } from './espeak.js';
 
 // The default of 175 words a minute suits screen readers; a guide speaks slower and lower.
 const VOICES = {
@@ -11,6 +12,9 @@ const SENTENCE_PAUSE = '<break time="450ms"/>';
 const PARAGRAPH_PAUSE = '<break time="850ms"/>';
 const MP3_ENCODING = { channels: 1, bitrate: 24, outputSampleRate: 16000 };
 const INT16_RANGE = 32768;
+
+// One encoder serves a thread: `configure` resets its state.
+const getEncoder = once(createMp3Encoder);
 
 /** Replaces each `{word in Polish spelling}` with the nearest English phonemes. */
 function transcribePolishWords(espeak, text) {
@@ -29,12 +33,14 @@ function transcribePolishPreposition(text) {
 
 /** Returns the 16-bit samples of a speech script, and its IPA transcription for checking. */
 export async function synthesizeSpeech({ language, paragraphs }) {
-  // eSpeak carries state from one text to the next, so only a new instance repeats its output.
-  const espeakModule = await createEspeakModule();
-  const espeak = new espeakModule.eSpeakNGWorker();
+  const { espeak, resetEspeak } = await loadEspeak();
+  resetEspeak();
   const markup = paragraphs
     .map((sentences) => sentences.join(` ${SENTENCE_PAUSE} `))
     .join(` ${PARAGRAPH_PAUSE} `);
+  if (Buffer.byteLength(markup) > MAX_TEXT_BYTES) {
+    throw new Error(`The text exceeds the limit of ${MAX_TEXT_BYTES} bytes for one narration`);
+  }
   const ssml =
     language === 'pl' ? transcribePolishPreposition(markup) : transcribePolishWords(espeak, markup);
 
@@ -56,7 +62,7 @@ export async function synthesizeSpeech({ language, paragraphs }) {
 /** Returns a speech script as MP3. */
 export async function synthesizeNarration(script) {
   const { chunks, sampleRate } = await synthesizeSpeech(script);
-  const encoder = await createMp3Encoder();
+  const encoder = await getEncoder();
   encoder.configure({ sampleRate, ...MP3_ENCODING });
   // The encoder reuses its output buffer, so each result is copied.
   const frames = chunks.map((samples) =>

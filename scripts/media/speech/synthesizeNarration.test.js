@@ -38,6 +38,10 @@ test('pauses are not read aloud', async () => {
 test('a script gives the same bytes whatever was spoken before it', async () => {
   const script = { language: 'pl', paragraphs: [['Statek jedzie po trawie.']] };
   const expectedBytes = await synthesizeNarration(script);
-  await transcribeEnglish('Something else.');
+  await transcribeEnglish('A much longer text about {Elbląg}. '.repeat(20));
   assert.deepEqual(await synthesizeNarration(script), expectedBytes);
+});
+
+test('a text over the size limit is an error', async () => {
+  await assert.rejects(transcribeEnglish('boat '.repeat(30_000)), /exceeds the limit/);
 });
