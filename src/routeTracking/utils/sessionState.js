@@ -42,11 +42,12 @@ export function applyRoute(state, route) {
     (sum, [lat, lon], index) => sum + (index + 1) * (lat + 2 * lon),
     0,
   );
+  const isTrackerValid = lineChecksum === state.lineChecksum || isFinished(state);
   return {
     route,
     loadError: null,
     lineChecksum,
-    tracker: lineChecksum === state.lineChecksum ? state.tracker : createTracker(),
+    tracker: isTrackerValid ? state.tracker : createTracker(),
     queuedIds: [],
     currentCueId: findCue(route, state.currentCueId) ? state.currentCueId : null,
   };
