@@ -26,6 +26,8 @@ import commonEn from '../shared/i18n/locales/en.json';
 import commonPl from '../shared/i18n/locales/pl.json';
 import trailsEn from '../trails/locales/en.json';
 import trailsPl from '../trails/locales/pl.json';
+import weatherEn from '../weather/locales/en.json';
+import weatherPl from '../weather/locales/pl.json';
 import appEn from './locales/en.json';
 import appPl from './locales/pl.json';
 
@@ -46,4 +48,5 @@ export const TRANSLATIONS = {
   quests: { en: questsEn, pl: questsPl },
   settings: { en: settingsEn, pl: settingsPl },
   trails: { en: trailsEn, pl: trailsPl },
+  weather: { en: weatherEn, pl: weatherPl },
 };

@@ -14,6 +14,7 @@ import { QuestsTile } from './components/QuestsTile.js';
 import { RunningQuestCard } from './components/RunningQuestCard.js';
 import { StartHereCard } from './components/StartHereCard.js';
 import { TrailsTile } from './components/TrailsTile.js';
+import { WeatherTile } from './components/WeatherTile.js';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -28,6 +29,7 @@ export function HomeScreen() {
         <TrailsTile />
         <CruisesTile />
         <QuestsTile />
+        <WeatherTile />
       </View>
       <FavouritesCard />
       <Text variant="caption" color="muted" style={styles.updated}>

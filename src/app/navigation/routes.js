@@ -20,6 +20,8 @@ import { AboutScreen } from '../../settings/AboutScreen.js';
 import { SettingsScreen } from '../../settings/SettingsScreen.js';
 import { TrailScreen } from '../../trails/TrailScreen.js';
 import { TrailsScreen } from '../../trails/TrailsScreen.js';
+import { MunicipalityPickerScreen } from '../../weather/MunicipalityPickerScreen.js';
+import { WeatherScreen } from '../../weather/WeatherScreen.js';
 
 /** Each tab is a stack that starts with the screen `name`. The tab's own route is `<name>Tab`. */
 export const TABS = [
@@ -37,11 +39,13 @@ export const STACK_SCREENS = {
   Favourites: FavouritesScreen,
   Leaderboard: LeaderboardScreen,
   Map: MapScreen,
+  MunicipalityPicker: MunicipalityPickerScreen,
   Poi: PoiScreen,
   Quest: QuestScreen,
   QuestResults: QuestResultsScreen,
   Settings: SettingsScreen,
   Trail: TrailScreen,
+  Weather: WeatherScreen,
 };
 
 /** Screens that cover the tab bar. None is a native modal, which toasts could not lie over. */

@@ -11,6 +11,7 @@ import { LevelProfileCard } from '../../trails/components/LevelProfileCard.js';
 import { RouteHero } from '../../trails/components/RouteHero.js';
 import { WaypointList } from '../../trails/components/WaypointList.js';
 import { useWaypoints } from '../../trails/hooks/useWaypoints.js';
+import { WeatherOutlook } from '../../weather/components/WeatherOutlook.js';
 import { CruisePorts } from './CruisePorts.js';
 import { CruiseTimetable } from './CruiseTimetable.js';
 import { SeasonBadge } from './SeasonBadge.js';
@@ -43,6 +44,7 @@ export function CruiseDetails({ cruise }) {
       <LevelProfileCard profile={cruise.level_profile} />
       {hasRoute && <FollowButton routeType="cruises" routeId={cruise.id} />}
       <Paragraphs text={localize(cruise, 'description')} />
+      <WeatherOutlook municipalityIds={cruise.municipality_ids} isOnWater />
       <CruiseTimetable cruise={cruise} />
       <CruisePorts cruise={cruise} />
       <WaypointList waypoints={waypoints} isSchematic={cruise.is_schematic} />

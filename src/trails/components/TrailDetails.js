@@ -11,6 +11,7 @@ import { Notice } from '../../shared/components/Notice.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
+import { WeatherOutlook } from '../../weather/components/WeatherOutlook.js';
 import { useWaypoints } from '../hooks/useWaypoints.js';
 import { ExportGpxButton } from './ExportGpxButton.js';
 import { LevelProfileCard } from './LevelProfileCard.js';
@@ -68,6 +69,7 @@ export function TrailDetails({ trail }) {
       </View>
       <Paragraphs text={localize(trail, 'description')} />
       <TrailNotices trail={trail} />
+      <WeatherOutlook municipalityIds={trail.municipality_ids} isOnWater={trail.type === 'water'} />
       <WaypointList waypoints={waypoints} isSchematic={trail.is_schematic} />
       <ExportGpxButton trail={trail} waypoints={waypoints} />
       <SourceList sources={trail.sources} />
