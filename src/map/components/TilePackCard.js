@@ -34,7 +34,7 @@ function useActions(actionNames) {
     const isConfirmed = await requestConfirmation({
       title: t('tiles.deleteTitle'),
       message: t('tiles.deleteMessage'),
-      confirmLabel: t('common:delete'),
+      confirmLabel: t('tiles.deleteConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
