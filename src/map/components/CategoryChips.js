@@ -4,10 +4,12 @@ import { useCatalog } from '../../content/useContent.js';
 import { Chip } from '../../shared/components/Chip.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
+import { useTheme } from '../../shared/theme/useTheme.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 
 export function CategoryChips({ isFloating }) {
   const { t } = useTranslation('map');
+  const { colors } = useTheme();
   const { localize } = useLocale();
   const { categories } = useCatalog();
   const { categoryIds, toggleCategory, clearCategories } = useCategoryFilter();
@@ -41,7 +43,7 @@ export function CategoryChips({ isFloating }) {
           aria-label={t('clearFilter', { selectedCount: categoryIds.length })}
           aria-checked={undefined}
           onPress={clearCategories}
-          style={[styles.clear, styles.floating]}
+          style={[styles.clear, styles.floating, !isFloating && { borderColor: colors.outline }]}
         />
       )}
     </View>

@@ -41,8 +41,7 @@ function FittedScene({ bounds, padding, size, dots = [], ...sceneProps }) {
 
 /**
  * A static map of the bundled overview, fitted to `bounds` inside `padding`. It takes `dots`
- * (`{ id, lat, lon, color }`), `extraLabels` (`{ id, name, kind, lat, lon }`) and the
- * map view's `lines`, `markers` and `userPosition`.
+ * (`{ id, lat, lon, color }`) and the map view's `lines`, `markers` and `userPosition`.
  */
 export function OverviewMap({ colorScheme = 'light', style, ...sceneProps }) {
   const [size, setSize] = useState(null);

@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
+import { LINE_WIDTHS } from './mapStyle.js';
 import { getMarkerSize, LabelSymbol, MarkerSymbol, UserSymbol } from './MapSymbols.js';
 import { getOverview } from './overview.js';
 import { OverviewGeometry } from './OverviewGeometry.js';
@@ -6,6 +7,16 @@ import { dropOverlappingPoints, placeLabels } from './placement.js';
 import { projectToScreen } from './projection.js';
 import { ScreenAnchor } from './ScreenAnchor.js';
 import { SymbolButton } from './SymbolButton.js';
+
+const LINE_SAMPLE_COUNT = 80;
+
+/** Returns evenly chosen vertices of a line as small obstacles, which keep labels off it. */
+function sampleLine({ geometry }, camera) {
+  const step = Math.ceil(geometry.length / LINE_SAMPLE_COUNT);
+  return geometry
+    .filter((_vertex, index) => index % step === 0)
+    .map(([lat, lon]) => ({ ...projectToScreen({ lat, lon }, camera), size: LINE_WIDTHS.route }));
+}
 
 /** Where markers collide, the active one stays, then the two ends of the route. */
 function placeMarkers(markers, camera) {
@@ -31,7 +42,6 @@ export function OverviewScene({
   colorScheme = 'light',
   lines = [],
   markers = [],
-  extraLabels = [],
   userPosition,
   obstacles,
   onMarkerPress,
@@ -39,10 +49,14 @@ export function OverviewScene({
 }) {
   const markerPoints = placeMarkers(markers, camera);
   const labels = placeLabels({
-    labels: uniqBy([...extraLabels, ...getOverview().labels], ({ name }) => name),
+    labels: getOverview().labels,
     camera,
     area: labelArea,
-    obstacles: [...obstacles, ...markerPoints],
+    obstacles: [
+      ...obstacles,
+      ...markerPoints,
+      ...lines.flatMap((line) => sampleLine(line, camera)),
+    ],
   });
 
   return (
