@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRecord } from '../content/useContent.js';
+import { Button } from '../shared/components/Button.js';
 import { Card } from '../shared/components/Card.js';
+import { CardList } from '../shared/components/CardList.js';
 import { useConfirmation } from '../shared/components/ConfirmationProvider.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { IconButton } from '../shared/components/IconButton.js';
@@ -38,11 +38,8 @@ function RankedList({ quest, attempts, highlightedAttemptId }) {
   }
 
   return (
-    <FlashList
-      data={attempts}
-      keyExtractor={(attempt) => attempt.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
+    <CardList
+      items={attempts}
       ListHeaderComponent={
         <ListRow
           leading={quest && <Medallion name={quest.badge_artwork} size={64} />}
@@ -51,18 +48,16 @@ function RankedList({ quest, attempts, highlightedAttemptId }) {
           style={styles.heading}
         />
       }
-      renderItem={({ item: attempt }) => (
-        <View style={styles.item}>
-          <Card isFlush style={[styles.card, attempt.id === highlightedAttemptId && styles.own]}>
-            <LeaderboardRow attempt={attempt} style={styles.row} />
-            <IconButton
-              icon="trash-outline"
-              color="muted"
-              label={t('leaderboard.delete', { team: attempt.team_name, rank: attempt.rank })}
-              onPress={() => confirmDelete(attempt)}
-            />
-          </Card>
-        </View>
+      renderCard={(attempt) => (
+        <Card isFlush style={[styles.card, attempt.id === highlightedAttemptId && styles.own]}>
+          <LeaderboardRow attempt={attempt} style={styles.row} />
+          <IconButton
+            icon="trash-outline"
+            color="muted"
+            label={t('leaderboard.delete', { team: attempt.team_name, rank: attempt.rank })}
+            onPress={() => confirmDelete(attempt)}
+          />
+        </Card>
       )}
     />
   );
@@ -78,18 +73,24 @@ export function LeaderboardScreen({ route, navigation }) {
     return <QueryScreen query={attemptsQuery} title={t('leaderboard.title')} />;
   }
   const isEmpty = attempts.length === 0;
-  const playAction = quest && {
-    label: t('detail.play'),
-    onPress: () => navigation.navigate('TeamSetup', { questId }),
-  };
+  const footer = quest && (
+    <Button
+      icon="flag"
+      label={t(isEmpty ? 'detail.play' : 'leaderboard.playAgain')}
+      onPress={() => navigation.navigate('TeamSetup', { questId })}
+    />
+  );
   return (
-    <Screen isScrollable={isEmpty} header={<BackHeader title={t('leaderboard.title')} />}>
+    <Screen
+      isScrollable={isEmpty}
+      header={<BackHeader title={t('leaderboard.title')} />}
+      footer={footer}
+    >
       {isEmpty ? (
         <EmptyState
           icon="trophy-outline"
           title={t('leaderboard.emptyTitle')}
           message={t('leaderboard.emptyMessage')}
-          action={playAction}
         />
       ) : (
         <RankedList quest={quest} attempts={attempts} highlightedAttemptId={highlightedAttemptId} />
@@ -99,9 +100,7 @@ export function LeaderboardScreen({ route, navigation }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { paddingHorizontal: spacing.page },
-  heading: { paddingHorizontal: 0, paddingTop: spacing.xs },
-  item: { paddingBottom: spacing.sm },
+  heading: { paddingHorizontal: 0, paddingTop: 0 },
   card: { flexDirection: 'row', alignItems: 'center' },
   own: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   row: { flex: 1, paddingRight: spacing.xs },

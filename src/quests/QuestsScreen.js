@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSummaries } from '../content/useContent.js';
+import { CardList } from '../shared/components/CardList.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { Notice } from '../shared/components/Notice.js';
 import { QueryState } from '../shared/components/QueryState.js';
@@ -42,18 +42,13 @@ function QuestList({ quests, trails }) {
     <BadgeCollection quests={quests} bestScores={bestScores} />
   );
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.key}
+    <CardList
+      items={items}
+      getKey={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
       ListHeaderComponent={header}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <QuestListItem item={item} />
-        </View>
-      )}
+      ListHeaderComponentStyle={styles.header}
+      renderCard={(item) => <QuestListItem item={item} />}
     />
   );
 }
@@ -75,6 +70,5 @@ export function QuestsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.page, paddingTop: spacing.sm },
-  item: { paddingTop: spacing.gap },
+  header: { paddingBottom: spacing.gap },
 });

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { getFillColor, radii, spacing } from '../../shared/theme/tokens.js';
+import { getHueTextColor, radii, spacing, THEMES } from '../../shared/theme/tokens.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
 import { formatStopwatchTime, getCanalDate } from '../../shared/utils/time.js';
 
-const MEDAL_HUES = ['amber', 'slate', 'orange'];
+// Gold, silver and bronze are bright in both themes, and carry dark text.
+const MEDAL_COLORS = ['amber', 'slate', 'orange'].map((hue) => getHueTextColor(hue, THEMES.dark));
 const DATE_OPTIONS = { day: 'numeric', month: 'short' };
 
 /** A finished attempt with its `rank`, which opens its results. */
@@ -18,7 +19,7 @@ export function LeaderboardRow({ attempt, style }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { id, rank, score, team_name: team } = attempt;
-  const medalHue = MEDAL_HUES[rank - 1];
+  const medalColor = MEDAL_COLORS[rank - 1];
   const time = formatStopwatchTime(attempt.elapsed_s);
   const date = formatDate(getCanalDate(attempt.finished_at), DATE_OPTIONS);
 
@@ -28,13 +29,8 @@ export function LeaderboardRow({ attempt, style }) {
       onPress={() => navigation.push('QuestResults', { attemptId: id })}
       style={[styles.row, style]}
     >
-      <View
-        style={[
-          styles.rank,
-          { backgroundColor: medalHue ? getFillColor(medalHue) : colors.raised },
-        ]}
-      >
-        <Text variant="strong" color={medalHue ? 'onFill' : 'text'}>
+      <View style={[styles.rank, { backgroundColor: medalColor ?? colors.raised }]}>
+        <Text variant="strong" color={medalColor ? THEMES.light.colors.text : 'text'}>
           {rank}
         </Text>
       </View>

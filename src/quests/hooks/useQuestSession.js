@@ -17,7 +17,7 @@ export function usePlayedAttempt(attemptId) {
   const attempt = useQuestSession((state) =>
     state.attempt?.id === attemptId ? state.attempt : null,
   );
-  const { mutate, isSuccess, isError } = useMutation({
+  const { mutate, isSuccess, isError, variables } = useMutation({
     mutationFn: (id) => questSession.openAttempt(id),
     meta: { hasInlineError: true },
   });
@@ -30,7 +30,7 @@ export function usePlayedAttempt(attemptId) {
   }, [attemptId, mutate, questSession]);
 
   return {
-    data: attempt ?? (isSuccess ? null : undefined),
+    data: attempt ?? (isSuccess && variables === attemptId ? null : undefined),
     isError,
     refetch: () => mutate(attemptId),
   };

@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
-import { Notice } from '../../../shared/components/Notice.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useLocationStatus } from '../../../shared/location/useLocation.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { ARRIVAL_ANSWERS, calculateHalfPoints } from '../../utils/scoring.js';
 import { canConfirmByLocation } from '../../utils/stopGuidance.js';
 import { LocationNotice } from '../LocationNotice.js';
 import { GuardedButton } from './GuardedButton.js';
+import { TaskMessage } from './TaskMessage.js';
 import { TaskPage } from './TaskPage.js';
 
-/** The team collects an arrival with a tap, so that the story stays until it has been read. */
-export function ArriveTask({ attempt, stop, task }) {
+function ArrivalControls({ stop, task }) {
   const { t } = useTranslation('quests');
   const { formatMeters } = useLocale();
   const requestConfirmation = useConfirmation();
   const canDetectArrival = canConfirmByLocation(useLocationStatus());
   const halfPoints = calculateHalfPoints(stop);
-  useAnnouncement(task.hasArrived && t('arrive.detected'));
 
   async function confirmManualArrival() {
     const isConfirmed = await requestConfirmation({
@@ -32,37 +29,43 @@ export function ArriveTask({ attempt, stop, task }) {
     }
   }
 
-  if (task.hasArrived || !canDetectArrival) {
-    const answer = task.hasArrived ? ARRIVAL_ANSWERS.byLocation : ARRIVAL_ANSWERS.manual;
-    const footer = (
-      <GuardedButton
-        icon="flag"
-        label={t('arrive.confirm', { count: task.hasArrived ? stop.points : halfPoints })}
-        onPress={() => task.submitAnswer(answer)}
-      />
-    );
+  if (task.hasArrived) {
     return (
-      <TaskPage attempt={attempt} task={task} footer={footer}>
-        {task.hasArrived ? (
-          <Notice tone="success" title={t('arrive.detected')} />
-        ) : (
-          <LocationNotice />
-        )}
-      </TaskPage>
+      <>
+        <TaskMessage color="success" message={t('arrive.detected')} />
+        <GuardedButton
+          icon="flag"
+          label={t('arrive.confirm', { count: stop.points })}
+          onPress={() => task.submitAnswer(ARRIVAL_ANSWERS.byLocation)}
+        />
+      </>
     );
   }
-
-  const footer = (
-    <Button variant="secondary" label={t('arrive.manual')} onPress={confirmManualArrival} />
-  );
-  return (
-    <TaskPage attempt={attempt} task={task} footer={footer}>
-      <Notice
-        tone="warning"
+  if (!canDetectArrival) {
+    return (
+      <GuardedButton
         icon="flag"
-        title={t('arrive.goal', { count: stop.points })}
-        message={t('arrive.goalMessage', { radius: formatMeters(stop.radius_m) })}
+        label={t('arrive.confirm', { count: halfPoints })}
+        onPress={() => task.submitAnswer(ARRIVAL_ANSWERS.manual)}
       />
+    );
+  }
+  return (
+    <>
+      <TaskMessage
+        color="warning"
+        message={t('arrive.goal', { count: stop.points, radius: formatMeters(stop.radius_m) })}
+      />
+      <Button variant="secondary" label={t('arrive.manual')} onPress={confirmManualArrival} />
+    </>
+  );
+}
+
+/** The team collects an arrival with a tap, so that the story stays until it has been read. */
+export function ArriveTask({ attempt, stop, task }) {
+  return (
+    <TaskPage attempt={attempt} task={task} footer={<ArrivalControls stop={stop} task={task} />}>
+      {!task.hasArrived && <LocationNotice />}
     </TaskPage>
   );
 }

@@ -9,8 +9,8 @@ import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useServices } from '../../../shared/runtime/useRuntime.js';
 import { radii, spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { calculateHalfPoints } from '../../utils/scoring.js';
+import { TaskMessage } from './TaskMessage.js';
 import { TaskPage } from './TaskPage.js';
 
 function Option({ index, label, isSelected, isWrong, onPress }) {
@@ -48,7 +48,6 @@ export function ChoiceTask({ attempt, stop, firstTry, task }) {
   const styles = useStyles();
   const pageRef = useRef(null);
   const retryMessage = firstTry && t('task.tryAgain', { count: calculateHalfPoints(stop) });
-  useAnnouncement(retryMessage);
 
   function selectOption(index) {
     haptics.playSelection();
@@ -57,11 +56,7 @@ export function ChoiceTask({ attempt, stop, firstTry, task }) {
 
   const footer = (
     <>
-      {retryMessage && (
-        <Text variant="label" color="danger" style={styles.retryMessage}>
-          {retryMessage}
-        </Text>
-      )}
+      {retryMessage && <TaskMessage color="danger" message={retryMessage} />}
       {task.draft === '' ? (
         <Button
           variant="secondary"
@@ -117,5 +112,4 @@ const useStyles = createThemedStyles((colors) => ({
   selectedMark: { backgroundColor: colors.accent },
   wrongMark: { backgroundColor: colors.dangerFill },
   label: { flex: 1 },
-  retryMessage: { textAlign: 'center' },
 }));

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button.js';
-import { Text } from '../../../shared/components/Text.js';
 import { TextField } from '../../../shared/components/TextField.js';
 import { spacing } from '../../../shared/theme/tokens.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { parseNumberAnswer } from '../../utils/numberAnswer.js';
 import { calculateHalfPoints } from '../../utils/scoring.js';
+import { TaskMessage } from './TaskMessage.js';
 import { TaskPage } from './TaskPage.js';
 
 /** The field stays above the keyboard, while the story with its figures scrolls behind it. */
@@ -18,7 +17,6 @@ export function NumberTask({ attempt, stop, firstTry, task }) {
     firstTry &&
     t('task.tryAnotherNumber', { answer: firstTry.answer, count: calculateHalfPoints(stop) });
   const message = rejection ?? retryMessage;
-  useAnnouncement(message);
 
   function changeText(text) {
     setRejection(null);
@@ -58,11 +56,7 @@ export function NumberTask({ attempt, stop, firstTry, task }) {
           style={styles.button}
         />
       </View>
-      {message && (
-        <Text role="alert" variant="label" color="danger">
-          {message}
-        </Text>
-      )}
+      {message && <TaskMessage color="danger" message={message} />}
     </>
   );
 

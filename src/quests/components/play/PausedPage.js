@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button.js';
+import { Card } from '../../../shared/components/Card.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
@@ -57,11 +58,13 @@ export function PausedPage({ attempt }) {
         <Text color="muted" style={styles.centered}>
           {t('paused.message')}
         </Text>
-        <Text variant="label" color="accentText" style={[styles.centered, styles.stopNumber]}>
+      </View>
+      <Card style={styles.hint}>
+        <Text variant="label" color="accentText">
           {`${stopNumber} · ${attempt.team_name}`}
         </Text>
-        <Text style={styles.centered}>{localize(stop, 'hint')}</Text>
-      </View>
+        <Text>{localize(stop, 'hint')}</Text>
+      </Card>
     </PlayPage>
   );
 }
@@ -69,5 +72,5 @@ export function PausedPage({ attempt }) {
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   centered: { textAlign: 'center' },
-  stopNumber: { marginTop: spacing.page },
+  hint: { gap: 2, paddingVertical: spacing.gap },
 });

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Notice } from '../../../shared/components/Notice.js';
 import { isDiskFullError } from '../../../shared/database/database.js';
 import { spacing } from '../../../shared/theme/tokens.js';
+import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useQuestSession } from '../../hooks/useQuestSession.js';
 
@@ -18,6 +19,7 @@ function SaveFailureNotice({ submitError }) {
 
 /** What lies under the play header: scrolling content, then a failed save and `footer`. */
 export function PlayPage({ footer, submitError, children, ...scrollProps }) {
+  const styles = useStyles();
   return (
     <>
       <ScrollView
@@ -35,18 +37,19 @@ export function PlayPage({ footer, submitError, children, ...scrollProps }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: {
     flexGrow: 1,
     gap: spacing.gap,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.gap,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.gap,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
-});
+}));

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { MiniPlayer } from '../../../media/audio/MiniPlayer.js';
 import { Screen } from '../../../shared/components/Screen.js';
 import { useKeepAwake } from '../../../shared/device/useKeepAwake.js';
 import { useLocationWatch } from '../../../shared/location/useLocation.js';
@@ -54,6 +55,7 @@ export function PlayView({ attempt }) {
         stopIndex={shownIndex}
         onContinue={continuePlay}
       />
+      <MiniPlayer />
     </Screen>
   );
 }

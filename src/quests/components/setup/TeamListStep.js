@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button.js';
 import { Card } from '../../../shared/components/Card.js';
+import { CardList } from '../../../shared/components/CardList.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { IconButton } from '../../../shared/components/IconButton.js';
 import { ListRow } from '../../../shared/components/ListRow.js';
@@ -71,24 +70,20 @@ export function TeamListStep({ teams, openAttempts, setup }) {
       footer={footer}
       isScrollable={false}
     >
-      <FlashList
-        data={teams}
-        keyExtractor={(team) => team.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+      <CardList
+        items={teams}
+        ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <Button variant="secondary" icon="add" label={t('team.new')} onPress={setup.addTeam} />
         }
-        renderItem={({ item: team }) => (
-          <View style={styles.item}>
-            <TeamRow
-              team={team}
-              openAttempt={findOpenAttempt(team)}
-              isSelected={team.id === setup.team.id}
-              onSelect={() => setup.selectTeam(team.id)}
-              onEdit={() => setup.setDraft(team)}
-            />
-          </View>
+        renderCard={(team) => (
+          <TeamRow
+            team={team}
+            openAttempt={findOpenAttempt(team)}
+            isSelected={team.id === setup.team.id}
+            onSelect={() => setup.selectTeam(team.id)}
+            onEdit={() => setup.setDraft(team)}
+          />
         )}
       />
     </SetupPage>
@@ -96,8 +91,7 @@ export function TeamListStep({ teams, openAttempts, setup }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
-  item: { paddingTop: spacing.gap },
+  listHeader: { paddingTop: spacing.xs, paddingBottom: spacing.gap },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs, borderWidth: 2 },
   selectedRow: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   choice: { flex: 1, paddingLeft: spacing.gap, paddingRight: 0 },
