@@ -10,7 +10,7 @@ export const BUCZYNIEC_QUEST = readShippedContent().quests.find(
 
 export async function openTeamSetup(quest = BUCZYNIEC_QUEST) {
   await openTab('Quests');
-  await pressControl(new RegExp(quest.title_en));
+  await pressControl(new RegExp(`${quest.title_en}.*stops`));
   await pressControl('Play');
 }
 
@@ -52,4 +52,10 @@ export async function completeStop(stop) {
   await screen.findByText(stop.title_en);
   await (stop.task_type === 'arrive' ? pressControl(/We're here/) : answerQuestion(stop));
   await pressControl(/Next stop|See results/);
+}
+
+/** Resumes the one unfinished attempt from Home. */
+export async function resumeQuest() {
+  await pressControl(/^Resume /);
+  await screen.findByRole('button', { name: 'Pause' });
 }
