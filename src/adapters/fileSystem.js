@@ -17,7 +17,8 @@ export function createFileSystem() {
   return {
     getUri: (path) => getFile(path).uri,
 
-    getFreeBytes: async () => Paths.availableDiskSpace,
+    // iOS gives null when it cannot tell, which must not read as a full disk.
+    getFreeBytes: async () => Paths.availableDiskSpace ?? Infinity,
 
     /** Resolves with `[{ name, bytes }]`, which is empty for a missing directory. */
     async listFiles(directoryPath) {

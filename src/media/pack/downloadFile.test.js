@@ -120,7 +120,7 @@ test('deletes a file with the wrong hash', async () => {
 test.each(['drop', 'corrupt', 'html', 'refuse', 'hang', 'stall'])(
   'recovers from the %s fault',
   async (type) => {
-    await harness.launch({ timeoutMs: 300 });
+    await harness.launch({ timeoutMs: 300, retryDelaysMs: Array(20).fill(1) });
     setFileFault({ type, count: 2 });
     await harness.download();
     expect(harness.readMedia(KEY)).toEqual(BYTES);

@@ -3,6 +3,7 @@ import {
   createMediaPackHarness,
   waitUntil,
 } from '../../../tests/support/mediaPackHarness.js';
+import { createMediaPack } from './mediaPack.js';
 
 const KEYS = Array.from({ length: 10 }, (_, index) => `illustrations/${index}.webp`);
 const MEDIA = Object.fromEntries(KEYS.map((key, index) => [key, createBytes(1000, index)]));
@@ -31,6 +32,18 @@ async function downloadThreeFiles() {
 function readAllMedia() {
   return Object.fromEntries(KEYS.map((key) => [key, harness.readMedia(key)]));
 }
+
+test('sends no request before the network restriction is known', async () => {
+  const fetchSpy = jest.fn(fetch);
+  const pack = createMediaPack({
+    fileSystem: harness.fileSystem,
+    fetch: fetchSpy,
+    hostUrl: host.url,
+  });
+  await pack.download();
+  await pack.dispose();
+  expect(fetchSpy).not.toHaveBeenCalled();
+});
 
 test('sends no request until the download is started', () => {
   expect([harness.getState().status, host.requests]).toEqual(['absent', []]);

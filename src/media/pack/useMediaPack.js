@@ -37,7 +37,7 @@ export function useMediaPackProgress() {
   const sizes = { done: formatMegabytes(downloadedBytes), total: formatMegabytes(totalBytes) };
   return {
     totalBytes,
-    remainingBytes: totalBytes - downloadedBytes,
+    remainingBytes: Math.max(totalBytes - downloadedBytes, DISPLAY_STEP_BYTES),
     progress: totalBytes > 0 ? downloadedBytes / totalBytes : 0,
     progressText: totalBytes > 0 ? t('progress', sizes) : null,
   };

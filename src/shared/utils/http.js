@@ -5,7 +5,7 @@ const DEFAULT_MAX_BYTES = 1_000_000;
  * A failed request. `code` is `network`, `timeout`, `aborted`, `status`, `tooLarge` or
  * `invalidJson`. Code `status` sets `status` and, if the host sent one, `retryAfterSeconds`.
  */
-export class HttpError extends Error {
+class HttpError extends Error {
   constructor(code, message, { status, retryAfterSeconds, cause } = {}) {
     super(message, { cause });
     this.name = 'HttpError';
