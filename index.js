@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { appState } from './src/adapters/appState.js';
 import { audio } from './src/adapters/audio.js';
 import { bundledContent } from './src/adapters/bundledContent.js';
+import { filePicker } from './src/adapters/filePicker.js';
 import { createFileSystem } from './src/adapters/fileSystem.js';
 import { haptics } from './src/adapters/haptics.js';
 import { keepAwake } from './src/adapters/keepAwake.js';
@@ -27,6 +28,7 @@ const services = {
   audio,
   bundledContent,
   fetch,
+  filePicker,
   fileSystem: createFileSystem(),
   haptics,
   keepAwake,

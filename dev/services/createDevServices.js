@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { appState } from '../../src/adapters/appState.js';
 import { audio } from '../../src/adapters/audio.js';
+import { filePicker } from '../../src/adapters/filePicker.js';
 import { createFileSystem } from '../../src/adapters/fileSystem.js';
 import { haptics } from '../../src/adapters/haptics.js';
 import { keepAwake } from '../../src/adapters/keepAwake.js';
@@ -11,6 +12,7 @@ import { sqlite } from '../../src/adapters/sqlite.js';
 import { systemServices } from '../../src/adapters/system.js';
 import { showToast } from '../../src/shared/components/ToastHost.js';
 import { FakePagerView } from '../fakes/FakePagerView.js';
+import { browserFilePicker } from '../fakes/filePickerBrowser.js';
 import { createBrowserFileSystem } from '../fakes/fileSystemBrowser.js';
 import { createFakeLocation } from '../fakes/location.js';
 import { createFakeMap } from '../fakes/map/fakeMap.js';
@@ -37,12 +39,13 @@ function getServerUrl() {
 }
 
 function createPhoneServices() {
-  return { fileSystem: createFileSystem(), haptics, keepAwake, sharing, speech };
+  return { filePicker, fileSystem: createFileSystem(), haptics, keepAwake, sharing, speech };
 }
 
 async function createBrowserServices() {
   function doNothing() {}
   return {
+    filePicker: browserFilePicker,
     fileSystem: await createBrowserFileSystem(),
     haptics: Object.fromEntries(Object.keys(haptics).map((name) => [name, doNothing])),
     keepAwake: { activate: doNothing, deactivate: doNothing },

@@ -3,6 +3,7 @@ import { createFakeAppState } from '../../dev/fakes/appState.js';
 import { createFakeAudio } from '../../dev/fakes/audio.js';
 import { createFakeClock } from '../../dev/fakes/clock.js';
 import { FakePagerView } from '../../dev/fakes/FakePagerView.js';
+import { createFakeFilePicker } from '../../dev/fakes/filePicker.js';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem.js';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage.js';
 import { createFakeLocation } from '../../dev/fakes/location.js';
@@ -50,6 +51,7 @@ export async function createTestServices({
     clock,
     createId: randomUUID,
     fetch: network.wrapFetch(globalThis.nodeFetch ?? globalThis.fetch),
+    filePicker: createFakeFilePicker(),
     fileSystem,
     haptics: {
       playSelection: jest.fn(),
