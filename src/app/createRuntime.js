@@ -6,6 +6,7 @@ import { createNarrationController } from '../media/audio/narrationController.js
 import { createMediaPackController } from '../media/pack/mediaPackController.js';
 import { createQuestSession } from '../quests/services/questSession.js';
 import { createRouteTrackingController } from '../routeTracking/services/routeTrackingController.js';
+import { createDataClearing } from '../settings/services/dataClearing.js';
 import { createUserDatabase } from '../shared/database/userDatabase.js';
 import { createDeviceController } from '../shared/device/deviceController.js';
 import { createI18n } from '../shared/i18n/createI18n.js';
@@ -28,6 +29,7 @@ const FEATURE_CONTROLLER_FACTORIES = {
   narrationPlayer: createNarrationController,
   routeTracking: createRouteTrackingController,
   questSession: createQuestSession,
+  dataClearing: createDataClearing,
 };
 
 function createCore(services) {

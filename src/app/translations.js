@@ -1,3 +1,5 @@
+import backupEn from '../backup/locales/en.json';
+import backupPl from '../backup/locales/pl.json';
 import cruisesEn from '../cruises/locales/en.json';
 import cruisesPl from '../cruises/locales/pl.json';
 import favouritesEn from '../favourites/locales/en.json';
@@ -35,6 +37,7 @@ import appPl from './locales/pl.json';
 export const TRANSLATIONS = {
   app: { en: appEn, pl: appPl },
   audio: { en: audioEn, pl: audioPl },
+  backup: { en: backupEn, pl: backupPl },
   common: { en: commonEn, pl: commonPl },
   cruises: { en: cruisesEn, pl: cruisesPl },
   favourites: { en: favouritesEn, pl: favouritesPl },

@@ -7,6 +7,7 @@ import { Section } from '../shared/components/Section.js';
 import { LanguageControl } from './components/LanguageControl.js';
 import { OfflineSection } from './components/OfflineSection.js';
 import { ThemeControl } from './components/ThemeControl.js';
+import { UserDataSection } from './components/UserDataSection.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('theme.title')}>
         <ThemeControl />
       </Section>
+      <UserDataSection />
       <Section title={t('general')}>
         <RowGroup>
           <ListRow icon="speedometer-outline" title={t('units')} subtitle={t('unitsValue')} />

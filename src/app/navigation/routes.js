@@ -1,3 +1,4 @@
+import { RestoreScreen } from '../../backup/RestoreScreen.js';
 import { CruiseScreen } from '../../cruises/CruiseScreen.js';
 import { CruisesScreen } from '../../cruises/CruisesScreen.js';
 import { FavouritesScreen } from '../../favourites/FavouritesScreen.js';
@@ -53,6 +54,7 @@ export const FULL_SCREENS = {
   Gallery: GalleryScreen,
   Note: NoteScreen,
   QuestPlay: QuestPlayScreen,
+  Restore: RestoreScreen,
   RouteTracking: RouteTrackingScreen,
   TeamSetup: TeamSetupScreen,
 };

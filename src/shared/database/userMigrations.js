@@ -67,5 +67,8 @@ export const USER_MIGRATIONS = [
     "current" TEXT NOT NULL,
     days TEXT NOT NULL
   );
+
+  -- At most one row: the proof, after a restart, that a "Clear my data" transaction committed.
+  CREATE TABLE last_clearing (id TEXT NOT NULL);
   `,
 ];

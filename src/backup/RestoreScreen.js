@@ -1,0 +1,32 @@
+import {
+  IntroductionStep,
+  PreviewStep,
+  RefusalStep,
+  ResultStep,
+} from './components/RestoreSteps.js';
+import { useRestore } from './hooks/useRestore.js';
+
+export function RestoreScreen() {
+  const { pickMutation, previewMutation, restoreMutation } = useRestore();
+  const pickerProps = {
+    isBusy: pickMutation.isPending || previewMutation.isPending,
+    onPickFile: () => pickMutation.mutate(),
+  };
+
+  if (restoreMutation.isSuccess) {
+    return <ResultStep summary={restoreMutation.data} />;
+  }
+  if (previewMutation.isSuccess) {
+    return (
+      <PreviewStep
+        preview={previewMutation.data}
+        restoreMutation={restoreMutation}
+        {...pickerProps}
+      />
+    );
+  }
+  if (previewMutation.isError) {
+    return <RefusalStep error={previewMutation.error} {...pickerProps} />;
+  }
+  return <IntroductionStep {...pickerProps} />;
+}

@@ -1,0 +1,110 @@
+import { readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { readRecords } from '../src/backup/services/backupRepository.js';
+import { createDatabase } from '../src/shared/database/database.js';
+import { migrateDatabase } from '../src/shared/database/migrateDatabase.js';
+import { USER_MIGRATIONS } from '../src/shared/database/userMigrations.js';
+import { chooseBackupFile, openSettings, restoreBackupFile } from './support/backupSteps.js';
+import { launchApp, pressControl } from './support/launchApp.js';
+import { createTestServices } from './support/testServices.js';
+
+// Version 1 of the app wrote both fixtures, from one phone. They never change: every later release
+// must pass these tests with the same bytes.
+const BACKUP_TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
+
+const EXPECTED_RECORDS = {
+  favourites: [
+    { object_id: 'buczyniec-plane' },
+    { object_id: 'ostroda-castle' },
+    { object_id: 'removed-place', title_pl: 'Dawna przystań', title_en: 'Former jetty' },
+  ],
+  notes: [
+    { object_id: 'buczyniec-plane', text: 'Visit at 10' },
+    { object_id: 'lake-druzno', text: 'Żuraw nad wodą 🚤\n"Wrócić" jesienią' },
+  ],
+  teams: [
+    { name: 'Blue', players: 4 },
+    { name: 'Żółte żaby', players: 2 },
+  ],
+  attempts: [
+    { state: 'finished', score: 109, correct: 7, elapsed_s: 480 },
+    { state: 'abandoned', score: 10, current_stop: 1 },
+    {
+      state: 'paused',
+      score: 20,
+      current_stop: 2,
+      elapsed_s: 180,
+      answers: [{ correct: true }, { answer: 'location' }, { correct: false, tries: 1 }],
+      quest: { id: 'buczyniec-quest', title_en: 'The Hat Wager' },
+    },
+  ],
+};
+
+async function createServicesWithFixture() {
+  const services = await createTestServices();
+  services.sqlite.writeFile('user.db', new Uint8Array(readFileSync('tests/fixtures/user-v1.db')));
+  return services;
+}
+
+async function launchWithDatabaseFixture() {
+  return launchApp(await createServicesWithFixture());
+}
+
+async function launchWithBackupFixture() {
+  const runtime = await launchApp(await createTestServices());
+  await openSettings();
+  await restoreBackupFile(runtime.services, BACKUP_TEXT);
+  await pressControl('Done');
+  await pressControl('Back');
+  return runtime;
+}
+
+describe.each([
+  ['user.db', launchWithDatabaseFixture],
+  ['backup', launchWithBackupFixture],
+])('a version-1 %s', (_, launchWithFixture) => {
+  test('keeps every record', async () => {
+    const { userDatabase } = await launchWithFixture();
+
+    expect(await readRecords(userDatabase)).toMatchObject(EXPECTED_RECORDS);
+  });
+
+  test('shows a favourite whose place was removed', async () => {
+    await launchWithFixture();
+
+    await pressControl(/Favourites/);
+
+    expect(await screen.findByText('Former jetty')).toBeOnTheScreen();
+  });
+
+  test('resumes its open attempt with one try left', async () => {
+    const { questSession } = await launchWithFixture();
+    await pressControl(/Resume The Hat Wager/);
+    await screen.findByText('An idea from across the ocean');
+
+    const answer = await questSession.submitAnswer('american-idea', '18');
+
+    expect(answer).toMatchObject({ correct: true, tries: 2, points: 7 });
+  });
+});
+
+test('the version-1 backup adds nothing to the user.db that it was made from', async () => {
+  const { services } = await launchWithDatabaseFixture();
+  await openSettings();
+
+  await chooseBackupFile(services, BACKUP_TEXT);
+
+  expect(await screen.findByText('This phone already has everything in it.')).toBeOnTheScreen();
+});
+
+// This fails when a released migration is edited instead of followed by a new one.
+test('a migrated version-1 user.db has the schema of a new one', async () => {
+  const { sqlite } = await createServicesWithFixture();
+  async function readMigratedSchema(fileName) {
+    const database = createDatabase(await sqlite.openDatabase(fileName));
+    await migrateDatabase(database, USER_MIGRATIONS);
+    return database.query('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  }
+
+  expect(await readMigratedSchema('user.db')).toEqual(await readMigratedSchema('new.db'));
+});
