@@ -19,16 +19,17 @@ const getEncoder = once(createMp3Encoder);
 /** Replaces each `{word in Polish spelling}` with the nearest English phonemes. */
 function transcribePolishWords(espeak, text) {
   espeak.set_voice(VOICES.pl.name);
-  return text.replace(/\{(.+?)\}(’s)?/g, (match, word, possessive) => {
+  // A period after phoneme input is read as "dot"; the pause that follows ends the sentence instead.
+  return text.replace(/\{(.+?)\}(’s)?\.?/g, (match, word, possessive) => {
     const phonemes = convertToEnglishPhonemes(espeak.synthesize_ipa(word).ipa);
     const possessiveSound = /[fkpt]$/.test(phonemes) ? 's' : 'z';
     return `[[${phonemes}${possessive ? possessiveSound : ''}]]`;
   });
 }
 
-/** eSpeak says the Polish preposition "w" like "ł" unless a voiceless consonant follows it. */
+/** eSpeak says the Polish preposition "w" like "ł" before many sounds; it is [f] or [v]. */
 function transcribePolishPreposition(text) {
-  return text.replace(/(?<!\S)w(?= [^cćfhkpsśt])/giu, '[[v]]');
+  return text.replace(/(?<!\S)w(?= [cćfhkpsśt])/giu, '[[f]]').replace(/(?<!\S)w(?= )/giu, '[[v]]');
 }
 
 /** Returns the 16-bit samples of a speech script, and its IPA transcription for checking. */

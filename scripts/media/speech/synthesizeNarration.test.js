@@ -23,8 +23,13 @@ test('the English voice reads a century and a decimal', async () => {
 });
 
 test('the Polish preposition "w" is said as [v] or [f]', async () => {
-  const { ipa } = await synthesizeSpeech({ language: 'pl', paragraphs: [['W Iławie, w Polsce.']] });
-  assert.match(ipa, /^v i.* f p/);
+  const { ipa } = await synthesizeSpeech({ language: 'pl', paragraphs: [['W Iławie, w środku.']] });
+  assert.match(ipa, /^v i.* f ɕ/);
+});
+
+test('the period after a marked name is not read aloud', async () => {
+  const { ipa } = await synthesizeSpeech({ language: 'en', paragraphs: [['{Truso}.', 'Go.']] });
+  assert.equal(ipa, 'tɹˈuːsɒ ɡˈəʊ');
 });
 
 test('pauses are not read aloud', async () => {
