@@ -20,10 +20,10 @@ import { createFakeNetwork } from '../fakes/network.js';
 import { browserSharing } from '../fakes/sharingBrowser.js';
 import { createFakeSpeech } from '../fakes/speech.js';
 import { DEV_POSITIONS } from '../panel/devPositions.js';
+import { DEV_SERVER_PORT } from '../server/port.js';
 import { createDevBundledContent } from './devBundledContent.js';
 
 const FIX_INTERVAL_MS = 1000;
-const DEV_SERVER_PORT = 8090;
 
 const { clock, keyValueStorage } = systemServices;
 

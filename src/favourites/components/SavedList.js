@@ -12,11 +12,13 @@ import { SavedRow } from './SavedRow.js';
 export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const rows = rowsQuery.data;
   const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
-  const notes = useNotes().data;
+  const notesQuery = useNotes();
+  const notes = notesQuery.data;
   const notesByPoiId = useMemo(() => keyBy(notes ?? [], (note) => note.object_id), [notes]);
 
-  if (!rows || !poisQuery.data) {
-    return <QueryState query={rows ? poisQuery : rowsQuery} />;
+  const incompleteQuery = [rowsQuery, notesQuery, poisQuery].find((query) => !query.data);
+  if (incompleteQuery) {
+    return <QueryState query={incompleteQuery} />;
   }
   if (rows.length === 0) {
     return (

@@ -23,35 +23,39 @@ export function SavedRow({ row, poi, note, deleteLabel, onDelete }) {
 
   return (
     <SwipeToDelete onDelete={(onError) => onDelete(row, { onError })}>
-      <Card isFlush testID={`saved-${row.object_id}`}>
-        <View style={styles.header}>
-          {poi ? (
-            <PoiRow poi={poi} trailing={null} style={styles.place} />
-          ) : (
-            <ListRow
-              title={title}
-              subtitle={t('common:unavailable.title')}
-              leading={<IconTile icon="archive-outline" hue="slate" size={56} />}
-              style={styles.place}
+      {(isSwiping) => (
+        <Card isFlush testID={`saved-${row.object_id}`}>
+          <View style={styles.header}>
+            {poi ? (
+              <PoiRow poi={poi} trailing={null} disabled={isSwiping} style={styles.place} />
+            ) : (
+              <ListRow
+                title={title}
+                subtitle={t('common:unavailable.title')}
+                leading={<IconTile icon="archive-outline" hue="slate" size={56} />}
+                style={styles.place}
+              />
+            )}
+            <IconButton
+              icon="trash-outline"
+              color="muted"
+              disabled={isSwiping}
+              label={`${deleteLabel}: ${title}`}
+              onPress={() => onDelete(row)}
             />
+          </View>
+          {note && (
+            <Touchable
+              disabled={isSwiping}
+              accessibilityHint={t('notes.edit')}
+              onPress={() => navigation.navigate('Note', createNoteParams(subject))}
+              style={styles.note}
+            >
+              <NoteText text={note.text} numberOfLines={4} />
+            </Touchable>
           )}
-          <IconButton
-            icon="trash-outline"
-            color="muted"
-            label={`${deleteLabel}: ${title}`}
-            onPress={() => onDelete(row)}
-          />
-        </View>
-        {note && (
-          <Touchable
-            accessibilityHint={t('notes.edit')}
-            onPress={() => navigation.navigate('Note', createNoteParams(subject))}
-            style={styles.note}
-          >
-            <NoteText text={note.text} numberOfLines={4} />
-          </Touchable>
-        )}
-      </Card>
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

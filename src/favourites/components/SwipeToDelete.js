@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,17 +9,23 @@ import { createThemedStyles } from '../../shared/theme/useTheme.js';
 
 const ACTION_WIDTH = 104;
 
-/** Calls `onDelete(onFailure)` after a swipe to the left; `onFailure` moves the row back. */
+/**
+ * Calls `onDelete(onFailure)` after a swipe to the left; `onFailure` moves the row back.
+ * `children(isSwiping)` disables its controls, so that the end of a swipe is not also a press.
+ */
 export function SwipeToDelete({ onDelete, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH * 0.75}
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => onDelete(() => swipeableRef.current?.close())}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
@@ -30,7 +36,7 @@ export function SwipeToDelete({ onDelete, children }) {
         </View>
       )}
     >
-      {children}
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }

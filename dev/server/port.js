@@ -1,0 +1,1 @@
+export const DEV_SERVER_PORT = 8090;
