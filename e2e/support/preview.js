@@ -52,7 +52,7 @@ export async function startPreview() {
   async function openApp(options = {}) {
     const { language = 'en', viewport = VIEWPORTS.large, hostDirectory = 'content/dist' } = options;
     const { insets, ...size } = viewport;
-    const host = await startServer({ directory: hostDirectory });
+    const host = await startServer({ directory: hostDirectory, ...options.hostOptions });
     servers.push(host);
     const page = await browser.newPage({
       viewport: size,

@@ -77,10 +77,10 @@ export function CurrentConditions({ forecast, isNight, time }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  temperature: { fontSize: 68, lineHeight: 74, letterSpacing: -2 },
+  temperature: { fontSize: 68, lineHeight: 72, letterSpacing: -2 },
   facts: { gap: spacing.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   factText: { flexShrink: 1 },

@@ -72,7 +72,7 @@ export function DayRow({ day, scale, time }) {
   return (
     <View accessible role="group" aria-label={label} testID="forecast-day" style={styles.row}>
       <View style={[styles.iconColumn, { minWidth: ICON_COLUMN_WIDTH * fontScale }]}>
-        <WeatherIcon weatherCode={day.weatherCode} size={30} />
+        <WeatherIcon weatherCode={day.weatherCode} size={28} />
         <Text variant="caption" color="accentText">
           {formatPercentage(day.precipitationProbability)}
         </Text>
@@ -104,12 +104,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.gap,
-    paddingVertical: 7,
+    paddingVertical: 6,
   },
   iconColumn: { alignItems: 'center' },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   range: { flexGrow: 3, flexShrink: 1 },
-  wind: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
+  wind: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1, marginLeft: 'auto' },
   windText: { flexShrink: 1 },
 });

@@ -31,7 +31,8 @@ export function SkyLayout({ skyColors, title, hero, onRefresh, children }) {
   const isFocused = useIsFocused();
   // Only a pull shows the control: on iOS it would shift the page during an automatic refresh.
   const [isPulled, setIsPulled] = useState(false);
-  const skyStyle = { backgroundColor: skyColors[0] };
+  const [topColor] = skyColors;
+  const skyStyle = { backgroundColor: topColor };
 
   async function handleRefresh() {
     setIsPulled(true);
@@ -59,7 +60,7 @@ export function SkyLayout({ skyColors, title, hero, onRefresh, children }) {
           />
         }
       >
-        <LinearGradient colors={skyColors}>
+        <LinearGradient colors={hero ? skyColors : [topColor, topColor]}>
           {hero}
           <Horizon />
         </LinearGradient>

@@ -8,14 +8,16 @@ import { getRangeFractions } from '../utils/temperatureRange.js';
 import { getTemperatureColor } from '../weatherTokens.js';
 
 const BAR_HEIGHT = 6;
-const LABEL_WIDTH = 32;
+const CHARACTER_WIDTH = 10;
 
 /** A day's low and high, around a bar that places them on `scale`. */
 export function TemperatureRange({ day, scale, style }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const fractions = getRangeFractions(day, scale);
-  const labelStyle = [styles.label, { minWidth: LABEL_WIDTH * fontScale }];
+  // Every day reserves the width of the longest label, so that the bars line up.
+  const labelLength = Math.max(3, formatDegrees(scale.min).length);
+  const labelStyle = [styles.label, { minWidth: labelLength * CHARACTER_WIDTH * fontScale }];
   return (
     <View style={[styles.range, style]}>
       <Text color="muted" style={labelStyle}>

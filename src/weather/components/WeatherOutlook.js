@@ -5,6 +5,7 @@ import { ListRow } from '../../shared/components/ListRow.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
+import { useIsOffline } from '../../shared/device/useDevice.js';
 import { useForecasts, useRefreshState } from '../hooks/useForecasts.js';
 import { useMunicipality } from '../hooks/useMunicipality.js';
 import { useWeatherText } from '../hooks/useWeatherText.js';
@@ -44,6 +45,7 @@ export function WeatherOutlook({ municipalityIds, isOnWater }) {
   const { describeUpdate } = useWeatherText();
   const { query, time, getForecast } = useForecasts();
   const { status } = useRefreshState();
+  const isOffline = useIsOffline();
   const municipality = useMunicipality(municipalityIds[0]);
   const forecast = getForecast(municipality.id);
   const days = forecast?.days.filter(({ date }) => getRelativeDay(date, time)) ?? [];
@@ -52,7 +54,11 @@ export function WeatherOutlook({ municipalityIds, isOnWater }) {
     if (forecast) {
       return describeUpdate(forecast, time);
     }
-    return t(query.isPending || status === 'refreshing' ? 'refreshing' : 'noForecast.title');
+    if (query.isPending || status === 'refreshing') {
+      return t('refreshing');
+    }
+    // Online and idle, the cache has been cleared, and opening Weather refills it.
+    return t(!isOffline && status === 'idle' ? 'noForecast.open' : 'noForecast.title');
   }
 
   return (

@@ -8,7 +8,8 @@ import { MINUTE_MS } from '../utils/forecastRules.js';
 export function useCurrentTime() {
   const { clock } = useServices();
   const isFocused = useIsFocused();
-  const isForeground = useDevice((state) => state.isForeground);
+  // Any device change renders again, so the time is as recent as the network state beside it.
+  const { isForeground } = useDevice((state) => state);
   const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
 
   useEffect(() => {

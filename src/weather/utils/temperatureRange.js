@@ -3,6 +3,9 @@ export function getTemperatureScale(days) {
   const temperatures = days
     .flatMap((day) => [day.minTemperature, day.maxTemperature])
     .filter((temperature) => temperature !== null);
+  if (temperatures.length === 0) {
+    return { min: 0, max: 0 };
+  }
   return { min: Math.min(...temperatures), max: Math.max(...temperatures) };
 }
 
