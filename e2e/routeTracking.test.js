@@ -58,3 +58,17 @@ test('the developer panel travels along the followed route', async () => {
 
   await findText(page, '60%').waitFor();
 });
+
+test('after a drag, one tap centres the map on the position again', async () => {
+  const { page } = await followCruise();
+  await travelThrough(page, [route.cues[3].position]);
+  await findControl(page, 'Show the whole route').waitFor();
+
+  await page.mouse.move(100, 380);
+  await page.mouse.down();
+  await page.mouse.move(220, 300, { steps: 8 });
+  await page.mouse.up();
+  await pressControl(page, 'Centre on my position');
+
+  await findControl(page, 'Show the whole route').waitFor();
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,8 +45,7 @@ function MapArea({ route }) {
   );
 }
 
-function CurrentNarration({ route }) {
-  const cue = useRouteTracking((state) => findCue(route, state.currentCueId));
+function CurrentNarration({ cue }) {
   const isPlayingOther = useNarrationPlayer(
     ({ narration }) => narration !== null && narration.id !== cue?.id,
   );
@@ -72,17 +71,26 @@ function CourseNotice({ route }) {
 export function TrackingView({ route }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+  const cue = useRouteTracking((state) => findCue(route, state.currentCueId));
   useKeepAwake(useRouteTracking(isTracking));
+
+  // Brings the text of a narration into view as it starts.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [cue]);
+
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <TrackingHeader route={route} />
       <MapArea route={route} />
       <ScrollView
+        ref={scrollRef}
         style={styles.details}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.page }]}
       >
         <ProgressSummary route={route} />
-        <CurrentNarration route={route} />
+        <CurrentNarration cue={cue} />
         <MissedNarrations route={route} />
         {route.record.level_profile.length > 0 && <LevelCard route={route} />}
         <TrackingOptions route={route} />

@@ -18,8 +18,10 @@ function listAhead(route, progress, points, marginKm) {
   if (progress.isFinished) {
     return [];
   }
-  // The build rounds km, so the last point can lie a little beyond the line's end.
-  const maxKm = measureProgress(route, progress).leftKm + route.thresholds.arrivalKm;
+  // What lies at the end of a loop was passed at its start.
+  const maxKm = route.line.isLoop
+    ? measureProgress(route, progress).leftKm - route.thresholds.arrivalKm
+    : Infinity;
   const pointsAhead = points
     .map((point) => ({
       ...point,
