@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../shared/components/BackButton.js';
@@ -54,10 +54,12 @@ export function PictureViewer({ title, pictures, artwork, initialIndex, onFailur
   const [enlargedIndex, setEnlargedIndex] = useState(null);
   const isZoomed = isPinched || enlargedIndex !== null;
 
-  function handleIndexChange(nextIndex) {
+  const handleZoomBegin = useCallback(() => setIsPinched(true), []);
+  const handleZoomEnd = useCallback(() => setIsPinched(false), []);
+  const handleIndexChange = useCallback((nextIndex) => {
     setIndex(nextIndex);
     setEnlargedIndex(null);
-  }
+  }, []);
 
   function selectPicture(nextIndex) {
     galleryRef.current.setIndex(nextIndex);
@@ -95,8 +97,8 @@ export function PictureViewer({ title, pictures, artwork, initialIndex, onFailur
         initialIndex={initialIndex}
         enlargedIndex={enlargedIndex}
         onIndexChange={handleIndexChange}
-        onZoomBegin={() => setIsPinched(true)}
-        onZoomEnd={() => setIsPinched(false)}
+        onZoomBegin={handleZoomBegin}
+        onZoomEnd={handleZoomEnd}
         onFailure={onFailure}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { spacing } from '../../shared/theme/tokens.js';
@@ -22,8 +22,17 @@ function FittedPicture({ containerSize, scale, ...pictureProps }) {
   );
 }
 
-/** Pictures to swipe, pinch and double-tap. `ref` and other props go to the toolkit's `Gallery`. */
-export function ZoomablePictures({ pictures, artwork, enlargedIndex, onFailure, ...galleryProps }) {
+/**
+ * Pictures to swipe, pinch and double-tap. `ref` and other props go to the toolkit's `Gallery`.
+ * That resets its zoom whenever it renders, so every prop must keep its identity during a gesture.
+ */
+export const ZoomablePictures = memo(function ZoomablePictures({
+  pictures,
+  artwork,
+  enlargedIndex,
+  onFailure,
+  ...galleryProps
+}) {
   const [containerSize, setContainerSize] = useState({ width: 1, height: 1 });
   return (
     <View
@@ -50,7 +59,7 @@ export function ZoomablePictures({ pictures, artwork, enlargedIndex, onFailure, 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
