@@ -6,27 +6,21 @@ import { Button } from '../../../shared/components/Button.js';
 import { Card } from '../../../shared/components/Card.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
 import { Text } from '../../../shared/components/Text.js';
-import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { Medallion } from '../Medallion.js';
 import { PlayPage } from './PlayPage.js';
+import { StopSummary } from './StopSummary.js';
 
-/** Replaces the task, so that nobody works on it while the clock is stopped, but keeps the hint. */
+/** Hides the task while the clock is stopped, but still shows the way to the stop. */
 export function PausedPage({ attempt }) {
   const { t } = useTranslation('quests');
-  const { localize } = useLocale();
   const { questSession } = useRuntime();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const abandonMutation = useMutation({
     mutationFn: () => questSession.abandon(),
     onSuccess: () => navigation.goBack(),
-  });
-  const stop = attempt.quest.stops[attempt.current_stop];
-  const stopNumber = t('stopOfCount', {
-    number: attempt.current_stop + 1,
-    total: attempt.stop_count,
   });
 
   async function confirmAbandon() {
@@ -59,11 +53,8 @@ export function PausedPage({ attempt }) {
           {t('paused.message')}
         </Text>
       </View>
-      <Card style={styles.hint}>
-        <Text variant="label" color="accentText">
-          {`${stopNumber} · ${attempt.team_name}`}
-        </Text>
-        <Text>{localize(stop, 'hint')}</Text>
+      <Card isFlush>
+        <StopSummary attempt={attempt} />
       </Card>
     </PlayPage>
   );
@@ -72,5 +63,4 @@ export function PausedPage({ attempt }) {
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   centered: { textAlign: 'center' },
-  hint: { gap: 2, paddingVertical: spacing.gap },
 });

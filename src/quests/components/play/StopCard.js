@@ -8,11 +8,10 @@ import { Card } from '../../../shared/components/Card.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { Touchable } from '../../../shared/components/Touchable.js';
-import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';
-import { StopDirection } from './StopDirection.js';
 import { StopMap } from './StopMap.js';
+import { StopSummary } from './StopSummary.js';
 
 function CardAction({ icon, label, onPress }) {
   const styles = useStyles();
@@ -29,13 +28,11 @@ function CardAction({ icon, label, onPress }) {
 /** The current stop: its picture or map, which takes any spare height, its hint and distance. */
 export function StopCard({ attempt }) {
   const { t } = useTranslation('quests');
-  const { localize } = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
   const { quest, current_stop: stopIndex } = attempt;
   const stop = quest.stops[stopIndex];
   const [isMapShown, setIsMapShown] = useState(stop.task_type === 'arrive');
-  const stopNumber = t('stopOfCount', { number: stopIndex + 1, total: attempt.stop_count });
 
   return (
     <Card isFlush style={styles.card}>
@@ -49,20 +46,7 @@ export function StopCard({ attempt }) {
           <Badge tone="overlay" label={t('play.approximate')} style={styles.mapNote} />
         )}
       </View>
-      <View style={styles.summary}>
-        <View style={styles.text}>
-          <Text variant="caption" color="muted">
-            {`${stopNumber} · ${attempt.team_name}`}
-          </Text>
-          <Text role="heading" variant="heading">
-            {localize(stop, 'title')}
-          </Text>
-          <Text variant="caption" color="muted">
-            {localize(stop, 'hint')}
-          </Text>
-        </View>
-        <StopDirection stop={stop} />
-      </View>
+      <StopSummary attempt={attempt} />
       <View style={styles.actions}>
         <CardAction
           icon={isMapShown ? 'image-outline' : 'map-outline'}
@@ -91,14 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
   picture: { flexGrow: 1, minHeight: 110 },
   map: { minHeight: 180 },
   mapNote: { position: 'absolute', top: spacing.sm, left: spacing.sm },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  text: { flex: 1, gap: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -72,6 +72,6 @@ export function StopDirection({ stop }) {
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 60, maxWidth: '36%', alignItems: 'center', gap: 2 },
+  column: { minWidth: 60, maxWidth: '32%', alignItems: 'center', gap: 2 },
   text: { textAlign: 'center' },
 });

@@ -47,16 +47,21 @@ export function ScoreCard({ attempt }) {
         />
         <ScoreLine label={t('results.timeBonus')} value={`+${attempt.score - taskPoints}`} />
       </View>
-      <FigureRow
-        figures={[
-          { value: formatStopwatchTime(attempt.elapsed_s), label: t('results.time') },
-          { value: formatShare(attempt.correct, attempt.stop_count), label: t('results.correct') },
-          {
-            value: rank ? formatShare(rank, rankedAttempts.length) : '–',
-            label: t('results.rank'),
-          },
-        ]}
-      />
+      <View style={styles.figures}>
+        <FigureRow
+          figures={[
+            { value: formatStopwatchTime(attempt.elapsed_s), label: t('results.time') },
+            {
+              value: formatShare(attempt.correct, attempt.stop_count),
+              label: t('results.correct'),
+            },
+            {
+              value: rank ? formatShare(rank, rankedAttempts.length) : '–',
+              label: t('results.rank'),
+            },
+          ]}
+        />
+      </View>
     </Card>
   );
 }
@@ -65,6 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flexGrow: 1 },
   best: { alignSelf: 'center' },
+  // The last figure's spare width may lie in the card's padding, so three fit a 320 pt phone.
+  figures: { marginRight: -spacing.page },
   breakdown: {
     gap: spacing.xs,
     paddingBottom: spacing.gap,

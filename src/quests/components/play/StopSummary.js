@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../shared/components/Text.js';
+import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { spacing } from '../../../shared/theme/tokens.js';
+import { StopDirection } from './StopDirection.js';
+
+/** The current stop's number, title and hint, beside the way to it. */
+export function StopSummary({ attempt }) {
+  const { t } = useTranslation('quests');
+  const { localize } = useLocale();
+  const { current_stop: stopIndex, stop_count: total } = attempt;
+  const stop = attempt.quest.stops[stopIndex];
+  return (
+    <View style={styles.summary}>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {`${t('stopOfCount', { number: stopIndex + 1, total })} · ${attempt.team_name}`}
+      </Text>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text role="heading" variant="heading">
+            {localize(stop, 'title')}
+          </Text>
+          <Text variant="caption" color="muted">
+            {localize(stop, 'hint')}
+          </Text>
+        </View>
+        <StopDirection stop={stop} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: 14, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  text: { flex: 1, gap: 1 },
+});
