@@ -92,6 +92,13 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-restricted-globals': ['error', '__DEV__', 'fetch'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]',
+          message: 'Metro does not tree-shake: import one function, as in es-toolkit/array/chunk.',
+        },
+      ],
     },
   },
   {

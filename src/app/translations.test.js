@@ -1,4 +1,4 @@
-import { flattenObject } from 'es-toolkit/object';
+import { flattenObject } from 'es-toolkit/object/flattenObject';
 import { TRANSLATIONS } from './translations.js';
 
 const PLURAL_SUFFIX = /_(zero|one|few|many|other)$/;

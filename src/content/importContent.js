@@ -1,4 +1,5 @@
-import { chunk, uniq } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as v from 'valibot';
 import { CONTENT_COLLECTIONS } from './contentCollections.js';
 import { CONTENT_SCHEMA_VERSION, contentMetaSchema } from './contentSchema.js';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { createMapboxMapView } from './createMapboxMapView.js';
 import { createTilePack } from './tilePack.js';
 

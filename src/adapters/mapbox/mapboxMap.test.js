@@ -1,7 +1,7 @@
 import { featureFilter, validate } from '@mapbox/mapbox-gl-style-spec';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { mapKeys } from 'es-toolkit/object';
-import { kebabCase } from 'es-toolkit/string';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 import { createRef } from 'react';
 import { createMapboxMock } from '../../../tests/support/mapboxMock.js';
 import { FIT_MARGIN } from '../../shared/map/mapStyle.js';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { LINE_WIDTHS, MAP_COLORS } from '../../shared/map/mapStyle.js';
 import { getOverview } from '../../shared/map/overview.js';
 import { convertToCoordinates } from './geoJson.js';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import fc from 'fast-check';
 import { readShippedContent } from '../../../tests/support/shippedContent.js';
 import {

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as v from 'valibot';
 import { questSchema } from '../../content/contentSchema.js';
 import { normalizeNoteText } from '../../favourites/utils/noteText.js';

@@ -1,4 +1,7 @@
-import { differenceBy, groupBy, isSubset, maxBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { isSubset } from 'es-toolkit/array/isSubset';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { normalizeTeamName } from '../../quests/utils/teamRules.js';
 import { collapseWhitespace } from '../../shared/utils/text.js';
 

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePoiSummaries } from '../../content/useContent.js';

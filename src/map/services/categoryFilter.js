@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { createStore } from 'zustand/vanilla';
 
 /** The selected chips, which every Map screen shares until the app closes. None means all. */

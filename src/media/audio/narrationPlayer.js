@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { createStore } from 'zustand/vanilla';
 import { createFilePlayer } from './filePlayer.js';
 import { createSpeechPlayer } from './speechPlayer.js';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { getFileName } from './manifest.js';
 import { deleteIndex, EMPTY_INDEX, readIndex, writeIndex } from './packIndex.js';
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { downloadFiles } from './downloadFiles.js';
 import { fetchManifestFiles, getDownloadPriority } from './manifest.js';
 

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../shared/components/Card.js';

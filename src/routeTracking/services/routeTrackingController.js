@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { createStore } from 'zustand/vanilla';
 import { showToast } from '../../shared/components/ToastHost.js';
 import {

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import { alignKm, findSegmentsNear, projectOnSegment } from './routeLine.js';
 
 const SLICE_RADIUS_KM = 0.4;

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { alignKm } from './routeLine.js';
 

@@ -1,8 +1,8 @@
 // A line is `{ segments, lengthKm, isLoop }`. On a loop, km keeps counting past either end.
 import { distance } from '@turf/distance';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
-import { windowed } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { windowed } from 'es-toolkit/array/windowed';
+import { clamp } from 'es-toolkit/math/clamp';
 
 const MAX_LOOP_GAP_KM = 0.01;
 

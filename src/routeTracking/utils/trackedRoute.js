@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { createLine, getPositionAtKm } from './routeLine.js';
 import { getThresholds } from './thresholds.js';
 

@@ -1,4 +1,5 @@
-import { clamp, median } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { median } from 'es-toolkit/math/median';
 import { matchPosition } from './matchPosition.js';
 
 const MAX_FIX_INTERVAL_MS = 30_000;

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 const LOCALE_TAGS = { pl: 'pl-PL', en: 'en-GB' };
 const NO_BREAK_SPACE = '\u00a0';

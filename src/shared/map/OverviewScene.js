@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { LINE_WIDTHS } from './mapStyle.js';
 import { getMarkerSize, LabelSymbol, MarkerSymbol, UserSymbol } from './MapSymbols.js';
 import { getOverview } from './overview.js';

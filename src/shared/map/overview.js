@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import encodedOverview from '../../../content/dist/app/overview.json';
 import { LABEL_STYLES } from './mapStyle.js';
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { REGION_BOUNDS } from '../utils/geo.js';
 import { MAX_ZOOM } from './mapStyle.js';
 

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { THEMES } from './tokens.js';

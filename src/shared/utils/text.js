@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Trims `text` and replaces each run of white space with one space. */
 export function collapseWhitespace(text) {

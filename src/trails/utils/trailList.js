@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 export const ACTIVITY_ICONS = { boat: 'boat', kayak: 'water', bike: 'bicycle', walk: 'walk' };
 

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { Path } from 'react-native-svg';
 import { WeatherIcon } from './WeatherIcon.js';
 

@@ -1,4 +1,5 @@
-import { minBy, sortBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { normalizeSearchText } from '../../shared/utils/text.js';
 

@@ -1,5 +1,6 @@
-import { minBy, uniqBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { range } from 'es-toolkit/math/range';
 import { useMemo, useRef } from 'react';
 import { CLUSTER_RADIUS, MAX_ZOOM } from '../../../shared/map/mapStyle.js';
 import { ClusterSymbol, PinSymbol, SymbolText } from '../../../shared/map/MapSymbols.js';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../content/useContent.js';
