@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../shared/components/Text.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
+import { MIN_TOUCH_SIZE, radii, spacing, THEMES } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { Picture } from './Picture.js';
 import { DRAWING_ASPECT_RATIO, formatPictureLabel } from './pictures.js';
@@ -81,7 +81,8 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     paddingBottom: spacing.xs,
-    backgroundColor: colors.accentSurface,
+    // Diagrams are pale, and the status bar over the hero is white in both themes.
+    backgroundColor: THEMES.dark.colors.accentSurface,
   },
   diagram: { aspectRatio: DRAWING_ASPECT_RATIO, borderRadius: radii.small },
   label: {
