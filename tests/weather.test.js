@@ -66,7 +66,7 @@ describe('offline', () => {
   test("Home shows the day's high of an old forecast, with its age", async () => {
     await app.launchOfflineAfter(3);
 
-    expect(await screen.findByText('Up to 23 °C in Ostróda · 3 h old')).toBeOnTheScreen();
+    expect(await screen.findByText('Up to 23 °C in Ostróda, 3 h old')).toBeOnTheScreen();
   });
 });
 

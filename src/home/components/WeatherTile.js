@@ -26,7 +26,7 @@ export function WeatherTile() {
     const temperature = formatCelsius(forecast.days[0].maxTemperature);
     return [t('tile.high', { name, temperature }), describeAge(forecast, time)]
       .filter(Boolean)
-      .join(' · ');
+      .join(', ');
   }
 
   return (
