@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getCorrectAnswer } from '../../src/quests/utils/scoring.js';
 import { openTab, pressControl, typeIntoField } from './launchApp.js';
 import { readShippedContent } from './shippedContent.js';
@@ -10,7 +10,7 @@ export const BUCZYNIEC_QUEST = readShippedContent().quests.find(
 
 export async function openTeamSetup(quest = BUCZYNIEC_QUEST) {
   await openTab('Quests');
-  await pressControl(new RegExp(`${quest.title_en}.*stops`));
+  fireEvent.press(await screen.findByTestId(`quest-${quest.id}`));
   await pressControl('Play');
 }
 

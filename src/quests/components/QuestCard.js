@@ -15,7 +15,7 @@ export function QuestCard({ quest, trail, best, onPress }) {
   const { t } = useTranslation('quests');
   const { localize, formatDuration } = useLocale();
   return (
-    <Card isFlush onPress={onPress}>
+    <Card isFlush testID={`quest-${quest.id}`} onPress={onPress}>
       <Artwork name={quest.artwork} style={styles.artwork} />
       <View style={styles.portrait}>
         <Medallion name={quest.guide_artwork} size={PORTRAIT_SIZE} />
