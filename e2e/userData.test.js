@@ -49,13 +49,20 @@ test('a foreign file is refused', async () => {
 });
 
 test('acceptance 12: all user records are gone, and the content remains', async () => {
-  const { page, pageErrors } = await openAppWithRecords();
+  const { page, pageErrors } = await openAppWithRecords({ connection: 'wifi' });
+  await pressControl(page, 'Back');
+  await findText(page, /°C in Ostróda/).waitFor();
+  await page.evaluate(() => globalThis.devServices.network.setConnection('offline'));
+  await pressControl(page, 'Settings');
 
   await pressControl(page, /Clear my data/);
   await pressControl(page, 'Clear data');
   await findText(page, 'Your data has been cleared').waitFor();
   await page.reload();
 
+  await pressControl(page, /^Weather, /);
+  await findText(page, 'Forecast needs a connection').waitFor();
+  await pressControl(page, 'Back');
   await pressControl(page, 'Settings');
   await pressControl(page, /Back up my data/);
   await findText(page, /Nothing to back up yet/).waitFor();

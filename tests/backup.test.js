@@ -112,6 +112,20 @@ test('a screen that was already open shows the restored records', async () => {
   expect(await screen.findByText('1 saved')).toBeOnTheScreen();
 });
 
+test('a merged note of over 1,000 characters opens whole in the editor', async () => {
+  const [localText, incomingText] = ['a'.repeat(1000), 'b'.repeat(1000)];
+  const { services } = await launchInSettings({ notes: [buildNote(localText)] });
+  await restoreBackupFile(services, createBackupText({ notes: [buildNote(incomingText)] }));
+  await pressControl('Done');
+  await pressControl('Back');
+
+  await pressControl(/Start here/);
+  await pressControl('Edit note');
+
+  const field = await screen.findByLabelText('Your note');
+  expect(field.props.value).toBe(`${localText}\n\n${incomingText}`);
+});
+
 test('a backup that was restored before has nothing to add', async () => {
   const { services } = await launchInSettings({ notes: [buildNote('Bring a hat')] });
   await restoreBackupFile(services, SAMPLE_TEXT);
@@ -119,7 +133,7 @@ test('a backup that was restored before has nothing to add', async () => {
 
   await chooseBackupFile(services, SAMPLE_TEXT);
 
-  await screen.findByText('This phone already has everything in it.');
+  await screen.findByText('You already have all of it.');
   expect(screen.queryByText('Restore this backup')).not.toBeOnTheScreen();
 });
 

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from './support/backupSteps.js';
 import { captureWarnings } from './support/captureWarnings.js';
-import { expectTextToDisappear, launchApp, pressControl, restartApp } from './support/launchApp.js';
+import {
+  expectTextToDisappear,
+  launchApp,
+  openTab,
+  pressControl,
+  restartApp,
+} from './support/launchApp.js';
 import { startRuntime } from './support/startRuntime.js';
 import { createTestServices } from './support/testServices.js';
 import {
@@ -10,6 +16,7 @@ import {
   buildSampleRecords,
   dumpTables,
   dumpUserTables,
+  SAMPLE_QUEST,
   storeForecast,
   storeRecords,
 } from './support/userRecords.js';
@@ -76,13 +83,28 @@ test('acceptance 12: all user records are gone, and the content remains', async 
 test('a screen that was already open shows that the records are gone', async () => {
   await launchApp(await createUsedPhone());
   await screen.findByText('1 saved');
+  await screen.findByText(/21.°C in Ostróda/);
 
   await clearFromSettings();
   await pressControl('Back');
 
-  await screen.findByText('Start here');
+  await screen.findByText('7-day forecast');
   await expectTextToDisappear('1 saved');
   await expectTextToDisappear(/Blue/);
+});
+
+test('results that are open in another tab say that the game was deleted', async () => {
+  await launchApp(await createUsedPhone());
+  await openTab('Quests');
+  await pressControl(/Best: \d+/);
+  await pressControl('Leaderboard');
+  await pressControl(/^Rank 1, Blue/);
+  await screen.findByText(SAMPLE_QUEST.ending_en.split('\n')[0]);
+
+  await clearFromSettings();
+  await openTab('Quests');
+
+  expect(await screen.findByText('This game was deleted')).toBeOnTheScreen();
 });
 
 test('cancelling the question keeps every record', async () => {
@@ -128,6 +150,18 @@ test('a failed clearing says so, and keeps the last municipality without a resta
 
   await screen.findByText("Couldn't clear your data. It is all still here.");
   expect(settings.store.getState().lastMunicipalityId).toBe('ostroda');
+});
+
+test('after a failed clearing Home still shows the cached forecast', async () => {
+  const { services } = await launchApp(await createUsedPhone());
+  await openSettings();
+  failStatements(services, 'DELETE FROM teams');
+
+  await confirmClearing();
+  await screen.findByText(/Couldn't clear your data/);
+  await pressControl('Back');
+
+  expect(await screen.findByText(/21.°C in Ostróda/)).toBeOnTheScreen();
 });
 
 describe('with an undo log left behind', () => {

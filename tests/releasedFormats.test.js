@@ -94,7 +94,7 @@ test('the version-1 backup adds nothing to the user.db that it was made from', a
 
   await chooseBackupFile(services, BACKUP_TEXT);
 
-  expect(await screen.findByText('This phone already has everything in it.')).toBeOnTheScreen();
+  expect(await screen.findByText('You already have all of it.')).toBeOnTheScreen();
 });
 
 // This fails when a released migration is edited instead of followed by a new one.

@@ -22,8 +22,6 @@ function CollectionRow({ collection, step }) {
     updatedCount > 0 && t(`${step}.updated.${name}`, { number: formatNumber(updatedCount) }),
     unchangedCount > 0 && t(`${step}.unchanged`, { number: formatNumber(unchangedCount) }),
   ].filter(Boolean);
-  const changedCount = addedCount + updatedCount;
-  const count = step === 'preview' ? totalCount : changedCount;
   return (
     <ListRow
       accessible
@@ -32,8 +30,8 @@ function CollectionRow({ collection, step }) {
       title={t(`collections.${name}`)}
       subtitle={totalCount > 0 ? parts.join(' · ') : t('collections.absent')}
       trailing={
-        <Text variant="heading" color={count > 0 ? 'text' : 'muted'}>
-          {formatNumber(count)}
+        <Text variant="heading" color={totalCount > 0 ? 'text' : 'muted'}>
+          {formatNumber(totalCount)}
         </Text>
       }
     />

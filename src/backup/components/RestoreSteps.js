@@ -17,7 +17,7 @@ import { StepHeading } from './StepHeading.js';
 
 const INTRODUCTION_ICONS = {
   create: 'phone-portrait-outline',
-  choose: 'folder-open-outline',
+  choose: 'document-outline',
   review: 'shield-checkmark-outline',
 };
 
@@ -46,7 +46,7 @@ export function IntroductionStep({ isBusy, onPickFile }) {
   return (
     <StepScreen footer={<Button label={t('chooseFile')} isBusy={isBusy} onPress={onPickFile} />}>
       <StepHeading
-        icon="arrow-undo"
+        icon="folder-open"
         title={t('introduction.title')}
         message={t('introduction.message')}
       />

@@ -25,7 +25,7 @@ export function StepHeading({ icon, tone = 'accent', title, message }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  container: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   iconBackground: {
     width: 68,
     height: 68,

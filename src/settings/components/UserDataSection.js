@@ -15,7 +15,7 @@ export function UserDataSection() {
       <RowGroup>
         <BackupRow />
         <ListRow
-          leading={<IconTile icon="arrow-undo" hue="indigo" />}
+          leading={<IconTile icon="folder-open" hue="indigo" />}
           title={t('backup:restore.title')}
           subtitle={t('backup:restore.subtitle')}
           onPress={() => navigation.navigate('Restore')}
