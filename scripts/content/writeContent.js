@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { writeAppArtwork } from '../media/artwork.js';
 import { writeFileAtomically } from '../media/fileCache.js';
+import { writeMapImages } from '../media/mapImages.js';
 import { compileContent } from './compileContent.js';
 
 /**
@@ -12,6 +13,11 @@ export async function buildContent({ contentDirectory, outputDirectory }) {
   const writeJson = (file, value) =>
     writeFileAtomically(path.join(outputDirectory, file), JSON.stringify(value));
   await writeAppArtwork({ content, outputDirectory });
+  await writeMapImages({
+    categories: content.categories,
+    labels: overview.labels,
+    outputDirectory,
+  });
   await writeJson('app/overview.json', overview);
   await writeJson('app/content.data', content);
   await writeJson('content.json', content);

@@ -27,6 +27,10 @@ const RENDERERS = {
     ...PICTURE_RENDERER,
     modules: [...PICTURE_RENDERER.modules, ...ILLUSTRATION_MODULES],
   },
+  mapImage: {
+    ...PICTURE_RENDERER,
+    modules: ['map/renderMapImage.js', '../../src/shared/map/mapStyle.js'],
+  },
   svg: PICTURE_RENDERER,
   photo: PICTURE_RENDERER,
   narration: {

@@ -2,7 +2,7 @@ import { createElement, useImperativeHandle } from 'react';
 
 // Mirrors @rnmapbox/maps 10.3.5, from its JavaScript, Kotlin and Swift sources.
 
-const HOST_COMPONENT_NAMES = ['Images', 'Image', 'LineLayer', 'SymbolLayer', 'MarkerView'];
+const HOST_COMPONENT_NAMES = ['Images', 'CircleLayer', 'LineLayer', 'SymbolLayer', 'MarkerView'];
 
 function createOfflineManager(calls) {
   const state = {

@@ -24,6 +24,8 @@ export function useStyleLoadTimeout(baseLayer, onLoadError) {
 
   return {
     onDidFinishLoadingStyle: () => setLoadedLayer(baseLayer),
+    // iOS starts the first style before the view can send events, so that event may be lost.
+    onDidFinishLoadingMap: () => setLoadedLayer(baseLayer),
     onMapLoadingError: () => setErroredLayer(baseLayer),
   };
 }

@@ -20,7 +20,7 @@ function Disc({ size, color, children }) {
   return <View style={[styles.disc, shape]}>{children}</View>;
 }
 
-export function SymbolText({ fontSize, children }) {
+function SymbolText({ fontSize, children }) {
   return (
     <Text allowFontScaling={false} style={[styles.symbolText, { fontSize }]}>
       {children}

@@ -5,6 +5,9 @@ export const MAX_ZOOM = 17;
 /** Added to a map view's padding, so that a symbol on the edge of fitted bounds shows whole. */
 export const FIT_MARGIN = 28;
 
+/** Pixels per point of the bundled images that Mapbox draws. */
+export const IMAGE_PIXEL_RATIO = 3;
+
 export const CLUSTER_RADIUS = 36;
 export const CAMERA_ANIMATION_MS = 450;
 

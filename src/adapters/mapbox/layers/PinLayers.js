@@ -1,68 +1,65 @@
 import { minBy } from 'es-toolkit/array/minBy';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { range } from 'es-toolkit/math/range';
 import { useMemo, useRef } from 'react';
-import { CLUSTER_RADIUS, MAX_ZOOM } from '../../../shared/map/mapStyle.js';
-import { ClusterSymbol, PinSymbol, SymbolText } from '../../../shared/map/MapSymbols.js';
+import { PIN_IMAGES } from '../../../../content/dist/app/mapImages.js';
+import {
+  CLUSTER_RADIUS,
+  IMAGE_PIXEL_RATIO,
+  MARKER_COLORS,
+  MAX_ZOOM,
+} from '../../../shared/map/mapStyle.js';
+import { SYMBOL_SIZES } from '../../../shared/map/MapSymbols.js';
 import { calculateDistanceMeters } from '../../../shared/utils/geo.js';
 import { createPointCollection } from '../geoJson.js';
-import { SymbolImages } from './SymbolImages.js';
 
-const DIGIT_WIDTH = 9;
+// Icons and digits are bundled images. A text layer needs glyphs from the network, and Mapbox does
+// not restore the snapshot of a React view that a style lacks.
+
+const DIGIT_WIDTH_PIXELS = 9 * IMAGE_PIXEL_RATIO;
 const MAX_DIGIT_COUNT = 4;
+const BORDER_WIDTH = 2;
 const HITBOX = { width: 44, height: 44 };
-
-const CLUSTER_IMAGES = [
-  { name: 'cluster', width: 44, height: 44, element: <ClusterSymbol /> },
-  ...range(10).map((digit) => ({
-    name: `digit-${digit}`,
-    width: 12,
-    height: 20,
-    element: <SymbolText fontSize={15}>{digit}</SymbolText>,
-  })),
-];
 
 const IS_CLUSTER = ['has', 'point_count'];
 const COUNT_TEXT = ['to-string', ['get', 'point_count']];
 const DISC_STYLE = {
-  iconImage: ['case', IS_CLUSTER, 'cluster', ['get', 'image']],
-  iconAllowOverlap: true,
+  circleRadius: [
+    'case',
+    IS_CLUSTER,
+    SYMBOL_SIZES.cluster / 2 - BORDER_WIDTH,
+    SYMBOL_SIZES.pin / 2 - BORDER_WIDTH,
+  ],
+  circleColor: ['case', IS_CLUSTER, MARKER_COLORS.default, ['get', 'color']],
+  circleStrokeWidth: BORDER_WIDTH,
+  circleStrokeColor: MARKER_COLORS.foreground,
 };
+const IMAGE_STYLE = { iconSize: 1 / IMAGE_PIXEL_RATIO, iconAllowOverlap: true };
 
 /** Returns the props of the layer that draws digit `index` of each cluster's count, centred. */
 function createDigitLayerProps(index) {
   const offsetsByLength = range(1, MAX_DIGIT_COUNT + 1).flatMap((length) => [
     length,
-    ['literal', [(index - (length - 1) / 2) * DIGIT_WIDTH, 0]],
+    ['literal', [(index - (length - 1) / 2) * DIGIT_WIDTH_PIXELS, 0]],
   ]);
   return {
     id: `cluster-digit-${index}`,
     filter: ['all', IS_CLUSTER, ['>', ['length', COUNT_TEXT], index]],
     style: {
+      ...IMAGE_STYLE,
       iconImage: ['concat', 'digit-', ['slice', COUNT_TEXT, index, index + 1]],
       iconOffset: ['match', ['length', COUNT_TEXT], ...offsetsByLength, ['literal', [0, 0]]],
-      iconAllowOverlap: true,
     },
   };
 }
 
 const SYMBOL_LAYERS = [
-  { id: 'pins', style: DISC_STYLE },
+  {
+    id: 'pin-icons',
+    filter: ['!', IS_CLUSTER],
+    style: { ...IMAGE_STYLE, iconImage: ['get', 'image'] },
+  },
   ...range(MAX_DIGIT_COUNT).map(createDigitLayerProps),
 ];
-
-function getImageName({ icon, color }) {
-  return `pin-${icon}-${color}`;
-}
-
-function createPinImage(pin) {
-  return {
-    name: getImageName(pin),
-    width: 36,
-    height: 36,
-    element: <PinSymbol icon={pin.icon} color={pin.color} />,
-  };
-}
 
 function getPosition({ geometry }) {
   const [lon, lat] = geometry.coordinates;
@@ -71,16 +68,13 @@ function getPosition({ geometry }) {
 
 export function PinLayers({ Mapbox, pins, selectedPinId, onPinPress, onClusterExpand }) {
   const sourceRef = useRef(null);
-  const images = useMemo(
-    () => [...CLUSTER_IMAGES, ...uniqBy(pins, getImageName).map(createPinImage)],
-    [pins],
-  );
   // Clustering precedes layer filters, so the selected pin is left out of the data itself.
   const shape = useMemo(() => {
     const unselectedPins = pins.filter(({ id }) => id !== selectedPinId);
-    return createPointCollection(unselectedPins, (pin) => ({
-      id: pin.id,
-      image: getImageName(pin),
+    return createPointCollection(unselectedPins, ({ id, icon, color }) => ({
+      id,
+      color,
+      image: `icon-${icon}`,
     }));
   }, [pins, selectedPinId]);
 
@@ -115,7 +109,7 @@ export function PinLayers({ Mapbox, pins, selectedPinId, onPinPress, onClusterEx
 
   return (
     <>
-      <SymbolImages Mapbox={Mapbox} images={images} />
+      <Mapbox.Images images={PIN_IMAGES} />
       <Mapbox.ShapeSource
         ref={sourceRef}
         id="pins"
@@ -126,6 +120,7 @@ export function PinLayers({ Mapbox, pins, selectedPinId, onPinPress, onClusterEx
         hitbox={HITBOX}
         onPress={handlePress}
       >
+        <Mapbox.CircleLayer id="pin-discs" style={DISC_STYLE} />
         {SYMBOL_LAYERS.map((layerProps) => (
           <Mapbox.SymbolLayer key={layerProps.id} {...layerProps} />
         ))}
