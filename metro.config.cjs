@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./scripts/createMetroConfig.cjs');
 
-const config = getDefaultConfig(__dirname);
-
-// Metro compiles .json files into the bundle, so the bundled content.json has this extension.
-config.resolver.assetExts.push('data');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

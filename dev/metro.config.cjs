@@ -1,11 +1,11 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/createMetroConfig.cjs');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 
 config.watchFolders = [path.dirname(__dirname)];
 
-// `data` is the bundled content, and `wasm` is expo-sqlite's browser build.
-config.resolver.assetExts.push('data', 'wasm');
+// expo-sqlite's browser build.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;
