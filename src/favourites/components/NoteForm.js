@@ -44,7 +44,9 @@ export function NoteForm({ subject, note }) {
   const text = normalizeNoteText(draft);
   const mutation = text === '' ? deleteMutation : saveMutation;
   const characterCount = countNoteCharacters(draft);
-  const excessCount = characterCount - MAX_NOTE_LENGTH;
+  // A restore can join two notes into a longer one, which must stay editable.
+  const maximum = Math.max(MAX_NOTE_LENGTH, countNoteCharacters(storedText));
+  const excessCount = characterCount - maximum;
   const isSaved = saveMutation.isSuccess || deleteMutation.isSuccess;
 
   useDiscardConfirmation(text !== storedText && !isSaved);
@@ -64,7 +66,7 @@ export function NoteForm({ subject, note }) {
 
   function getErrorMessage() {
     if (excessCount > 0) {
-      return t('editor.tooLong', { count: excessCount, maximum: MAX_NOTE_LENGTH });
+      return t('editor.tooLong', { count: excessCount, maximum });
     }
     return mutation.isError ? t(getSaveErrorKey(mutation.error)) : null;
   }
@@ -84,7 +86,7 @@ export function NoteForm({ subject, note }) {
       <TextField
         label={t('editor.label')}
         placeholder={t('editor.placeholder')}
-        hint={`${characterCount} / ${MAX_NOTE_LENGTH}`}
+        hint={`${characterCount} / ${maximum}`}
         error={getErrorMessage()}
         value={draft}
         onChangeText={setDraft}
