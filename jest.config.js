@@ -7,7 +7,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@rnmapbox',
-  '@shopify',
   'react-error-boundary',
   'supercluster',
   'kdbush',

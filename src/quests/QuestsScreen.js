@@ -45,7 +45,6 @@ function QuestList({ quests, trails }) {
     <CardList
       items={items}
       getKey={(item) => item.key}
-      getItemType={(item) => item.type}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       renderCard={(item) => <QuestListItem item={item} />}

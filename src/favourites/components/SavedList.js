@@ -36,9 +36,7 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
       items={visibleRows}
       getKey={(row) => row.object_id}
       renderCard={(row) => (
-        // The key resets the swipe offset when the list recycles this view.
         <SavedRow
-          key={row.object_id}
           row={row}
           poi={poisQuery.data.get(row.object_id)}
           note={notesByPoiId[row.object_id]}

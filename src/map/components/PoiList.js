@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { PoiRow } from '../../pois/components/PoiRow.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { Text } from '../../shared/components/Text.js';
+import { VirtualList } from '../../shared/components/VirtualList.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
@@ -108,7 +108,7 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
   }, [query, categoryIds]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       testID="poi-list"
       data={results}
@@ -116,8 +116,6 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
       renderItem={({ item }) => (
         <ResultRow poi={item} position={position} opensOnMap={opensOnMap} />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
