@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useRecord, useSummaries } from '../../src/content/useContent.js';
+import { useCatalog, useRecord, useSummaries } from '../../src/content/useContent.js';
 import { useRouteTracking } from '../../src/routeTracking/hooks/useRouteTracking.js';
 import { hasGeometry } from '../../src/routeTracking/utils/trackedRoute.js';
 import { Button } from '../../src/shared/components/Button.js';
@@ -49,7 +49,7 @@ export function TripControls() {
   const { location } = useServices();
   const trip = useStore(tripSimulator.store);
   const { data: trails = [] } = useSummaries('trails');
-  const { data: cruises = [] } = useSummaries('cruises');
+  const cruises = useCatalog()?.cruises ?? [];
   const routeId = useRouteTracking((state) => trip.routeId ?? state.routeKey?.routeId);
   const routeType = trails.some((trail) => trail.id === routeId) ? 'trails' : 'cruises';
   const { data: record } = useRecord(routeType, routeId);

@@ -12,7 +12,7 @@ const FILE_NAME = 'content.db';
 
 /**
  * Owns content.db. `status` is 'opening', 'installing', 'ready' or 'failed'. `catalog` is
- * `{ meta, categories, municipalities }`, and is null until the guide can be shown.
+ * `{ meta, categories, municipalities, cruises }`, and is null until the guide can be shown.
  */
 export function createContentController({ sqlite, bundledContent }, queryClient) {
   const store = createStore(() => ({ status: 'opening', progress: 0, error: null, catalog: null }));

@@ -27,13 +27,14 @@ async function queryJson(database, sql, parameters) {
   return Object.fromEntries(Object.entries(row).map(([name, text]) => [name, JSON.parse(text)]));
 }
 
-/** Reads the small collections that stay in memory. */
+/** Reads the small collections that a launch needs, which stay in memory. */
 export function readCatalog(database) {
   return queryJson(
     database,
     `SELECT (SELECT record FROM meta) AS meta,
             ${selectAllAsArray('categories')} AS categories,
-            ${selectAllAsArray('municipalities')} AS municipalities`,
+            ${selectAllAsArray('municipalities')} AS municipalities,
+            ${selectAllAsArray('cruises')} AS cruises`,
   );
 }
 

@@ -8,7 +8,7 @@ export function useContentState(selector) {
   return useStore(useRuntime().content.store, selector);
 }
 
-/** Returns `{ meta, categories, municipalities }`. */
+/** Returns `{ meta, categories, municipalities, cruises }`; the cruises are summaries. */
 export function useCatalog() {
   return useContentState((state) => state.catalog);
 }
@@ -29,7 +29,7 @@ export function useContentQuery(key, read, options) {
   });
 }
 
-/** `collectionName` is 'pois', 'trails', 'cruises' or 'quests'. */
+/** `collectionName` is 'pois', 'trails' or 'quests'. */
 export function useSummaries(collectionName) {
   return useContentQuery([collectionName], (database) => listSummaries(database, collectionName));
 }

@@ -1,10 +1,9 @@
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePoiSummaries, useSummaries } from '../content/useContent.js';
+import { useCatalog, usePoiSummaries } from '../content/useContent.js';
 import { CardList } from '../shared/components/CardList.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
-import { QueryState } from '../shared/components/QueryState.js';
 import { Screen } from '../shared/components/Screen.js';
 import { LargeHeader } from '../shared/components/ScreenHeader.js';
 import { Text } from '../shared/components/Text.js';
@@ -13,8 +12,9 @@ import { CruiseCard } from './components/CruiseCard.js';
 import { OperatorCard } from './components/OperatorCard.js';
 import { SeasonBadge } from './components/SeasonBadge.js';
 
-function CruiseList({ cruises }) {
+function CruiseList() {
   const { t } = useTranslation('cruises');
+  const { cruises } = useCatalog();
   const portsById = usePoiSummaries(cruises.map((cruise) => cruise.port_object_ids[0])).data;
   const orderedCruises = orderBy(cruises, [(cruise) => cruise.duration_min ?? 0], ['desc']);
   const [mainCruise] = orderedCruises;
@@ -41,14 +41,9 @@ function CruiseList({ cruises }) {
 
 export function CruisesScreen() {
   const { t } = useTranslation('cruises');
-  const cruisesQuery = useSummaries('cruises');
   return (
     <Screen isScrollable={false} header={<LargeHeader title={t('title')} />}>
-      {cruisesQuery.data ? (
-        <CruiseList cruises={cruisesQuery.data} />
-      ) : (
-        <QueryState query={cruisesQuery} />
-      )}
+      <CruiseList />
     </Screen>
   );
 }

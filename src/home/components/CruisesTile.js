@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSummaries } from '../../content/useContent.js';
+import { useCatalog } from '../../content/useContent.js';
 import { isInUsualSeason } from '../../cruises/utils/season.js';
 import { useCanalDate } from '../../shared/device/useCanalDate.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
@@ -11,7 +11,7 @@ export function CruisesTile() {
   const { formatDate } = useLocale();
   const navigation = useNavigation();
   const today = useCanalDate();
-  const cruises = useSummaries('cruises').data ?? [];
+  const { cruises } = useCatalog();
 
   function describeSeason() {
     if (cruises.length === 0) {

@@ -54,7 +54,9 @@ export function createWeatherController({ services, device, content, userDatabas
       const forecasts = await fetchForecasts(services, getMunicipalities(), signal);
       if (signal.aborted) return;
       await saveForecasts(userDatabase, forecasts);
-      await queryClient.invalidateQueries({ queryKey });
+      // Saves a launch from reading the table twice. Data that was never read stays unread.
+      const entries = forecasts.map((forecast) => [forecast.municipalityId, forecast]);
+      queryClient.setQueryData(queryKey, (cached) => cached && new Map([...cached, ...entries]));
       store.setState({ status: 'refreshed' });
     } catch (error) {
       if (!signal.aborted) handleFailure(error);
