@@ -5,7 +5,7 @@ const METERS_PER_DEGREE = 111_195;
 const RANDOM_MODULUS = 2 ** 31 - 1;
 
 /** The Park–Miller generator. Returns a function whose values lie between 0 and 1, exclusive. */
-function createRandom(seed) {
+export function createRandom(seed) {
   let state = seed;
   return function getRandom() {
     state = (state * 48_271) % RANDOM_MODULUS;

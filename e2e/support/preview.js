@@ -3,7 +3,7 @@ import { after, before } from 'node:test';
 import { chromium } from 'playwright-core';
 import { startServer } from '../../dev/server/server.js';
 
-const PREVIEW_DIRECTORY = 'output/preview';
+export const PREVIEW_DIRECTORY = 'output/preview';
 const ACTION_TIMEOUT_MS = 20_000;
 
 export const VIEWPORTS = {
@@ -11,7 +11,7 @@ export const VIEWPORTS = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
 };
 
-function findChromium() {
+export function findChromium() {
   return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
 
