@@ -208,16 +208,16 @@ describe('location', () => {
   });
 
   test.each([
-    ['denied', "Steenke can't see your position"],
-    ['off', 'Location is switched off'],
-    ['approximate', 'Your position is only approximate'],
-  ])('when %s the button explains it and leads to settings', async (accessMode, title) => {
+    ['denied', "Steenke can't see your position", 'app'],
+    ['off', 'Location is switched off', 'locationServices'],
+    ['approximate', 'Your position is only approximate', 'app'],
+  ])('when %s the button explains it and leads to settings', async (accessMode, title, page) => {
     const { services } = await openMap({ locationState: { accessMode, position } });
     await pressControl('Show my position');
     await screen.findByText(title);
     await pressControl('Open settings');
 
-    await waitFor(() => expect(services.linking.openSettings).toHaveBeenCalled());
+    await waitFor(() => expect(services.linking.openSettings).toHaveBeenCalledWith(page));
   });
 
   test('far from the region the button gives the distance', async () => {

@@ -25,11 +25,12 @@ export function useLocationStatus() {
 export function useEnableLocation() {
   const { location, services } = useRuntime();
   return async function enableLocation() {
-    const { permission, canAskAgain } = location.store.getState().access;
+    const { permission, canAskAgain, areServicesEnabled } = location.store.getState().access;
     if (permission !== 'granted' && canAskAgain) {
       await location.requestAccess();
     } else {
-      await services.linking.openSettings();
+      const isSwitchedOff = permission === 'granted' && !areServicesEnabled;
+      await services.linking.openSettings(isSwitchedOff ? 'locationServices' : 'app');
     }
   };
 }
