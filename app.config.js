@@ -57,6 +57,9 @@ export default function createAppConfig() {
     },
     android: {
       package: APPLICATION_ID,
+      // Records leave the phone only in the app's own backup file. The media pack would also exceed
+      // the 25 MB limit of Android's backup, which then stops silently.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/monochrome-icon.png',
