@@ -220,3 +220,13 @@ test('a launch after a completed clearing runs no SQL for it', async () => {
 
   expect(services.sqlite.statementLog.filter(({ sql }) => /last_clearing/.test(sql))).toEqual([]);
 });
+
+test('the cached copy of a shared backup is deleted', async () => {
+  const services = await createUsedPhone();
+  await services.sharing.shareFile({ fileName: 'backup.json', text: '{}' });
+  await launchApp(services);
+
+  await clearFromSettings();
+
+  expect([...services.sharing.cachedFileNames]).toEqual([]);
+});

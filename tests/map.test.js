@@ -33,6 +33,14 @@ function getListedIds() {
   return screen.queryAllByTestId(/^result-/).map((row) => row.props.testID.replace('result-', ''));
 }
 
+/** Jest has no layout, and a list renders only its first rows until it knows its size. */
+function layOutList() {
+  const size = { width: 390, height: 1600 };
+  const list = screen.getByTestId('poi-list');
+  fireEvent(list, 'layout', { nativeEvent: { layout: size } });
+  fireEvent(list, 'contentSizeChange', size.width, size.height);
+}
+
 async function selectFromSearch(query, poiId) {
   await typeIntoField('Search places', query);
   fireEvent.press(await screen.findByTestId(`result-${poiId}`));
@@ -49,6 +57,7 @@ test('acceptance 1: offline, the monument chip leaves only monuments, on the map
   await screen.findByText(BANNER);
   await pressControl('List');
   await screen.findByText(`${monumentIds.length} places`);
+  layOutList();
   await waitFor(() => expect(getListedIds().sort()).toEqual([...monumentIds].sort()));
 });
 

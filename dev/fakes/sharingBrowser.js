@@ -12,4 +12,7 @@ export const browserSharing = {
     link.download = fileName;
     link.click();
   },
+
+  // A download leaves no copy in the app.
+  async deleteSharedFiles() {},
 };

@@ -1,6 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
+function getSharedFileDirectory() {
+  return new Directory(Paths.cache, 'shared');
+}
 
 export const sharing = {
   async shareText(message) {
@@ -9,9 +13,16 @@ export const sharing = {
 
   /** expo-sharing shares local files only. The file stays, since the target may read it later. */
   async shareFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(getSharedFileDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async deleteSharedFiles() {
+    const directory = getSharedFileDirectory();
+    if (directory.exists) {
+      directory.delete();
+    }
   },
 };

@@ -5,14 +5,11 @@ import { sharing } from './sharing.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((directoryUri, fileName) => ({
-    uri: `${directoryUri}/${fileName}`,
-    create: jest.fn(),
-    write: jest.fn(),
-  })),
-}));
+const GPX_FILE = { fileName: 'trail.gpx', mimeType: 'application/gpx+xml', text: '<gpx/>' };
+
+function getSharedFile() {
+  return new File(shareAsync.mock.lastCall[0]);
+}
 
 test('text is shared as a message, which both platforms support', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({});
@@ -22,11 +19,19 @@ test('text is shared as a message, which both platforms support', async () => {
   expect(Share.share).toHaveBeenCalledWith({ message: 'Buczyniec' });
 });
 
-test('a file is shared from a local copy', async () => {
-  await sharing.shareFile({ fileName: 'a.gpx', mimeType: 'application/gpx+xml', text: '<gpx/>' });
+test('a file is shared from a local copy, with its type', async () => {
+  await sharing.shareFile(GPX_FILE);
 
-  expect(File.mock.results[0].value.write).toHaveBeenCalledWith('<gpx/>');
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/a.gpx', {
-    mimeType: 'application/gpx+xml',
+  expect(await getSharedFile().text()).toBe(GPX_FILE.text);
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^file:.*\/trail\.gpx$/), {
+    mimeType: GPX_FILE.mimeType,
   });
+});
+
+test('the local copy can be deleted', async () => {
+  await sharing.shareFile(GPX_FILE);
+
+  await sharing.deleteSharedFiles();
+
+  expect(getSharedFile().exists).toBe(false);
 });

@@ -15,7 +15,7 @@ const undoLogSchema = v.object({
  */
 export function createDataClearing(runtime) {
   const { services, settings, userDatabase, queryClient } = runtime;
-  const { keyValueStorage, createId } = services;
+  const { keyValueStorage, createId, sharing } = services;
 
   function getLastMunicipalityId() {
     return settings.store.getState().lastMunicipalityId;
@@ -55,6 +55,8 @@ export function createDataClearing(runtime) {
     async clearUserData() {
       try {
         await discardSessions();
+        // The cached copy of a shared backup holds the same records.
+        await sharing.deleteSharedFiles();
         const undoLog = { clearingId: createId(), lastMunicipalityId: getLastMunicipalityId() };
         await keyValueStorage.setItem(UNDO_LOG_KEY, JSON.stringify(undoLog));
         await settings.saveSetting('lastMunicipalityId', null);
