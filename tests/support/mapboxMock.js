@@ -56,6 +56,7 @@ function createOfflineManager(calls) {
         completedResourceSize: completedResourceCount * 1000,
       };
       state.listeners?.onProgress(pack, state.status);
+      if (state.status.state === 'complete') state.listeners = null;
     },
     emitError(message) {
       state.listeners?.onError(pack, { name: 'region', message });

@@ -32,12 +32,18 @@ export function createTilePack(loadMapbox) {
     /** Resolves when the download has started or resumed; the listeners report the outcome. */
     async start({ bounds, onProgress, onError }) {
       const { offlineManager } = await loadMapbox();
-      const handleProgress = (_pack, status) => onProgress(convertStatus(status));
       const handleError = (_pack, { message }) => onError(new Error(message));
+      const subscribe = () => offlineManager.subscribe(PACK_NAME, handleProgress, handleError);
+
+      function handleProgress(_pack, status) {
+        // The library takes 0 of 0 resources as complete, and removes both listeners after this call.
+        if (status.requiredResourceCount === 0) Promise.resolve().then(subscribe);
+        onProgress(convertStatus(status));
+      }
 
       const pack = await offlineManager.getPack(PACK_NAME);
       if (pack) {
-        await offlineManager.subscribe(PACK_NAME, handleProgress, handleError);
+        await subscribe();
         await pack.resume();
         return;
       }

@@ -38,6 +38,14 @@ test('reports progress as resource counts', async () => {
   });
 });
 
+test('keeps reporting after an event with 0 of 0 resources', async () => {
+  const { offlineManager, options } = await startDownload();
+  offlineManager.emitProgress(0, 0);
+  await Promise.resolve();
+  offlineManager.emitProgress(3, 10);
+  expect(options.onProgress).toHaveBeenCalledTimes(2);
+});
+
 test('reports zero counts for a pack that has no progress yet', async () => {
   const { tilePack } = await startDownload();
   expect(await tilePack.getStatus()).toEqual({ completedCount: 0, requiredCount: 0, bytes: 0 });
