@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { generateContent } from '../scripts/bench/support/generatedContent.js';
 import { generateUserStatements } from '../scripts/bench/support/generatedUserData.js';
 import { launchApp, openTab, pressControl, restartApp } from './support/launchApp.js';
+import { CRUISE } from './support/routeTrackingHarness.js';
 import { startTestHost } from './support/testHost.js';
 import { createTestServices } from './support/testServices.js';
 
@@ -68,6 +69,15 @@ describe('a launch after the first run', () => {
 
     await restartToHome();
     await waitFor(() => expect(runtime.weather.store.getState().status).toBe('refreshed'));
+
+    await expectStatementsWithin(MAX_LAUNCH_STATEMENTS);
+  });
+
+  test('stays within its budget with a route to go on following', async () => {
+    await runtime.routeTracking.openSession(CRUISE);
+
+    await restartToHome();
+    await screen.findByRole('button', { name: /Back to following/ });
 
     await expectStatementsWithin(MAX_LAUNCH_STATEMENTS);
   });

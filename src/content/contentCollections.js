@@ -37,8 +37,9 @@ function getObjectIds(items) {
 }
 
 /**
- * The collections of content.json, each with a table of the same name. `createSummary` returns the
- * fields that lists need. `getReferences` returns ids by collection, which must be an earlier one.
+ * The collections of content.json, each with a table of summaries under the same name and a
+ * table `<name>_records`. `createSummary` returns the fields that lists need. `getReferences`
+ * returns ids by collection, which must be an earlier one.
  */
 export const CONTENT_COLLECTIONS = [
   {

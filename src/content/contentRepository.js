@@ -51,24 +51,38 @@ export async function listSummaries(database, collectionName) {
 export async function findRecord(database, collectionName, id) {
   const { record } = await queryJson(
     database,
-    `SELECT (SELECT record FROM ${collectionName} WHERE id = ?) AS record`,
+    `SELECT (SELECT record FROM ${collectionName}_records WHERE id = ?) AS record`,
     [id],
   );
   return record;
 }
 
-/** Resolves with a trail or cruise and `poisById`, the summaries of its places; or with null. */
-export async function findRoute(database, collectionName, id) {
-  const { record, pois } = await queryJson(
+function queryRoute(database, collectionName, id, poiRowsSql) {
+  return queryJson(
     database,
-    `SELECT (SELECT record FROM ${collectionName} WHERE id = ?1) AS record, ${selectAsArray(
-      `SELECT summary FROM pois WHERE id IN (
+    `SELECT (SELECT record FROM ${collectionName}_records WHERE id = ?1) AS record, ${selectAsArray(
+      `${poiRowsSql} WHERE id IN (
          SELECT poi_id FROM poi_links WHERE collection = ?2 AND record_id = ?1
        )`,
     )} AS pois`,
     [id, collectionName],
   );
+}
+
+/** Resolves with a trail or cruise and `poisById`, the summaries of its places; or with null. */
+export async function findRoute(database, collectionName, id) {
+  const { record, pois } = await queryRoute(
+    database,
+    collectionName,
+    id,
+    'SELECT summary FROM pois',
+  );
   return record && { ...record, poisById: indexById(pois) };
+}
+
+/** Resolves with `{ record, pois }`: a trail or cruise, or null, and the full records of its places. */
+export function findRouteWithPois(database, collectionName, id) {
+  return queryRoute(database, collectionName, id, 'SELECT record AS summary FROM pois_records');
 }
 
 /** Resolves with a Map from id to summary; ids that no longer exist are absent. */

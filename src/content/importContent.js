@@ -16,11 +16,14 @@ const documentSchema = v.object({
   pois: v.pipe(v.array(v.unknown()), v.nonEmpty()),
 });
 
+// Full records have tables of their own, so that a list reads a tenth of the pages.
 const RECREATE_TABLES_SQL = `
   ${CONTENT_COLLECTIONS.map(
     ({ name }) => `
       DROP TABLE IF EXISTS ${name};
-      CREATE TABLE ${name} (id TEXT PRIMARY KEY, summary TEXT NOT NULL, record TEXT NOT NULL);`,
+      CREATE TABLE ${name} (id TEXT PRIMARY KEY, summary TEXT NOT NULL);
+      DROP TABLE IF EXISTS ${name}_records;
+      CREATE TABLE ${name}_records (id TEXT PRIMARY KEY, record TEXT NOT NULL);`,
   ).join('')}
   CREATE INDEX pois_by_position ON pois (summary ->> 'lat', summary ->> 'lon');
   DROP TABLE IF EXISTS poi_links;
@@ -43,15 +46,16 @@ function parseRecord(collection, input, idsByCollection) {
   return record;
 }
 
-async function insertRecords(transaction, collection, records) {
-  await transaction.execute(
-    `INSERT INTO ${collection.name} VALUES ${records.map(() => '(?, ?, ?)').join()}`,
-    records.flatMap((record) => [
-      record.id,
-      JSON.stringify(collection.createSummary(record)),
-      JSON.stringify(record),
-    ]),
+function insertAsJson(transaction, tableName, values) {
+  return transaction.execute(
+    `INSERT INTO ${tableName} VALUES ${values.map(() => '(?, ?)').join()}`,
+    values.flatMap((value) => [value.id, JSON.stringify(value)]),
   );
+}
+
+async function insertRecords(transaction, collection, records) {
+  await insertAsJson(transaction, collection.name, records.map(collection.createSummary));
+  await insertAsJson(transaction, `${collection.name}_records`, records);
   const links = records.flatMap((record) =>
     uniq(collection.getReferences(record).pois ?? []).map((poiId) => [record.id, poiId]),
   );
