@@ -31,7 +31,7 @@ function useDiscardConfirmation(hasUnsavedText) {
   });
 }
 
-/** `subject` is `{ object_id, title_pl, title_en }`, and `note` its stored note or false. */
+/** `subject` is `{ object_id, title_pl, title_en }`, and `note` its stored note or null. */
 export function NoteForm({ subject, note }) {
   const { t } = useTranslation('favourites');
   const { localize } = useLocale();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUserMutation, useUserQuery } from '../../shared/database/useUserData.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
-import { deleteNote, listNotes, upsertNote } from '../services/noteRepository.js';
+import { deleteNote, findNote, listNotes, upsertNote } from '../services/noteRepository.js';
 import { useUndoableDelete } from './useUndoableDelete.js';
 
 const KEY = ['notes'];
@@ -10,11 +10,10 @@ export function useNotes() {
   return useUserQuery(KEY, listNotes);
 }
 
-/** The query's data is the place's note, or false if it has none. */
+/** The query's data is the place's note, or null if it has none. */
 export function useNote(poiId) {
-  return useUserQuery(KEY, listNotes, {
-    select: (notes) => notes.find((note) => note.object_id === poiId) ?? false,
-  });
+  // The editor starts from the first data that it receives, so no stale note may stay cached.
+  return useUserQuery([...KEY, poiId], (database) => findNote(database, poiId), { gcTime: 0 });
 }
 
 /** The mutation takes `{ object_id, title_pl, title_en, text }`. */

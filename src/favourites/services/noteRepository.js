@@ -2,6 +2,11 @@ export function listNotes(database) {
   return database.query('SELECT * FROM notes ORDER BY updated_at DESC, rowid DESC');
 }
 
+export async function findNote(database, poiId) {
+  const [note = null] = await database.query('SELECT * FROM notes WHERE object_id = ?', [poiId]);
+  return note;
+}
+
 /** A place has one note: a second one replaces its text and keeps its id. */
 export function upsertNote(database, note) {
   return database.execute(
