@@ -54,6 +54,7 @@ export function usePoiSummaries(ids) {
   return useContentQuery(
     ['poiSummaries', ids],
     ids && ((database) => findPoiSummaries(database, ids)),
-    { placeholderData: keepPreviousData },
+    // Every deleted favourite or note gives a new key, whose Map would otherwise stay in memory.
+    { placeholderData: keepPreviousData, gcTime: 0 },
   );
 }

@@ -4,7 +4,13 @@ import { useRuntime } from '../runtime/useRuntime.js';
 /** Runs `read(userDatabase)` as a query. `key` starts with the name of what it reads. */
 export function useUserQuery(key, read, options) {
   const { userDatabase } = useRuntime();
-  return useQuery({ queryKey: ['user', ...key], queryFn: () => read(userDatabase), ...options });
+  return useQuery({
+    queryKey: ['user', ...key],
+    queryFn: () => read(userDatabase),
+    // A write refetches every query under its key; those that it left unchanged render nothing.
+    structuralSharing: true,
+    ...options,
+  });
 }
 
 /** Runs `write(userDatabase, variables)`, and settles once the queries under `key` are fresh. */
