@@ -1,8 +1,9 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { normalizeSearchText } from '../../shared/utils/text.js';
 
 /** Every word gets a leading space, so that `includes(' word')` is a test for a word prefix. */
-function createWordList(texts) {
-  return ` ${normalizeSearchText(texts.join(' ').replace(/[-–—.,:;/()"„“”'’]/g, ' '))}`;
+function createWordList(text) {
+  return ` ${normalizeSearchText(text.replace(/[-–—.,:;/()"„“”'’]/g, ' '))}`;
 }
 
 function hasEveryPrefix(wordList, prefixes) {
@@ -15,9 +16,11 @@ function hasEveryPrefix(wordList, prefixes) {
 
 /** Returns one entry per place, in the same order. The entries may be reordered freely. */
 export function createSearchIndex(pois) {
+  // Many places share a type or a locality.
+  const getWordList = memoize(createWordList);
   return pois.map((poi) => {
-    const titleWords = createWordList([poi.title_pl, poi.title_en]);
-    const otherWords = createWordList([poi.type_pl, poi.type_en, poi.locality]);
+    const titleWords = createWordList(`${poi.title_pl} ${poi.title_en}`);
+    const otherWords = getWordList(`${poi.type_pl} ${poi.type_en}`) + getWordList(poi.locality);
     return { poi, categoryId: poi.category_id, titleWords, allWords: titleWords + otherWords };
   });
 }
@@ -27,7 +30,7 @@ export function createSearchIndex(pois) {
  * word of the title, type or locality. Title matches come first; otherwise index order is kept.
  */
 export function searchPois(searchIndex, { query, categoryIds }) {
-  const prefixes = createWordList([query]).match(/ \S+/g) ?? [];
+  const prefixes = createWordList(query).match(/ \S+/g) ?? [];
   const categoryIdSet = categoryIds.length > 0 ? new Set(categoryIds) : null;
   const titleMatches = [];
   const otherMatches = [];

@@ -11,6 +11,11 @@ function joinUnit(value, unit) {
 function createLocale(language) {
   const localeTag = LOCALE_TAGS[language];
   const numberFormat = new Intl.NumberFormat(localeTag, { maximumFractionDigits: 1 });
+  // Creating a format costs far more than using one.
+  const getDateFormat = memoize(
+    (options) => new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' }),
+    { getCacheKey: JSON.stringify },
+  );
 
   function formatNumber(value) {
     return numberFormat.format(value);
@@ -50,7 +55,7 @@ function createLocale(language) {
 
     /** Formats a calendar day, 'YYYY-MM-DD', regardless of the phone's time zone. */
     formatDate(isoDate, options = { day: 'numeric', month: 'long', year: 'numeric' }) {
-      return new Date(isoDate).toLocaleDateString(localeTag, { ...options, timeZone: 'UTC' });
+      return getDateFormat(options).format(new Date(isoDate));
     },
   };
 }

@@ -7,5 +7,6 @@ export function collapseWhitespace(text) {
 
 /** Folds case, accents (including ł) and white space. */
 export function normalizeSearchText(text) {
-  return collapseWhitespace(deburr(text.toLowerCase()));
+  // `deburr` loops over every character, so it receives only those outside ASCII.
+  return collapseWhitespace(text.toLowerCase().replace(/[^ -~]/g, deburr));
 }
