@@ -40,6 +40,20 @@ test('a tick of the quest timer renders only the time', async () => {
   expect(names).toEqual(['ElapsedTime']);
 });
 
+test('a fix during a quest does not render the Map tab beneath it', async () => {
+  const services = await createTestServices({ locationState: { accessMode: 'granted' } });
+  await launchApp(services);
+  await openTab('Map');
+  await pressControl('Show list');
+  await startQuest();
+
+  const names = await listRenderedComponents((tickNumber) =>
+    act(async () => services.location.setPosition({ lat: 54 + tickNumber / 100, lon: 19.6 })),
+  );
+
+  expect(names).toEqual(['StopDirection']);
+});
+
 describe('an audio tick', () => {
   let advanceAudio;
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../content/useContent.js';
@@ -7,7 +8,8 @@ import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 
-export function CategoryChips({ isFloating }) {
+// Memoised, because the header around it renders on every keystroke.
+export const CategoryChips = memo(function CategoryChips({ isFloating }) {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const { localize } = useLocale();
@@ -48,7 +50,7 @@ export function CategoryChips({ isFloating }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -6,14 +6,11 @@ import { useConfirmation } from '../../shared/components/ConfirmationProvider.js
 import { IconButton } from '../../shared/components/IconButton.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import {
-  useEnableLocation,
-  useLocationFix,
-  useLocationStatus,
-} from '../../shared/location/useLocation.js';
+import { useEnableLocation, useLocationStatus } from '../../shared/location/useLocation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { shadows, spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters, REGION_BOUNDS } from '../../shared/utils/geo.js';
+import { useFocusedFix } from '../hooks/useFocusedFix.js';
 
 const MAX_METERS_OUTSIDE_REGION = 10_000;
 
@@ -31,7 +28,7 @@ export function LocationButton({ bottom, onLocate }) {
   const { formatKilometers } = useLocale();
   const { location } = useRuntime();
   const status = useLocationStatus();
-  const fix = useLocationFix();
+  const fix = useFocusedFix();
   const enableLocation = useEnableLocation();
   const requestConfirmation = useConfirmation();
   const isAwaitingFixRef = useRef(false);

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { calculateBounds } from '../../shared/map/bounds.js';
+import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useBaseLayer } from '../hooks/useBaseLayer.js';
-import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useMapCamera } from '../hooks/useMapCamera.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { createSearchIndex, searchPois } from '../utils/poiSearch.js';
@@ -32,7 +32,7 @@ export function PoiBrowser({ pois, isPushed }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { store, showView, showPoi } = useMapActions();
-  const { categoryIds } = useCategoryFilter();
+  const { categoryFilter } = useRuntime();
   const view = useMapState((state) => state.view);
   const { baseLayer, onLoadError, retryLoad } = useBaseLayer();
   const { selectedPois, selectedPoi } = useSelectedPois(pois);
@@ -46,6 +46,7 @@ export function PoiBrowser({ pois, isPushed }) {
   const { mapRef, camera } = useMapCamera(padding);
 
   function showResultsOnMap() {
+    const { categoryIds } = categoryFilter.store.getState();
     const results = searchPois(searchIndex, { query: store.getState().query, categoryIds });
     if (!baseLayer || view !== 'search' || results.length === 0) return;
     if (results.length === 1) {
@@ -56,6 +57,11 @@ export function PoiBrowser({ pois, isPushed }) {
     }
   }
 
+  // The header is shorter over the list, which must not move the camera beneath it.
+  function handleHeaderLayout({ nativeEvent: { layout } }) {
+    if (isMapShown && layout.height > 0) setHeaderHeight(layout.height);
+  }
+
   return (
     <View style={styles.screen}>
       <MapHeader
@@ -63,9 +69,7 @@ export function PoiBrowser({ pois, isPushed }) {
         isPushed={isPushed}
         isOverMap={isMapShown}
         onSubmitSearch={showResultsOnMap}
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.height > 0 && setHeaderHeight(layout.height)
-        }
+        onLayout={handleHeaderLayout}
       />
       {baseLayer && (
         // Stays mounted under the list, so that it keeps its camera.

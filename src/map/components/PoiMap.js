@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCatalog, useRecord } from '../../content/useContent.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { useLocationFix } from '../../shared/location/useLocation.js';
 import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { getFillColor } from '../../shared/theme/tokens.js';
 import { REGION_BOUNDS } from '../../shared/utils/geo.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
+import { useFocusedFix } from '../hooks/useFocusedFix.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { searchPois } from '../utils/poiSearch.js';
 import { createRouteLines } from '../utils/routeLines.js';
@@ -64,7 +64,7 @@ export function PoiMap({
   const { data: trail } = useRecord('trails', trailOverlay?.trailId);
   const visibleTrail = trailOverlay?.isVisible ? trail : undefined;
   const pins = usePins(searchIndex, selectedPoi);
-  const fix = useLocationFix();
+  const fix = useFocusedFix();
   const [initialBounds] = useState(() => (pins.length > 0 ? calculateBounds(pins) : REGION_BOUNDS));
   const lines = useMemo(
     () =>

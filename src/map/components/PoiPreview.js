@@ -9,9 +9,9 @@ import { Button } from '../../shared/components/Button.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { useLocationFix } from '../../shared/location/useLocation.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
+import { useFocusedFix } from '../hooks/useFocusedFix.js';
 
 // Above this system text scale the title needs the thumbnail's room.
 const MAX_FONT_SCALE_FOR_THUMBNAIL = 1.3;
@@ -19,7 +19,7 @@ const MAX_FONT_SCALE_FOR_THUMBNAIL = 1.3;
 function PositionCaption({ poi }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useLocale();
-  const fix = useLocationFix();
+  const fix = useFocusedFix();
   const distanceText =
     fix && t('sheet.distance', { distance: formatDistance(calculateDistanceMeters(fix, poi)) });
   const parts = [poi.locality, poi.is_approximate ? t('pois:approximate') : distanceText];

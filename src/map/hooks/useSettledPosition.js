@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 
@@ -14,10 +15,12 @@ function selectPosition(previousFix, fix) {
 export function useSettledPosition() {
   const { store } = useRuntime().location;
   const [position, setPosition] = useState(() => store.getState().fix);
-  useEffect(
-    () =>
-      store.subscribe(({ fix }) => setPosition((previousFix) => selectPosition(previousFix, fix))),
-    [store],
+  useFocusEffect(
+    useCallback(() => {
+      const applyFix = ({ fix }) => setPosition((previousFix) => selectPosition(previousFix, fix));
+      applyFix(store.getState());
+      return store.subscribe(applyFix);
+    }, [store]),
   );
   return position;
 }
