@@ -17,6 +17,7 @@ const FILE_NAME = 'content.db';
 export function createContentController({ sqlite, bundledContent }, queryClient) {
   const store = createStore(() => ({ status: 'opening', progress: 0, error: null, catalog: null }));
   let database = null;
+  let isRebuildIncomplete = false;
   let rebuildPromise = null;
 
   async function readInstalledCatalog() {
@@ -29,6 +30,8 @@ export function createContentController({ sqlite, bundledContent }, queryClient)
     const document = JSON.parse(await bundledContent.readText());
     await importContent(database, document, (progress) => store.setState({ progress }));
     store.setState({ catalog: await readCatalog(database) });
+    // Not awaited, because during a rebuild the refetches wait for this function.
+    queryClient.invalidateQueries({ queryKey: ['content'] });
   }
 
   async function loadDatabase() {
@@ -41,27 +44,37 @@ export function createContentController({ sqlite, bundledContent }, queryClient)
     store.setState({ status: 'ready', progress: 1 });
   }
 
-  async function replaceDatabase() {
-    await database?.close();
-    database = null;
-    await sqlite.deleteDatabase(FILE_NAME);
+  async function rebuildDatabase() {
+    if (!isRebuildIncomplete) {
+      await database?.close();
+      database = null;
+      await sqlite.deleteDatabase(FILE_NAME);
+      isRebuildIncomplete = true;
+    }
     await loadDatabase();
-    queryClient.invalidateQueries({ queryKey: ['content'] });
+    isRebuildIncomplete = false;
   }
 
-  /** Runs `operation`; if the file is damaged, rebuilds it from the bundle and runs it again. */
+  function startOrJoinRebuild() {
+    rebuildPromise ??= rebuildDatabase().finally(() => {
+      rebuildPromise = null;
+    });
+    return rebuildPromise;
+  }
+
+  /**
+   * Runs `operation`; if the file is damaged, rebuilds it from the bundle and runs it again. A
+   * rebuild that failed, such as on a full disk, is repeated first.
+   */
   async function runWithRepair(operation) {
     try {
-      await rebuildPromise;
+      await (isRebuildIncomplete ? startOrJoinRebuild() : rebuildPromise);
       return await operation();
     } catch (error) {
       if (!isCorruptionError(error)) {
         throw error;
       }
-      rebuildPromise ??= replaceDatabase().finally(() => {
-        rebuildPromise = null;
-      });
-      await rebuildPromise;
+      await startOrJoinRebuild();
       return operation();
     }
   }

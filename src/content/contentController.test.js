@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { createFakeSqlite } from '../../dev/fakes/sqlite.js';
 import { createBundledContent, readShippedContent } from '../../tests/support/shippedContent.js';
 import { createContentController } from './contentController.js';
@@ -33,6 +34,21 @@ async function expectEdition(content, version) {
 }
 
 let sqlite;
+
+function damageRecordPage() {
+  const bytes = sqlite.readFile('content.db');
+  const recordOffset = Buffer.from(bytes).indexOf('Edition 1');
+  const pageOffset = recordOffset - (recordOffset % PAGE_BYTES);
+  sqlite.writeFile('content.db', bytes.fill(0xff, pageOffset, pageOffset + PAGE_BYTES));
+}
+
+function failImportWithFullDisk() {
+  sqlite.setStatementListener(({ sql }) => {
+    if (sql.startsWith('INSERT INTO trails')) {
+      throw new Error('database or disk is full');
+    }
+  });
+}
 
 beforeEach(async () => {
   sqlite = await createFakeSqlite();
@@ -100,21 +116,38 @@ test('a file that is not a database is rebuilt at launch', async () => {
 
 test('damage that only a later query meets is rebuilt then', async () => {
   await openContent(sqlite);
-  const bytes = sqlite.readFile('content.db');
-  const recordOffset = Buffer.from(bytes).indexOf('Edition 1');
-  const pageOffset = recordOffset - (recordOffset % PAGE_BYTES);
-  sqlite.writeFile('content.db', bytes.fill(0xff, pageOffset, pageOffset + PAGE_BYTES));
+  damageRecordPage();
 
   await expectEdition(await openContent(sqlite), 1);
 });
 
 test('a full disk during an app upgrade leaves the older content usable', async () => {
   await openContent(sqlite, 1);
-  sqlite.setStatementListener(({ sql }) => {
-    if (sql.startsWith('INSERT INTO trails')) {
-      throw new Error('database or disk is full');
-    }
-  });
+  failImportWithFullDisk();
 
   await expectEdition(await openContent(sqlite, 2), 1);
+});
+
+test('a rebuild that failed is repeated by the next query', async () => {
+  await openContent(sqlite);
+  damageRecordPage();
+  const content = await openContent(sqlite);
+  failImportWithFullDisk();
+  await expect(expectEdition(content, 1)).rejects.toThrow('disk is full');
+
+  sqlite.setStatementListener(() => {});
+
+  await expectEdition(content, 1);
+});
+
+test('a query that ran before an app upgrade installed its content is invalidated', async () => {
+  await openContent(sqlite, 1);
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const queryKey = ['content', 'pois'];
+  queryClient.setQueryData(queryKey, createEdition(1).pois);
+  const bundledContent = createBundledContent(createEdition(2));
+
+  await createContentController({ sqlite, bundledContent }, queryClient).open();
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });
