@@ -96,3 +96,26 @@ test('a stop with an approximate position shows no exact distance', async () => 
 
   expect(await screen.findByText('≈ 500 m')).toBeOnTheScreen();
 });
+
+test('a refusal that the system would ask about again offers to ask', async () => {
+  const services = await createTestServices();
+  const access = { permission: 'denied', canAskAgain: true, areServicesEnabled: true };
+  jest.spyOn(services.location, 'getAccess').mockResolvedValue(access);
+  await seedAttempts(services, [{ teamName: 'Blue' }]);
+  await launchApp(services);
+  await resumeQuest();
+
+  await completeStop(APPROXIMATE_STOP);
+
+  await screen.findByText('No access to location');
+  expect(screen.getByRole('button', { name: 'Use location' })).toBeOnTheScreen();
+});
+
+test('a settings page that fails to open is reported', async () => {
+  const { linking } = await launchAtArriveStop('denied');
+  linking.openSettings.mockRejectedValue(new Error('No activity found'));
+
+  await pressControl('Open settings');
+
+  expect(await screen.findByText(/^Couldn't turn on location/)).toBeOnTheScreen();
+});

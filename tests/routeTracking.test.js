@@ -67,6 +67,17 @@ describe('position', () => {
     expect(services.linking.openSettings).toHaveBeenCalled();
   });
 
+  test('a final refusal replaces the offer to ask with a link to settings', async () => {
+    const { services, runtime } = await launchRouteTracking(CRUISE, { accessMode: 'denied' });
+    const access = { permission: 'denied', canAskAgain: true, areServicesEnabled: true };
+    jest.spyOn(services.location, 'getAccess').mockResolvedValue(access);
+    await runtime.location.refreshAccess();
+
+    await pressControl('Allow location');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
   test('far from the route, it offers directions to the start', async () => {
     const position = { lat: 52.23, lon: 21.01 };
     const { services } = await launchRouteTracking(CRUISE, { position });

@@ -7,7 +7,6 @@ import { IconButton } from '../../shared/components/IconButton.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useEnableLocation, useLocationStatus } from '../../shared/location/useLocation.js';
-import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { shadows, spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters, REGION_BOUNDS } from '../../shared/utils/geo.js';
 import { useFocusedFix } from '../hooks/useFocusedFix.js';
@@ -26,10 +25,9 @@ function calculateMetersOutsideRegion(position) {
 export function LocationButton({ bottom, onLocate }) {
   const { t } = useTranslation('map');
   const { formatKilometers } = useLocale();
-  const { location } = useRuntime();
   const status = useLocationStatus();
   const fix = useFocusedFix();
-  const enableLocation = useEnableLocation();
+  const { canRequest, enableLocation } = useEnableLocation();
   const requestConfirmation = useConfirmation();
   const isAwaitingFixRef = useRef(false);
 
@@ -60,12 +58,11 @@ export function LocationButton({ bottom, onLocate }) {
 
   async function handlePress() {
     isAwaitingFixRef.current = true;
-    const { permission, canAskAgain } = location.store.getState().access;
     if (fix) {
       showFix();
     } else if (status === 'searching') {
       showToast({ message: t('location.searching') });
-    } else if ((permission !== 'granted' && canAskAgain) || (await confirmOpeningSettings())) {
+    } else if (canRequest || (await confirmOpeningSettings())) {
       await enableLocation();
     }
   }

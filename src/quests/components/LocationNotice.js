@@ -7,7 +7,7 @@ import { canConfirmByLocation } from '../utils/stopGuidance.js';
 export function LocationNotice() {
   const { t } = useTranslation('quests');
   const status = useLocationStatus();
-  const enableLocation = useEnableLocation();
+  const { canRequest, enableLocation } = useEnableLocation();
   if (canConfirmByLocation(status)) {
     return null;
   }
@@ -17,7 +17,7 @@ export function LocationNotice() {
       title={t(`location.${status}`)}
       message={t(status === 'approximate' ? 'location.needsPrecise' : 'location.manualOnly')}
       action={{
-        label: t(status === 'undetermined' ? 'location.allow' : 'location.openSettings'),
+        label: t(canRequest ? 'location.allow' : 'location.openSettings'),
         onPress: enableLocation,
       }}
     />

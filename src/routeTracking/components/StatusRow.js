@@ -28,13 +28,11 @@ function measureStatusMeters(route, status, { fix, tracker }) {
 
 function useStatusAction(route, status) {
   const { t } = useTranslation('routeTracking');
-  const { location, routeTracking } = useRuntime();
+  const { routeTracking } = useRuntime();
   const { openDirections } = useLinks();
-  const enableLocation = useEnableLocation();
-  const { permission, canAskAgain } = location.store.getState().access;
-  const canAsk = permission !== 'granted' && canAskAgain;
+  const { canRequest, enableLocation } = useEnableLocation();
   const locationAction = {
-    label: t(canAsk ? 'allowLocation' : 'openSettings'),
+    label: t(canRequest ? 'allowLocation' : 'openSettings'),
     onPress: enableLocation,
   };
   const actions = {

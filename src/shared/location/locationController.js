@@ -75,6 +75,7 @@ export function createLocationController({ location, clock }, device) {
       applyAccess(await location.getAccess());
     } catch (error) {
       console.warn('Reading the location permission failed.', error);
+      updateWatch();
     }
   }
 

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createFakeClock } from '../../../dev/fakes/clock.js';
 import { createFakeLocation } from '../../../dev/fakes/location.js';
+import { captureWarnings } from '../../../tests/support/captureWarnings.js';
 import { createLocationController } from './locationController.js';
 import { getLocationStatus } from './locationRules.js';
 
@@ -86,4 +87,16 @@ test('switching location services on without leaving the app starts the watch', 
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(location.getWatchCount()).toBe(1);
+});
+
+test('the access poll continues after a failed read', async () => {
+  captureWarnings();
+  const { controller, location, getStatus } = await startController('off');
+  jest.spyOn(location, 'getAccess').mockRejectedValueOnce(new Error('Provider is unavailable'));
+  controller.acquireWatch();
+
+  location.setAccessMode('granted');
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(getStatus()).toBe('searching');
 });

@@ -12,6 +12,11 @@ export function isUsableFix(fix, time) {
   return isAccurate && getRemainingFixLifetimeMs(fix, time) >= 0;
 }
 
+/** Returns whether a request would show the system's permission dialog. */
+export function canRequestAccess({ access }) {
+  return access.permission !== 'granted' && access.canAskAgain;
+}
+
 /** Returns 'undetermined', 'denied', 'off', 'approximate', 'searching' or 'ready'. */
 export function getLocationStatus({ access, fix }) {
   if (access.permission !== 'granted') {

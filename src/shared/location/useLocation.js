@@ -1,8 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { showToast } from '../components/ToastHost.js';
 import { useRuntime } from '../runtime/useRuntime.js';
-import { getLocationStatus } from './locationRules.js';
+import { canRequestAccess, getLocationStatus } from './locationRules.js';
 
 /** Runs the position watch while the calling screen is focused and `isEnabled` is true. */
 export function useLocationWatch(isEnabled = true) {
@@ -21,16 +23,24 @@ export function useLocationStatus() {
   return useStore(useRuntime().location.store, getLocationStatus);
 }
 
-/** Returns a function that asks for permission, or opens Settings where asking cannot help. */
+/** `enableLocation` asks for permission if `canRequest`, and opens the system's settings if not. */
 export function useEnableLocation() {
+  const { t } = useTranslation();
   const { location, services } = useRuntime();
-  return async function enableLocation() {
-    const { permission, canAskAgain, areServicesEnabled } = location.store.getState().access;
-    if (permission !== 'granted' && canAskAgain) {
-      await location.requestAccess();
-    } else {
-      const isSwitchedOff = permission === 'granted' && !areServicesEnabled;
-      await services.linking.openSettings(isSwitchedOff ? 'locationServices' : 'app');
+  const canRequest = useStore(location.store, canRequestAccess);
+
+  function openSettings() {
+    const isSwitchedOff = getLocationStatus(location.store.getState()) === 'off';
+    return services.linking.openSettings(isSwitchedOff ? 'locationServices' : 'app');
+  }
+
+  async function enableLocation() {
+    try {
+      await (canRequest ? location.requestAccess() : openSettings());
+    } catch {
+      showToast({ message: t('locationFailed'), tone: 'danger' });
     }
-  };
+  }
+
+  return { canRequest, enableLocation };
 }

@@ -12,7 +12,6 @@ import {
   useLocationStatus,
   useLocationWatch,
 } from '../../shared/location/useLocation.js';
-import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { findNearestMunicipality } from '../utils/municipalities.js';
@@ -25,10 +24,9 @@ export function NearestMunicipalityRow({ municipalities, onSelect }) {
   const { t } = useTranslation('weather');
   const { colors } = useTheme();
   const { formatKilometers } = useLocale();
-  const { location } = useRuntime();
   const status = useLocationStatus();
   const fix = useLocationFix();
-  const enableLocation = useEnableLocation();
+  const { canRequest, enableLocation } = useEnableLocation();
   const [isRequested, setIsRequested] = useState(false);
   const isSearching = isRequested && status === 'searching';
   const hasRequestedFix = isRequested && fix !== null;
@@ -49,8 +47,7 @@ export function NearestMunicipalityRow({ municipalities, onSelect }) {
   }, [hasRequestedFix]);
 
   async function handlePress() {
-    const { permission, canAskAgain } = location.store.getState().access;
-    if (permission !== 'granted' && canAskAgain) {
+    if (canRequest) {
       await enableLocation();
     }
     setIsRequested(true);
