@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { expectTextToDisappear, pressControl } from './support/launchApp.js';
 import { getImageUri, openPoiWithMedia, openPoiWithoutMedia } from './support/poiMedia.js';
+import { startQuest } from './support/questSteps.js';
 
 const TITLE = 'Buczyniec inclined plane';
 
@@ -197,4 +198,12 @@ describe('the mini player', () => {
 
     expect(services.speech.getCurrentRequest()).toBeNull();
   });
+});
+
+test('quest play shows one mini player', async () => {
+  await readAloudAndGoHome();
+
+  await startQuest();
+
+  expect(screen.getAllByTestId('mini-player').length).toBe(1);
 });

@@ -126,3 +126,14 @@ test('an installed media pack then fetches only what changed', async () => {
   );
   expect(listRequestPaths(/webp$/)).toEqual([`/${changedFile.path}`]);
 });
+
+test('Settings dates an edition by the calendar day on the canal, as Home does', async () => {
+  update.meta.published_at = '2027-05-31T22:30:00Z';
+  publishContent(update);
+  await expectUpdateStatus(await launchWithHost(), 'updated');
+
+  await pressControl('Settings');
+
+  await screen.findByRole('heading', { name: 'Settings' });
+  expect(screen.getByText(/1 June 2027/)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
+import { getCanalDate } from '../shared/utils/time.js';
 import { findPoiSummaries, findRecord, findRoute, listSummaries } from './contentRepository.js';
 
 /** Selects from `{ status, progress, error, catalog }`. */
@@ -11,6 +12,11 @@ export function useContentState(selector) {
 /** Returns `{ meta, categories, municipalities, cruises }`; the cruises are summaries. */
 export function useCatalog() {
   return useContentState((state) => state.catalog);
+}
+
+/** Returns the day on the canal on which the installed content was published, as 'YYYY-MM-DD'. */
+export function usePublishedDate() {
+  return getCanalDate(Date.parse(useCatalog().meta.published_at));
 }
 
 /** A cached list can name a category that an update has just removed, hence the first as default. */

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCatalog } from '../content/useContent.js';
+import { usePublishedDate } from '../content/useContent.js';
 import { Screen } from '../shared/components/Screen.js';
 import { Text } from '../shared/components/Text.js';
 import { useLocale } from '../shared/i18n/useLocale.js';
 import { spacing } from '../shared/theme/tokens.js';
-import { getCanalDate } from '../shared/utils/time.js';
 import { CruisesTile } from './components/CruisesTile.js';
 import { FavouritesCard } from './components/FavouritesCard.js';
 import { HomeHeader } from './components/HomeHeader.js';
@@ -19,7 +18,7 @@ import { WeatherTile } from './components/WeatherTile.js';
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const { formatDate } = useLocale();
-  const publishedDate = getCanalDate(Date.parse(useCatalog().meta.published_at));
+  const publishedDate = usePublishedDate();
   return (
     <Screen header={<HomeHeader />}>
       <RunningQuestCard />

@@ -67,7 +67,10 @@ async function downloadMissingFiles(context, failureCounts, signal) {
 }
 
 async function isStorageLow({ fileSystem, storage }) {
-  const freeBytes = await fileSystem.getFreeBytes();
+  const freeBytes = await fileSystem.getFreeBytes().catch((error) => {
+    console.warn('Reading the free space failed; assuming that it suffices.', error);
+    return Infinity;
+  });
   return storage.remainingBytes > 0 && freeBytes < storage.remainingBytes + STORAGE_MARGIN_BYTES;
 }
 

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
+import { captureWarnings } from '../../../tests/support/captureWarnings.js';
 import { createBytes, createMediaPackHarness } from '../../../tests/support/mediaPackHarness.js';
 
 const MEDIA = {
@@ -70,3 +71,14 @@ test('any sequence of faults and restarts ends byte-identical and shows no parti
     }),
     { numRuns: 40 },
   ));
+
+test('a download completes when the free space cannot be read', async () => {
+  captureWarnings();
+  const harness = await createMediaPackHarness();
+  harness.host.publishMedia(MEDIA);
+  jest.spyOn(harness.fileSystem, 'getFreeBytes').mockRejectedValue(new Error('statfs failed'));
+
+  await harness.download().finally(harness.close);
+
+  expect(harness.getState().status).toBe('complete');
+});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useCatalog } from '../../content/useContent.js';
+import { usePublishedDate } from '../../content/useContent.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
@@ -10,7 +10,7 @@ import { RefreshRow } from './RefreshRow.js';
 export function ContentUpdateRow() {
   const { t } = useTranslation('settings');
   const { formatDate } = useLocale();
-  const { meta } = useCatalog();
+  const publishedDate = usePublishedDate();
   const { contentUpdate } = useRuntime();
   const status = useStore(contentUpdate.store, (state) => state.status);
   const isOffline = useIsOffline();
@@ -20,7 +20,7 @@ export function ContentUpdateRow() {
       hue="blue"
       title={t('offline.update.title')}
       subtitle={t(`offline.update.${isOffline ? 'offline' : status}`, {
-        date: formatDate(meta.published_at.slice(0, 10)),
+        date: formatDate(publishedDate),
       })}
       isRefreshing={status === 'checking'}
       onPress={contentUpdate.checkForUpdate}

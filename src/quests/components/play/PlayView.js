@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { MiniPlayer } from '../../../media/audio/MiniPlayer.js';
 import { Screen } from '../../../shared/components/Screen.js';
 import { useKeepAwake } from '../../../shared/device/useKeepAwake.js';
 import { useLocationWatch } from '../../../shared/location/useLocation.js';
@@ -55,7 +54,6 @@ export function PlayView({ attempt }) {
         stopIndex={shownIndex}
         onContinue={continuePlay}
       />
-      <MiniPlayer />
     </Screen>
   );
 }
