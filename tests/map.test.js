@@ -217,8 +217,8 @@ describe('location', () => {
   });
 
   test.each([
-    ['denied', "Steenke can't see your position", 'app'],
-    ['off', 'Location is switched off', 'locationServices'],
+    ['denied', 'No access to location', 'app'],
+    ['off', 'Location is turned off', 'locationServices'],
     ['approximate', 'Your position is only approximate', 'app'],
   ])('when %s the button explains it and leads to settings', async (accessMode, title, page) => {
     const { services } = await openMap({ locationState: { accessMode, position } });

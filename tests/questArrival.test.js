@@ -67,7 +67,7 @@ test('approximate permission gives an explanation, settings and manual arrival',
 
   await pressControl('Open settings');
 
-  expect(screen.getByText('Your location is only approximate')).toBeOnTheScreen();
+  expect(screen.getByText('Your position is only approximate')).toBeOnTheScreen();
   expect(linking.openSettings).toHaveBeenCalled();
   expect(screen.getByText("We're here, for 5 points")).toBeOnTheScreen();
 });

@@ -55,8 +55,8 @@ describe('position', () => {
   });
 
   test.each([
-    ['approximate', 'Precise location is needed'],
-    ['denied', "Location isn't allowed"],
+    ['approximate', 'Your position is only approximate'],
+    ['denied', 'No access to location'],
     ['off', 'Location is turned off'],
   ])('location access "%s" is explained, with a link to settings', async (accessMode, title) => {
     const { services } = await launchRouteTracking(CRUISE, { accessMode });

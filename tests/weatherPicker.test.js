@@ -71,8 +71,8 @@ test('says how far the nearest is from outside the region', async () => {
 });
 
 test.each([
-  ['denied', /can't see your position/],
-  ['off', /Location is switched off/],
+  ['denied', /No access to location/],
+  ['off', /Location is turned off/],
   ['approximate', /only approximate/],
 ])('explains the location state "%s" and links to the settings', async (accessMode, message) => {
   app.services.location.setAccessMode(accessMode);
@@ -81,7 +81,7 @@ test.each([
 
   await pressControl(/Nearest to me/);
   await screen.findByText(message);
-  await pressControl('Location settings');
+  await pressControl('Open settings');
 
   expect(app.services.linking.openSettings).toHaveBeenCalled();
 });
