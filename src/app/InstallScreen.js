@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../content/Artwork.js';
 import { useContentState } from '../content/useContent.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { ProgressBar } from '../shared/components/ProgressBar.js';
@@ -7,7 +8,7 @@ import { Screen } from '../shared/components/Screen.js';
 import { Text } from '../shared/components/Text.js';
 import { isDiskFullError } from '../shared/database/database.js';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
-import { spacing } from '../shared/theme/tokens.js';
+import { radii, spacing } from '../shared/theme/tokens.js';
 
 /** Shown while content.db is being rebuilt. It is blank during the brief open of a normal launch. */
 export function InstallScreen() {
@@ -18,6 +19,7 @@ export function InstallScreen() {
     <Screen>
       {status === 'installing' && (
         <View style={styles.progress}>
+          <Artwork name="inclined-plane" style={styles.artwork} />
           <Text role="heading" variant="heading" style={styles.title}>
             {t('install.progress')}
           </Text>
@@ -38,5 +40,6 @@ export function InstallScreen() {
 
 const styles = StyleSheet.create({
   progress: { flexGrow: 1, justifyContent: 'center', gap: spacing.page, padding: spacing.xl },
+  artwork: { aspectRatio: 4 / 3, marginBottom: spacing.sm, borderRadius: radii.chip },
   title: { textAlign: 'center' },
 });

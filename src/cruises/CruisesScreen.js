@@ -42,7 +42,7 @@ function CruiseList() {
 export function CruisesScreen() {
   const { t } = useTranslation('cruises');
   return (
-    <Screen isScrollable={false} header={<LargeHeader title={t('title')} />}>
+    <Screen isScrollable={false} header={<LargeHeader eyebrow={t('tagline')} title={t('title')} />}>
       <CruiseList />
     </Screen>
   );

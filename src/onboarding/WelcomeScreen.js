@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -24,6 +25,7 @@ export function WelcomeScreen() {
   const runMediaCommand = useMediaPackCommand();
   const [, saveIsOnboarded] = useSetting('isOnboarded');
   const [selection, setSelection] = useState({ media: true, tiles: services.map.isAvailable });
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasSelection = selection.media || selection.tiles;
 
   function downloadAndContinue() {
@@ -34,10 +36,21 @@ export function WelcomeScreen() {
 
   return (
     <View style={styles.screen}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > insets.top)}
+        contentContainerStyle={styles.content}
+      >
         <WelcomeHero />
         <DownloadChoices selection={selection} onChange={setSelection} />
       </ScrollView>
+      {/* At first the status bar lies on the picture's light sky, in both themes. */}
+      {isScrolled ? (
+        <View style={[styles.statusBarCover, { height: insets.top }]} />
+      ) : (
+        <StatusBar style="dark" />
+      )}
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
         <Button
           label={t(hasSelection ? `download.${networkRestriction ?? 'now'}` : 'start')}
@@ -58,5 +71,12 @@ export function WelcomeScreen() {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
+  statusBarCover: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+  },
   footer: { paddingHorizontal: spacing.page, paddingTop: spacing.gap },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { IconTile } from '../shared/components/IconTile.js';
 import { ListRow } from '../shared/components/ListRow.js';
 import { RowGroup } from '../shared/components/RowGroup.js';
 import { Screen } from '../shared/components/Screen.js';
@@ -23,9 +24,13 @@ export function SettingsScreen({ navigation }) {
       <UserDataSection />
       <Section title={t('general')}>
         <RowGroup>
-          <ListRow icon="speedometer-outline" title={t('units')} subtitle={t('unitsValue')} />
           <ListRow
-            icon="information-circle-outline"
+            leading={<IconTile icon="speedometer" hue="slate" />}
+            title={t('units')}
+            subtitle={t('unitsValue')}
+          />
+          <ListRow
+            leading={<IconTile icon="information-circle" hue="blue" />}
             title={t('about.title')}
             subtitle={t('about.subtitle')}
             onPress={() => navigation.navigate('About')}

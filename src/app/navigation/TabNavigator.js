@@ -1,27 +1,17 @@
-import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../shared/components/Icon.js';
-import { fonts } from '../../shared/theme/tokens.js';
+import { fonts, spacing } from '../../shared/theme/tokens.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
-import { ACTIVITY_BARS, STACK_SCREENS, TABS } from './routes.js';
+import { STACK_SCREENS, TABS } from './routes.js';
 import { ScreenStack } from './ScreenStack.js';
+import { TabBar } from './TabBar.js';
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 60;
 
 const Tab = createBottomTabNavigator();
-
-function renderTabBar(tabBarProps) {
-  return (
-    <>
-      {Object.entries(ACTIVITY_BARS).map(([name, ActivityBar]) => (
-        <ActivityBar key={name} />
-      ))}
-      <BottomTabBar {...tabBarProps} />
-    </>
-  );
-}
 
 export function TabNavigator() {
   const { t } = useTranslation('app');
@@ -29,7 +19,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.text,
@@ -37,7 +27,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs },
       }}
     >
       {TABS.map(({ name, icon, component }) => (

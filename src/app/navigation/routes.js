@@ -5,9 +5,7 @@ import { FavouritesScreen } from '../../favourites/FavouritesScreen.js';
 import { NoteScreen } from '../../favourites/NoteScreen.js';
 import { HomeScreen } from '../../home/HomeScreen.js';
 import { MapScreen } from '../../map/MapScreen.js';
-import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
 import { GalleryScreen } from '../../media/gallery/GalleryScreen.js';
-import { MediaDownloadBar } from '../../media/pack/MediaDownloadBar.js';
 import { PoiScreen } from '../../pois/PoiScreen.js';
 import { LeaderboardScreen } from '../../quests/LeaderboardScreen.js';
 import { QuestPlayScreen } from '../../quests/QuestPlayScreen.js';
@@ -15,7 +13,6 @@ import { QuestResultsScreen } from '../../quests/QuestResultsScreen.js';
 import { QuestScreen } from '../../quests/QuestScreen.js';
 import { QuestsScreen } from '../../quests/QuestsScreen.js';
 import { TeamSetupScreen } from '../../quests/TeamSetupScreen.js';
-import { TrackingBar } from '../../routeTracking/components/TrackingBar.js';
 import { RouteTrackingScreen } from '../../routeTracking/RouteTrackingScreen.js';
 import { AboutScreen } from '../../settings/AboutScreen.js';
 import { SettingsScreen } from '../../settings/SettingsScreen.js';
@@ -58,6 +55,3 @@ export const FULL_SCREENS = {
   RouteTracking: RouteTrackingScreen,
   TeamSetup: TeamSetupScreen,
 };
-
-/** Bars for whatever is running, shown above the tab bar. */
-export const ACTIVITY_BARS = { MediaDownloadBar, TrackingBar, MiniPlayer };

@@ -12,7 +12,7 @@ export function FavouritesCard() {
   const favourites = useFavourites().data;
   return (
     <Card onPress={() => navigation.navigate('Favourites')} style={styles.card}>
-      <IconTile icon="heart" hue="rose" />
+      <IconTile icon="heart" hue="rose" size={32} />
       <Text variant="strong" style={styles.title}>
         {t('favourites:title')}
       </Text>
@@ -26,6 +26,12 @@ export function FavouritesCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 14 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
   title: { flexGrow: 1 },
 });

@@ -14,7 +14,7 @@ export function HomeTile({ icon, hue, title, status, onPress }) {
       onPress={onPress}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.max(1, fontScale) }]}
     >
-      <IconTile icon={icon} hue={hue} />
+      <IconTile icon={icon} hue={hue} size={32} />
       <View>
         <Text variant="strong">{title}</Text>
         <Text variant="caption" color="muted">
@@ -26,5 +26,5 @@ export function HomeTile({ icon, hue, title, status, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, padding: 14, gap: 10 },
+  tile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingVertical: 11, gap: 6 },
 });

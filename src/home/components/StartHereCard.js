@@ -36,5 +36,5 @@ export function StartHereCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.gap },
   artwork: { width: '29%', alignSelf: 'stretch' },
-  text: { flex: 1, paddingLeft: spacing.gap, paddingVertical: 10 },
+  text: { flex: 1, paddingLeft: spacing.gap, paddingVertical: spacing.sm },
 });

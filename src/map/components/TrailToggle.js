@@ -70,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     paddingLeft: spacing.page,
   },
-  text: { flex: 1, paddingVertical: spacing.xs },
+  text: { flex: 1, paddingVertical: spacing.sm },
 }));

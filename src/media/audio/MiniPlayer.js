@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
+import { ToastObstacle } from '../../shared/components/ToastObstacle.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { radii, spacing } from '../../shared/theme/tokens.js';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { Thumbnail } from '../gallery/Thumbnail.js';
 import { PlayPauseButton } from './PlayPauseButton.js';
@@ -58,10 +59,20 @@ function NarrationSummary({ narration }) {
     >
       <Thumbnail pictureKey={narration.coverKey} artwork={narration.artwork} style={styles.cover} />
       <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {narration.title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {t(isPaused ? 'paused' : 'title')}
         </Text>
       </View>
@@ -101,7 +112,11 @@ export function MiniPlayerLayout({ children }) {
       <SafeAreaInsetsContext value={narration ? { ...insets, bottom: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
-      {narration && <NarrationBar narration={narration} bottomInset={insets.bottom} />}
+      {narration && (
+        <ToastObstacle bottomInset={insets.bottom}>
+          <NarrationBar narration={narration} bottomInset={insets.bottom} />
+        </ToastObstacle>
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '../../shared/components/Text.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { spacing } from '../../shared/theme/tokens.js';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useMediaPackProgress, useMediaPackState } from './useMediaPack.js';
 
@@ -45,14 +45,14 @@ function ProgressCaption() {
   const { t } = useTranslation('mediaPack');
   const { progressText } = useMediaPackProgress();
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {[t('shortTitle'), progressText].filter(Boolean).join(' · ')}
     </Text>
   );
 }
 
 /** Follows an unfinished download across the tabs. Once hidden, it returns when the status changes. */
-export function MediaDownloadBar() {
+export function MediaDownloadBar({ isHidden }) {
   const { t } = useTranslation('mediaPack');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -62,14 +62,16 @@ export function MediaDownloadBar() {
   useCompletionToast();
 
   const icon = ICONS_BY_STATUS[status];
-  if (!icon || isInSettings || status === hiddenStatus) return null;
+  if (!icon || isHidden || isInSettings || status === hiddenStatus) return null;
   return (
     <View style={styles.bar} testID="media-download-bar">
       <ProgressLine />
       <Touchable onPress={() => navigation.navigate('Settings')} style={styles.summary}>
         <Icon {...icon} />
         <View style={styles.text}>
-          <Text variant="label">{t(`status.${status}`)}</Text>
+          <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t(`status.${status}`)}
+          </Text>
           <ProgressCaption />
         </View>
       </Touchable>

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +17,6 @@ export function WelcomeHero() {
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.hero}>
-      {/* The status bar lies on the picture's light sky in both themes. */}
-      <StatusBar style="dark" />
       <View
         style={[
           styles.picture,

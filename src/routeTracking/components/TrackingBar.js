@@ -5,10 +5,21 @@ import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { spacing } from '../../shared/theme/tokens.js';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useRouteTracking, useTrackingStatus } from '../hooks/useRouteTracking.js';
 import { useNextWaypoint } from '../hooks/useWaypointDistances.js';
+
+function BarText(textProps) {
+  return (
+    <Text
+      color="onFill"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      {...textProps}
+    />
+  );
+}
 
 function ActiveBar({ route, routeKey }) {
   const { t } = useTranslation('routeTracking');
@@ -29,18 +40,12 @@ function ActiveBar({ route, routeKey }) {
     >
       <Icon name={isOffTrail ? 'warning' : 'navigate'} color="onFill" />
       <View style={styles.texts}>
-        <Text variant="strong" color="onFill" numberOfLines={1} style={styles.title}>
+        <BarText variant="strong" style={styles.title}>
           {isOnRoute ? nextTitle : t(`status.${status}.title`)}
-        </Text>
-        <Text variant="caption" color="onFill" numberOfLines={1}>
-          {routeTitle}
-        </Text>
+        </BarText>
+        <BarText variant="caption">{routeTitle}</BarText>
       </View>
-      {isOnRoute && (
-        <Text variant="strong" color="onFill">
-          {next.distance}
-        </Text>
-      )}
+      {isOnRoute && <BarText variant="strong">{next.distance}</BarText>}
       <Icon name="chevron-up" size={18} color="onFill" />
     </Touchable>
   );

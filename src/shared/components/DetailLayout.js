@@ -2,16 +2,26 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
-import { createThemedStyles, useTheme } from '../theme/useTheme.js';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
 import { BackButton } from './BackButton.js';
+import { Footer } from './Footer.js';
 import { Text } from './Text.js';
 import { useBottomInset } from './useBottomInset.js';
 
-const HERO_HEIGHT = 260;
+const MAX_HERO_HEIGHT = 260;
+const HERO_HEIGHT_FRACTION = 0.36;
 const BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
+
+/** On the title bar, overlay buttons need no dark disc behind their icons. */
+function removeOverlayColors(theme) {
+  return {
+    ...theme,
+    colors: { ...theme.colors, overlay: 'transparent', onFill: theme.colors.text },
+  };
+}
 
 function HeroStatusBar({ isHeroLight }) {
   const styles = useStyles();
@@ -49,24 +59,34 @@ export function DetailLayout({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const theme = useTheme();
+  const heroHeight = Math.min(MAX_HERO_HEIGHT, useWindowDimensions().height * HERO_HEIGHT_FRACTION);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
 
   function handleScroll({ nativeEvent }) {
-    setIsHeroHidden(nativeEvent.contentOffset.y > HERO_HEIGHT - BAR_HEIGHT);
+    setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight - BAR_HEIGHT);
   }
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
       <View style={[styles.bar, { paddingTop: top + spacing.sm }, isHeroHidden && styles.solidBar]}>
         {!isHeroHidden && <HeroStatusBar isHeroLight={isHeroLight} />}
-        <BackButton variant="overlay" />
-        <Text variant="strong" numberOfLines={1} aria-hidden style={styles.barTitle}>
-          {isHeroHidden ? title : ''}
-        </Text>
-        {actions}
+        <ThemeContext value={isHeroHidden ? removeOverlayColors(theme) : theme}>
+          <BackButton variant="overlay" />
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            aria-hidden
+            style={styles.barTitle}
+          >
+            {isHeroHidden ? title : ''}
+          </Text>
+          {actions}
+        </ThemeContext>
       </View>
       <ScrollView onScroll={handleScroll} scrollEventThrottle={32}>
-        <View style={[styles.hero, { height: HERO_HEIGHT + top }]}>{hero}</View>
+        <View style={[styles.hero, { height: heroHeight + top }]}>{hero}</View>
         <View style={styles.content}>
           <View style={styles.heading}>
             <Text variant="label" color={eyebrowColor ?? 'accentText'}>
@@ -79,7 +99,7 @@ export function DetailLayout({
           {children}
         </View>
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Footer>{footer}</Footer>}
     </View>
   );
 }
@@ -104,11 +124,4 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { overflow: 'hidden', backgroundColor: colors.card },
   content: { gap: spacing.page, padding: spacing.page, paddingBottom: spacing.lg },
   heading: { gap: 2 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.gap,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
 }));

@@ -23,7 +23,11 @@ export function Dialog({ title, message, onDismiss, children }) {
             <Text role="heading" variant="heading">
               {title}
             </Text>
-            {Boolean(message) && <Text color="muted">{message}</Text>}
+            {Boolean(message) && (
+              <Text color="muted" style={styles.message}>
+                {message}
+              </Text>
+            )}
             {children}
           </ScrollView>
         </View>
@@ -43,8 +47,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     borderRadius: radii.chip,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.raised,
     backgroundColor: colors.card,
   },
+  message: { marginBottom: spacing.xs },
   content: { gap: spacing.gap, padding: 20 },
 }));

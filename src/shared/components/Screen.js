@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/tokens.js';
 import { createThemedStyles } from '../theme/useTheme.js';
+import { Footer } from './Footer.js';
 import { useBottomInset } from './useBottomInset.js';
 
 /**
@@ -27,7 +28,7 @@ export function Screen({ header, footer, isScrollable = true, scrollProps, child
         ) : (
           children
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -39,7 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     gap: spacing.gap,
     padding: spacing.page,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.gap },
 }));

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 import { BackButton } from './BackButton.js';
 import { Text } from './Text.js';
 
@@ -7,17 +7,15 @@ import { Text } from './Text.js';
 export function LargeHeader({ eyebrow, title, trailing }) {
   return (
     <View style={styles.largeHeader}>
-      <View style={styles.title}>
-        {Boolean(eyebrow) && (
-          <Text variant="caption" color="muted">
-            {eyebrow}
-          </Text>
-        )}
-        <Text role="heading" variant="title">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {eyebrow}
+      </Text>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -29,7 +27,13 @@ export function BackHeader({ title, trailing }) {
       <BackButton />
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.centered}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.centered}
+          >
             {title}
           </Text>
         )}
@@ -40,13 +44,13 @@ export function BackHeader({ title, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  largeHeader: {
+  largeHeader: { paddingHorizontal: spacing.page, paddingTop: spacing.sm, paddingBottom: 3 },
+  titleRow: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.gap,
-    paddingBottom: spacing.sm,
+    marginTop: -5,
   },
   backHeader: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   title: { flex: 1 },

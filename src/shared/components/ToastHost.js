@@ -1,14 +1,14 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { radii, shadows, spacing } from '../theme/tokens.js';
-import { createThemedStyles } from '../theme/useTheme.js';
+import { radii, shadows, spacing, THEMES } from '../theme/tokens.js';
+import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { useToastClearance } from './ToastObstacle.js';
 import { TONES } from './tones.js';
 
-const TAB_BAR_CLEARANCE = 84;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -44,15 +44,20 @@ function ToastCard({ message, tone, action }) {
 // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
 const TOAST_TYPES = { notice: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
 
+/** Toasts take the opposite theme, so that they stand out from the cards beneath them. */
 export function ToastHost() {
+  const { isDark } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const clearance = useToastClearance();
   return (
-    <Toast
-      type="notice"
-      config={TOAST_TYPES}
-      position="bottom"
-      bottomOffset={bottom + TAB_BAR_CLEARANCE}
-    />
+    <ThemeContext value={isDark ? THEMES.light : THEMES.dark}>
+      <Toast
+        type="notice"
+        config={TOAST_TYPES}
+        position="bottom"
+        bottomOffset={bottom + clearance + spacing.gap}
+      />
+    </ThemeContext>
   );
 }
 
@@ -64,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: spacing.page,
     paddingLeft: spacing.page,
     borderRadius: radii.card,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
   message: { flex: 1, fontSize: 15, paddingHorizontal: spacing.gap, paddingVertical: 14 },

@@ -4,6 +4,9 @@ export const radii = { small: 10, control: 14, card: 16, chip: 20, round: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Text in a bar that never scrolls away grows less, to leave room for the screen's content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
@@ -59,7 +62,7 @@ const COMMON_COLORS = {
   onFill: '#FFFFFF',
   overlay: 'rgba(13, 15, 20, 0.72)',
   shade: 'rgba(13, 30, 60, 0.45)',
-  scrim: 'rgba(0, 0, 0, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.68)',
 };
 
 export const THEMES = {

@@ -10,3 +10,8 @@ export function normalizeSearchText(text) {
   // `deburr` loops over every character, so it receives only those outside ASCII.
   return collapseWhitespace(text.toLowerCase().replace(/[^ -~]/g, deburr));
 }
+
+/** Puts a no-break space after each one-letter word, since a Polish line never ends with one. */
+export function bindOneLetterWords(text) {
+  return text.replace(/(?<=^|[\s(„])([aiouwz]) /gi, '$1\u00a0');
+}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { normalizeSearchText } from './text.js';
+import { bindOneLetterWords, normalizeSearchText } from './text.js';
 
 test('folds case, Polish accents and extra spaces', () => {
   expect(normalizeSearchText('  ŚLUZA \u00a0 Miłomłyn\n')).toBe('sluza milomlyn');
@@ -11,4 +11,12 @@ test('gives the same result for composed and decomposed text', () => {
       expect(normalizeSearchText(text.normalize('NFD'))).toBe(normalizeSearchText(text));
     }),
   );
+});
+
+test.each([
+  ['Z Elbląga i z powrotem', 'Z\u00a0Elbląga i\u00a0z\u00a0powrotem'],
+  ['Trasa „Z Ostródy”', 'Trasa „Z\u00a0Ostródy”'],
+  ['Śluza Mała Ruś', 'Śluza Mała Ruś'],
+])('binds only the one-letter words of "%s" to the next word', (text, expected) => {
+  expect(bindOneLetterWords(text)).toBe(expected);
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Footer } from '../../../shared/components/Footer.js';
 import { Notice } from '../../../shared/components/Notice.js';
 import { isDiskFullError } from '../../../shared/database/database.js';
 import { spacing } from '../../../shared/theme/tokens.js';
-import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useQuestSession } from '../../hooks/useQuestSession.js';
 
@@ -19,7 +19,6 @@ function SaveFailureNotice({ submitError }) {
 
 /** What lies under the play header: scrolling content, then a failed save and `footer`. */
 export function PlayPage({ footer, submitError, children, ...scrollProps }) {
-  const styles = useStyles();
   return (
     <>
       <ScrollView
@@ -29,15 +28,15 @@ export function PlayPage({ footer, submitError, children, ...scrollProps }) {
       >
         {children}
       </ScrollView>
-      <View style={styles.footer}>
+      <Footer>
         <SaveFailureNotice submitError={submitError} />
         {footer}
-      </View>
+      </Footer>
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.gap,
@@ -45,11 +44,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.gap,
   },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.page,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+});

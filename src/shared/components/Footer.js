@@ -1,0 +1,19 @@
+import { spacing } from '../theme/tokens.js';
+import { createThemedStyles } from '../theme/useTheme.js';
+import { ToastObstacle } from './ToastObstacle.js';
+
+/** A screen's main actions, which stay in place below its scrolling content. */
+export function Footer({ children }) {
+  const styles = useStyles();
+  return <ToastObstacle style={styles.footer}>{children}</ToastObstacle>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
