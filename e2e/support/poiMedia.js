@@ -7,11 +7,12 @@ import { findControl, pressControl } from './controls.js';
 
 const POI_ID = 'buczyniec-plane';
 
-function buildPoiMedia(hostDirectory) {
+/** Writes a media pack with only the files of the "Start here" place. */
+export function buildPoiMedia(hostDirectory) {
   const { pois } = JSON.parse(readFileSync('content/dist/content.json', 'utf8'));
   const poi = pois.find(({ id }) => id === POI_ID);
   const thumbnailKeys = poi.photo_keys.map((key) => `thumbnails/${key}`);
-  const keys = [...poi.photo_keys, ...thumbnailKeys, poi.audio_en];
+  const keys = [...poi.photo_keys, ...thumbnailKeys, poi.audio_en, poi.audio_pl];
   execFileSync(process.execPath, ['scripts/buildMedia.js', '--output', hostDirectory, ...keys]);
 }
 

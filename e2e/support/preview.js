@@ -18,6 +18,9 @@ export function findChromium() {
 /** Runs in the page. It leaves stored values alone, so that a reload is a restart of the app. */
 function initializePage({ serverUrl, storedValues }) {
   globalThis.devServerUrl = serverUrl;
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('[data-testid="dev-panel-button"] { display: none !important }');
+  document.adoptedStyleSheets.push(styleSheet);
   for (const [key, value] of Object.entries(storedValues)) {
     if (localStorage.getItem(key) === null) {
       localStorage.setItem(key, JSON.stringify(value));
@@ -48,7 +51,10 @@ export async function startPreview() {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const servers = [previewServer];
 
-  /** Opens a new install with its own host. Resolves with `{ page, host, pageErrors }`. */
+  /**
+   * Opens a new install with its own host. `options.preparePage(page)` runs before the app loads.
+   * Resolves with `{ page, host, pageErrors }`.
+   */
   async function openApp(options = {}) {
     const { language = 'en', viewport = VIEWPORTS.large, hostDirectory = 'content/dist' } = options;
     const { insets, ...size } = viewport;
@@ -68,8 +74,8 @@ export async function startPreview() {
       serverUrl: host.url,
       storedValues: createStoredValues(options),
     });
+    await options.preparePage?.(page);
     await page.goto(process.env.PREVIEW_URL ?? previewServer.url, { timeout: 0 });
-    await page.addStyleTag({ content: '[data-testid="dev-panel-button"] { display: none }' });
     return { page, host, pageErrors };
   }
 
