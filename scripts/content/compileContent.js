@@ -79,7 +79,7 @@ export function compileContent({ contentDirectory }) {
   const meta = parseRecord(sources.meta, metaSourceSchema);
   const categories = buildCategories(sources.categories, { ids });
   const municipalities = buildMunicipalities(sources.municipalities);
-  const pois = buildPois(sources.pois, { ids, categories });
+  const pois = buildPois(sources.pois, { ids, categories, geometry });
   const narrations = buildNarrations(sources.narrations, { ids, geometry });
   const trails = buildTrails(sources.trails, { ids, geometry, pois, narrations });
   const cruises = buildCruises(sources.cruises, { ids, geometry, pois, narrations });

@@ -14,7 +14,14 @@ const require = createRequire(import.meta.url);
 const ICON_NAMES = Object.keys(
   require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json'),
 );
-const DERIVED_POI_FIELDS = ['id', 'audio_pl', 'audio_en', 'photo_keys', 'media_credits'];
+const DERIVED_POI_FIELDS = [
+  'id',
+  'is_inclined_plane',
+  'audio_pl',
+  'audio_en',
+  'photo_keys',
+  'media_credits',
+];
 
 function parseList(record, entries) {
   const schema = createUniqueListSchema(createRecordSchema(entries), (item) => item?.id);
@@ -34,7 +41,8 @@ export function buildMunicipalities(record) {
 }
 
 /** Returns the valid places, without their media keys. */
-export function buildPois(records, { ids, categories }) {
+export function buildPois(records, { ids, categories, geometry }) {
+  const liftIds = new Set(geometry.lifts?.map(({ properties }) => properties.id));
   const keyFigureSchema = createRecordSchema(poiSchema.entries.key_figures.item.entries);
   const schema = createRecordSchema({
     ...omitFields(poiSchema, DERIVED_POI_FIELDS),
@@ -48,6 +56,7 @@ export function buildPois(records, { ids, categories }) {
   return parseRecords(records, schema).map(({ id, data }) => ({
     id,
     ...data,
+    is_inclined_plane: liftIds.has(id),
     artwork: data.artwork ?? categories.find(({ id }) => id === data.category_id)?.artwork,
   }));
 }

@@ -21,6 +21,7 @@ const POI_SUMMARY_FIELDS = [
   'lat',
   'lon',
   'is_approximate',
+  'is_inclined_plane',
   'artwork',
 ];
 

@@ -37,7 +37,8 @@ let sqlite;
 
 function damageRecordPage() {
   const bytes = sqlite.readFile('content.db');
-  const recordOffset = Buffer.from(bytes).indexOf('Edition 1');
+  // The title's first occurrence is in the summary, which `findRecord` does not read.
+  const recordOffset = Buffer.from(bytes).lastIndexOf('Edition 1');
   const pageOffset = recordOffset - (recordOffset % PAGE_BYTES);
   sqlite.writeFile('content.db', bytes.fill(0xff, pageOffset, pageOffset + PAGE_BYTES));
 }

@@ -1,3 +1,5 @@
+import { indexById } from '../shared/utils/indexBy.js';
+
 const NEARBY_RANGE_DEGREES = 0.1;
 
 // One JSON array crosses the native bridge much faster than one object per row.
@@ -15,10 +17,6 @@ function selectLinkedAsArray(collectionName) {
        SELECT record_id FROM poi_links WHERE collection = '${collectionName}' AND poi_id = ?1
      ) ORDER BY rowid`,
   );
-}
-
-function indexById(records) {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 /** Runs a statement whose one row has a JSON value, or NULL, in each column. */

@@ -57,6 +57,7 @@ export const poiSchema = v.object({
   lon: longitude,
   accuracy_m: positiveCount,
   is_approximate: v.boolean(),
+  is_inclined_plane: v.boolean(),
   address: v.optional(text),
   ...localizeField('opening_text', v.optional(text)),
   phone: v.optional(phone),

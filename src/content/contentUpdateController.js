@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { canRefreshAutomatically } from '../shared/device/networkRestriction.js';
 import { getContentHostUrl, updateContent } from './contentUpdate.js';
 
 // A phone can keep the app in memory for weeks without another launch.
@@ -34,8 +35,8 @@ export function createContentUpdateController({ services, device, content }) {
   }
 
   function checkIfDue() {
-    const { isOnline, isForeground } = device.store.getState();
-    if (isOnline !== false && isForeground && clock.getTime() >= nextCheckTime) checkForUpdate();
+    const isDue = clock.getTime() >= nextCheckTime;
+    if (isDue && canRefreshAutomatically(device.store.getState())) checkForUpdate();
   }
 
   return {

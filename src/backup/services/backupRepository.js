@@ -2,6 +2,7 @@ import { insertFavourite } from '../../favourites/services/favouriteRepository.j
 import { upsertNote } from '../../favourites/services/noteRepository.js';
 import { deleteAttempt, insertAttempt } from '../../quests/services/attemptRepository.js';
 import { insertTeam } from '../../quests/services/teamRepository.js';
+import { indexBy } from '../../shared/utils/indexBy.js';
 import { planMerge } from '../utils/mergeRules.js';
 
 function selectAnswers(attemptId, quest, answerRowsByKey) {
@@ -24,9 +25,7 @@ async function selectAttempts({ query }) {
   const answerRows = await query('SELECT * FROM stop_answers');
 
   const quests = snapshotRows.map((row) => JSON.parse(row.quest_snapshot));
-  const answerRowsByKey = new Map(
-    answerRows.map((row) => [`${row.attempt_id}/${row.stop_id}`, row]),
-  );
+  const answerRowsByKey = indexBy(answerRows, (row) => `${row.attempt_id}/${row.stop_id}`);
   return attemptRows.map(({ quest_index: questIndex, ...attempt }) => ({
     ...attempt,
     quest: quests[questIndex],

@@ -3,14 +3,11 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { isSubset } from 'es-toolkit/array/isSubset';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { normalizeTeamName } from '../../quests/utils/teamRules.js';
+import { indexBy, indexById } from '../../shared/utils/indexBy.js';
 import { collapseWhitespace } from '../../shared/utils/text.js';
 
 // "Local" records are on this phone, and "incoming" ones are in the backup. No rule deletes a
 // record, and the local record wins a tie, so a second merge finds nothing to change.
-
-function indexBy(items, getKey) {
-  return new Map(items.map((item) => [getKey(item), item]));
-}
 
 function splitParagraphs(text) {
   return text.split(/\n\s*\n/).map(collapseWhitespace);
@@ -52,7 +49,7 @@ function planNotes(localNotes, incomingNotes) {
 
 /** Maps each incoming team's id to the local team with that id, or else with that name. */
 function matchTeams(localTeams, incomingTeams) {
-  const teamsById = indexBy(localTeams, (team) => team.id);
+  const teamsById = indexById(localTeams);
   const teamsByNameKey = indexBy(localTeams, (team) => normalizeTeamName(team.name));
   return new Map(
     incomingTeams.map(({ id, name }) => [
@@ -90,7 +87,7 @@ function findSupersededAttempts(attempts) {
 }
 
 function planAttempts(localAttempts, incomingAttempts, teamMatches) {
-  const localAttemptsById = indexBy(localAttempts, (attempt) => attempt.id);
+  const localAttemptsById = indexById(localAttempts);
   const added = [];
   const updated = [];
   for (const attempt of incomingAttempts) {

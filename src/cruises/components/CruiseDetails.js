@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
 import { FollowButton } from '../../routeTracking/components/FollowButton.js';
+import { hasGeometry } from '../../routeTracking/utils/trackedRoute.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
@@ -20,7 +21,7 @@ export function CruiseDetails({ cruise }) {
   const { t } = useTranslation('cruises');
   const { localize, formatDuration } = useLocale();
   const waypoints = useWaypoints(cruise);
-  const hasRoute = cruise.geometry.length > 0;
+  const hasRoute = hasGeometry(cruise);
   const figures = [
     cruise.duration_min && { value: formatDuration(cruise.duration_min), label: t('duration') },
     { value: t(cruise.is_round_trip ? 'roundTrip' : 'oneWay'), label: t('tripType') },

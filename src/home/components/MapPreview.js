@@ -22,7 +22,7 @@ export function MapPreview() {
     { id: trail.id, geometry: trail.geometry, color: theme.colors.accentText },
   ];
   const dots = [...(trail?.poisById.values() ?? [])]
-    .filter((poi) => poi.id.endsWith('-plane'))
+    .filter((poi) => poi.is_inclined_plane)
     .map((plane) => ({ ...plane, color: getFillColor('orange') }));
   return (
     <Card

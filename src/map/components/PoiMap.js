@@ -7,6 +7,7 @@ import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js'
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { getFillColor } from '../../shared/theme/tokens.js';
 import { REGION_BOUNDS } from '../../shared/utils/geo.js';
+import { indexById } from '../../shared/utils/indexBy.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useFocusedFix } from '../hooks/useFocusedFix.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
@@ -30,7 +31,7 @@ function usePins(searchIndex, selectedPoi) {
   const extraPoi = pois.includes(selectedPoi) ? undefined : selectedPoi;
 
   return useMemo(() => {
-    const categoriesById = new Map(categories.map((category) => [category.id, category]));
+    const categoriesById = indexById(categories);
     return pois.concat(extraPoi ?? []).map((poi) => {
       const { icon, color } = categoriesById.get(poi.category_id) ?? categories[0];
       return {

@@ -1,16 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { getNetworkRestriction } from '../../shared/device/networkRestriction.js';
-import { REGION_BOUNDS } from '../../shared/utils/geo.js';
+import { createDownloadRunner, isComplete } from './tileDownloadRunner.js';
 
-const INACTIVITY_TIMEOUT_MS = 30_000;
 const REQUEST_STORAGE_KEY = 'tilePack.isRequested';
 const MISSING_STATE = { status: 'missing', progress: 0, bytes: 0 };
-
-/** Mapbox reports a pack with 0 of 0 resources as complete, so only the counts decide. */
-function isComplete({ completedCount, requiredCount }) {
-  return requiredCount > 0 && completedCount === requiredCount;
-}
 
 function convertToProgress({ completedCount, requiredCount, bytes }) {
   return { progress: requiredCount > 0 ? completedCount / requiredCount : 0, bytes };
@@ -29,56 +23,6 @@ function getWaitingStatus(deviceState, settingsState) {
   // Mapbox allows mobile data, and in the background no network event would stop it.
   const backgroundStatus = deviceState.isForeground ? null : 'paused';
   return getNetworkRestriction(deviceState, settingsState) ?? backgroundStatus;
-}
-
-/** Runs one download at a time, and fails it when no resource completes within the timeout. */
-function createDownloadRunner({ runOnPack, onProgress, onFailure }) {
-  let currentRun = null;
-  let timer = null;
-
-  function stop() {
-    clearTimeout(timer);
-    if (currentRun) {
-      currentRun = null;
-      runOnPack((pack) => pack.pause()).catch((error) =>
-        console.warn('Pausing the tile pack failed.', error),
-      );
-    }
-  }
-
-  function start() {
-    const run = { completedCount: -1 };
-
-    function handleFailure() {
-      if (currentRun !== run) return;
-      stop();
-      onFailure();
-    }
-
-    function restartTimer() {
-      clearTimeout(timer);
-      timer = setTimeout(handleFailure, INACTIVITY_TIMEOUT_MS);
-    }
-
-    function handleProgress(packStatus) {
-      if (currentRun !== run) return;
-      if (packStatus.completedCount > run.completedCount) restartTimer();
-      run.completedCount = packStatus.completedCount;
-      if (isComplete(packStatus)) {
-        // Not paused: Mapbox may still be storing the pack's style.
-        clearTimeout(timer);
-        currentRun = null;
-      }
-      onProgress(packStatus);
-    }
-
-    currentRun = run;
-    restartTimer();
-    const options = { bounds: REGION_BOUNDS, onProgress: handleProgress, onError: handleFailure };
-    runOnPack((pack) => pack.start(options)).catch(handleFailure);
-  }
-
-  return { start, stop, isRunning: () => currentRun !== null };
 }
 
 /**

@@ -1,5 +1,7 @@
 import { getContentHostUrl } from '../../content/contentUpdate.js';
 import { getNetworkRestriction } from '../../shared/device/networkRestriction.js';
+import { subscribeToForeground } from '../../shared/device/subscribeToForeground.js';
+import { subscribeToChange } from '../../shared/utils/subscribeToChange.js';
 import { createMediaPack } from './mediaPack.js';
 
 function reportFailure(error) {
@@ -20,14 +22,13 @@ export function createMediaPackController({ services, device, settings, content 
     setNetworkRestriction(restriction).catch(reportFailure);
   }
 
-  // The system suspends requests in the background, and the user may have freed space meanwhile.
-  function resumeOnForeground({ isForeground }, previousState) {
-    const isComplete = pack.store.getState().status === 'complete';
-    if (isForeground && !previousState.isForeground && !isComplete) refresh().catch(reportFailure);
+  function refreshPack() {
+    refresh().catch(reportFailure);
   }
 
-  function refreshOnContentUpdate({ catalog }, previousState) {
-    if (catalog.meta.version !== previousState.catalog.meta.version) refresh().catch(reportFailure);
+  // The system suspends requests in the background, and the user may have freed space meanwhile.
+  function resumeOnForeground(isForeground) {
+    if (isForeground && pack.store.getState().status !== 'complete') refreshPack();
   }
 
   return {
@@ -38,8 +39,8 @@ export function createMediaPackController({ services, device, settings, content 
       unsubscribeFunctions = [
         device.store.subscribe(applyNetworkRestriction),
         settings.store.subscribe(applyNetworkRestriction),
-        device.store.subscribe(resumeOnForeground),
-        content.store.subscribe(refreshOnContentUpdate),
+        subscribeToForeground(device, resumeOnForeground),
+        subscribeToChange(content.store, ({ catalog }) => catalog.meta.version, refreshPack),
       ];
     },
 

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { subscribeToForeground } from '../../shared/device/subscribeToForeground.js';
 import { createAttempt } from '../utils/attemptRules.js';
 import { findAttempt, insertAttempt, pauseRunningAttempts } from './attemptRepository.js';
 import { createRunningAttempt } from './runningAttempt.js';
@@ -102,8 +103,8 @@ export function createQuestSession(runtime) {
 
     /** An attempt still in progress at launch was interrupted by a kill. */
     async start() {
-      unsubscribeFromDevice = device.store.subscribe((state, previousState) => {
-        if (previousState.isForeground && !state.isForeground) {
+      unsubscribeFromDevice = subscribeToForeground(device, (isForeground) => {
+        if (!isForeground) {
           pause();
         }
       });

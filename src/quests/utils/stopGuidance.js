@@ -1,8 +1,5 @@
 import { bearing } from '@turf/bearing';
-import { calculateDistanceMeters } from '../../shared/utils/geo.js';
-
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
-const APPROXIMATE_STEP_METERS = 500;
+import { calculateDistanceMeters, roundApproximateMeters } from '../../shared/utils/geo.js';
 
 /** `fix` is a usable fix, or null. */
 export function isWithinStop(fix, stop) {
@@ -15,19 +12,12 @@ export function isWithinStop(fix, stop) {
  */
 export function calculateGuidance(fix, stop) {
   const exactMeters = calculateDistanceMeters(fix, stop);
-  const distanceMeters = stop.is_approximate
-    ? Math.round(exactMeters / APPROXIMATE_STEP_METERS) * APPROXIMATE_STEP_METERS
-    : exactMeters;
+  const distanceMeters = stop.is_approximate ? roundApproximateMeters(exactMeters) : exactMeters;
   return {
     isNear: distanceMeters <= stop.radius_m,
     distanceMeters,
     bearingDegrees: (bearing([fix.lon, fix.lat], [stop.lon, stop.lat]) + 360) % 360,
   };
-}
-
-/** Returns 'n', 'ne', … for a bearing from 0 to 360. */
-export function getCompassPoint(bearingDegrees) {
-  return COMPASS_POINTS[Math.round(bearingDegrees / 45) % COMPASS_POINTS.length];
 }
 
 /** `status` comes from `getLocationStatus`. In any other status, arrival is manual only. */

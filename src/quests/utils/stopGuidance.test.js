@@ -1,4 +1,4 @@
-import { calculateGuidance, getCompassPoint, isWithinStop } from './stopGuidance.js';
+import { calculateGuidance, isWithinStop } from './stopGuidance.js';
 
 const METERS_PER_DEGREE = 111_195;
 const STOP = { lat: 54, lon: 19.6, radius_m: 50, is_approximate: false };
@@ -25,13 +25,4 @@ test('the distance to an approximate stop is rounded to 500 m', () => {
 
 test('an approximate stop is near from 250 m', () => {
   expect(calculateGuidance(createFixNorthOfStop(240), APPROXIMATE_STOP).isNear).toBe(true);
-});
-
-test.each([
-  [0, 'n'],
-  [23, 'ne'],
-  [270, 'w'],
-  [350, 'n'],
-])('a bearing of %d degrees is %s', (bearingDegrees, expectedPoint) => {
-  expect(getCompassPoint(bearingDegrees)).toBe(expectedPoint);
 });

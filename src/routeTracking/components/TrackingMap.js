@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RouteMap } from '../../map/components/RouteMap.js';
+import { createWaypointMarker } from '../../map/utils/routeMarkers.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
@@ -28,12 +29,8 @@ function useMarkers(route) {
   const states = useWaypointStates(route);
   return useMemo(
     () =>
-      route.waypoints.map(({ id, number, poi }, index) => ({
-        id,
-        lat: poi.lat,
-        lon: poi.lon,
-        label: String(number),
-        title: localize(poi, 'title'),
+      route.waypoints.map((waypoint, index) => ({
+        ...createWaypointMarker(waypoint, localize),
         state: states[index],
       })),
     [route, states, localize],

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit/object/pick';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { roundApproximateMeters } from '../../shared/utils/geo.js';
 import { getLiveProgress } from '../utils/sessionState.js';
 import { measureProgress } from '../utils/tracker.js';
 import {
@@ -10,8 +11,6 @@ import {
   measureDistanceMeters,
 } from '../utils/tripSummary.js';
 import { useRouteTracking } from './useRouteTracking.js';
-
-const APPROXIMATE_STEP_METERS = 500;
 
 /**
  * Returns `selector({ progress, startedIds, describeDistance })`, or null without a position on the
@@ -26,7 +25,7 @@ function useLiveProgress(route, selector) {
     if (!point.poi?.is_approximate) {
       return formatDistance(meters);
     }
-    const roundedMeters = Math.round(meters / APPROXIMATE_STEP_METERS) * APPROXIMATE_STEP_METERS;
+    const roundedMeters = roundApproximateMeters(meters);
     return roundedMeters === 0
       ? t('nearby')
       : t('approximately', { distance: formatDistance(roundedMeters) });

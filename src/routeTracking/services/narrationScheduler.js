@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit/array/union';
 import { without } from 'es-toolkit/array/without';
+import { subscribeToChange } from '../../shared/utils/subscribeToChange.js';
 import { createCueNarration } from '../utils/cueNarration.js';
 import { findCue, isCueNear } from '../utils/narrationQueue.js';
 
@@ -35,10 +36,7 @@ export function createNarrationScheduler({ narrationPlayer, settings, services }
     }
   }
 
-  function handlePlayerChange({ narration }, previousState) {
-    if (narration === previousState.narration) {
-      return;
-    }
+  function handleNarrationChange(narration) {
     if (narration) {
       markStarted(narration.id);
     } else {
@@ -56,6 +54,7 @@ export function createNarrationScheduler({ narrationPlayer, settings, services }
       }
     },
 
-    subscribe: () => narrationPlayer.store.subscribe(handlePlayerChange),
+    subscribe: () =>
+      subscribeToChange(narrationPlayer.store, (state) => state.narration, handleNarrationChange),
   };
 }

@@ -1,6 +1,8 @@
 import { pick } from 'es-toolkit/object/pick';
 import { createStore } from 'zustand/vanilla';
 import { showToast } from '../../shared/components/ToastHost.js';
+import { subscribeToForeground } from '../../shared/device/subscribeToForeground.js';
+import { subscribeToChange } from '../../shared/utils/subscribeToChange.js';
 import {
   applyFix,
   applyRoute,
@@ -22,14 +24,6 @@ const STORED_FIELDS = [
   'currentCueId',
   'isNarrationEnabled',
 ];
-
-function subscribeToField(store, fieldName, listener) {
-  return store.subscribe((state, previousState) => {
-    if (state[fieldName] !== previousState[fieldName]) {
-      listener();
-    }
-  });
-}
 
 function playHaptics(haptics, state, previousState) {
   if (state.tracker.trailStatus === 'off' && previousState.tracker.trailStatus !== 'off') {
@@ -133,10 +127,10 @@ export function createRouteTrackingController(runtime) {
       unsubscribeFunctions = [
         store.subscribe(handleStateChange),
         scheduler.subscribe(),
-        subscribeToField(location.store, 'fix', handleFixChange),
-        // What waits when the phone is locked is offered afterwards, unless it is still due.
-        subscribeToField(device.store, 'isForeground', () => store.setState({ queuedIds: [] })),
-        subscribeToField(content.store, 'catalog', loadRoute),
+        subscribeToChange(location.store, (state) => state.fix, handleFixChange),
+        // A cue that was queued before the phone locked counts as missed, unless it is still due.
+        subscribeToForeground(device, () => store.setState({ queuedIds: [] })),
+        subscribeToChange(content.store, (state) => state.catalog, loadRoute),
       ];
       handleStateChange(store.getState());
       return (restorePromise ??= restoreSession());

@@ -1,8 +1,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { indexById } from '../../shared/utils/indexBy.js';
 import { createLine, getPositionAtKm } from './routeLine.js';
 import { getThresholds } from './thresholds.js';
-
-const PLANE_ARTWORK = 'inclined-plane';
 
 /** Some cruises have no published course. */
 export function hasGeometry(record) {
@@ -10,11 +9,13 @@ export function hasGeometry(record) {
 }
 
 function createWaypoints(record, pois) {
-  const poisById = new Map(pois.map((poi) => [poi.id, poi]));
-  return record.waypoints.map(({ object_id: id, km }, index) => {
-    const poi = poisById.get(id);
-    return { id, km, number: index + 1, poi, isPlane: poi.artwork === PLANE_ARTWORK };
-  });
+  const poisById = indexById(pois);
+  return record.waypoints.map(({ object_id: id, km }, index) => ({
+    id,
+    km,
+    number: index + 1,
+    poi: poisById.get(id),
+  }));
 }
 
 // A cue is a narration at a km. Its `record` has the title, and `poi` is set for a place.

@@ -53,7 +53,7 @@ export function measureDistanceMeters(route, { poi, remainingKm }, fix) {
  * `remainingKm`, `isReached`, `planeCount` and `planeNumber`, which counts in travel order.
  */
 export function findNextPlane(route, progress) {
-  const planes = route.waypoints.filter((waypoint) => waypoint.isPlane);
+  const planes = route.waypoints.filter(({ poi }) => poi.is_inclined_plane);
   const marginKm = route.isSchematic ? 0 : PLANE_HALF_LENGTH_KM;
   const [plane] = listAhead(route, progress, planes, marginKm);
   if (!plane) {

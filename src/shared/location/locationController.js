@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { subscribeToForeground } from '../device/subscribeToForeground.js';
 import { getLocationStatus, getRemainingFixLifetimeMs, isUsableFix } from './locationRules.js';
 
 // Android sends no event when location services are switched from the notification shade.
@@ -80,10 +81,7 @@ export function createLocationController({ location, clock }, device) {
   }
 
   // Timers do not run in the background, so the fix is dropped there before it can become stale.
-  function handleDeviceChange({ isForeground }, previousState) {
-    if (isForeground === previousState.isForeground) {
-      return;
-    }
+  function handleForegroundChange(isForeground) {
     if (isForeground) {
       refreshAccess();
     } else {
@@ -96,10 +94,9 @@ export function createLocationController({ location, clock }, device) {
     store,
     refreshAccess,
 
-    /** Shows the system's permission dialog, and resolves with the resulting status. */
+    /** Shows the system's permission dialog. */
     async requestAccess() {
       applyAccess(await location.requestAccess());
-      return getLocationStatus(store.getState());
     },
 
     /** Keeps the watch running until the returned function is called. Never asks for permission. */
@@ -114,7 +111,7 @@ export function createLocationController({ location, clock }, device) {
     },
 
     async start() {
-      unsubscribeFromDevice = device.store.subscribe(handleDeviceChange);
+      unsubscribeFromDevice = subscribeToForeground(device, handleForegroundChange);
       await refreshAccess();
     },
 

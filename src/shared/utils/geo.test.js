@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { calculateDistanceMeters, formatCoordinates } from './geo.js';
+import { calculateDistanceMeters, formatCoordinates, getCompassPoint } from './geo.js';
 
 const position = fc.record({
   lat: fc.double({ min: 53, max: 55, noNaN: true }),
@@ -23,4 +23,16 @@ test('distance is symmetric', () => {
 
 test('coordinates have five decimals, latitude first', () => {
   expect(formatCoordinates({ lat: 53.979264, lon: 19.6 })).toBe('53.97926, 19.60000');
+});
+
+test.each([
+  [0, 'n'],
+  [22, 'n'],
+  [23, 'ne'],
+  [270, 'w'],
+  [338, 'n'],
+  [350, 'n'],
+  [360, 'n'],
+])('a bearing of %d degrees has the compass point %s', (bearingDegrees, expectedPoint) => {
+  expect(getCompassPoint(bearingDegrees)).toBe(expectedPoint);
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '../../map/components/RouteMap.js';
+import { createWaypointMarker } from '../../map/utils/routeMarkers.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 
@@ -12,14 +13,7 @@ export function RouteHero({ route, waypoints }) {
   const { localize } = useLocale();
   const { top } = useSafeAreaInsets();
   const markers = useMemo(
-    () =>
-      waypoints.map(({ number, poi }) => ({
-        id: poi.id,
-        lat: poi.lat,
-        lon: poi.lon,
-        label: String(number),
-        title: localize(poi, 'title'),
-      })),
+    () => waypoints.map((waypoint) => createWaypointMarker(waypoint, localize)),
     [waypoints, localize],
   );
   return (

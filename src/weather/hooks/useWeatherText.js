@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { getCompassPoint } from '../../shared/utils/geo.js';
 import { getCanalDate } from '../../shared/utils/time.js';
 import { getAgeMinutes } from '../utils/forecastRules.js';
 import { formatCanalTime, formatWindSpeed } from '../utils/formatValues.js';
 import { getCondition } from '../utils/weatherCodes.js';
-import { getCompassPoint } from '../utils/wind.js';
 
 /** Returns the functions that put a forecast into the user's language. */
 export function useWeatherText() {

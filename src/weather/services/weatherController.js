@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { isDiskFullError } from '../../shared/database/database.js';
+import { canRefreshAutomatically } from '../../shared/device/networkRestriction.js';
 import { isForecastStale } from '../utils/forecastRules.js';
 import { createForecastQuery } from './forecastQuery.js';
 import { saveForecasts } from './forecastRepository.js';
@@ -85,8 +86,8 @@ export function createWeatherController({ services, device, content, userDatabas
     if (forecasts && getMunicipalities().some(isStale)) await refresh();
   }
 
-  function handleDeviceChange({ isOnline, isForeground }) {
-    if (isOnline !== false && isForeground) refreshIfStale();
+  function handleDeviceChange(deviceState) {
+    if (canRefreshAutomatically(deviceState)) refreshIfStale();
   }
 
   return {

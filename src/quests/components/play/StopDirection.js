@@ -4,8 +4,9 @@ import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useLocationFix, useLocationStatus } from '../../../shared/location/useLocation.js';
+import { getCompassPoint } from '../../../shared/utils/geo.js';
 import { useHeading } from '../../hooks/useHeading.js';
-import { calculateGuidance, getCompassPoint } from '../../utils/stopGuidance.js';
+import { calculateGuidance } from '../../utils/stopGuidance.js';
 
 const ICON_SIZE = 28;
 // The 'navigate' icon is drawn pointing to the top right.
