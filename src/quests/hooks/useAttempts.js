@@ -5,11 +5,12 @@ import {
   listBestScores,
   listOpenAttempts,
   listRankedAttempts,
+  OPEN_ATTEMPTS_KEY,
   QUESTS_KEY,
 } from '../services/attemptRepository.js';
 
 export function useOpenAttempts() {
-  return useUserQuery([...QUESTS_KEY, 'openAttempts'], listOpenAttempts);
+  return useUserQuery(OPEN_ATTEMPTS_KEY, listOpenAttempts);
 }
 
 export function useBestScores() {

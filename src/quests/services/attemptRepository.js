@@ -1,5 +1,6 @@
 /** Every query of teams and attempts lies under this key of `useUserQuery`. */
 export const QUESTS_KEY = ['quests'];
+export const OPEN_ATTEMPTS_KEY = [...QUESTS_KEY, 'openAttempts'];
 
 // Lists leave out the snapshot, which is about 13 kB a row.
 const SUMMARY_COLUMNS = `

@@ -1,6 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { applyAnswer, recordElapsedTime, transitionAttempt } from '../utils/attemptRules.js';
-import { QUESTS_KEY, saveLatestAnswer, updateAttempt } from './attemptRepository.js';
+import {
+  OPEN_ATTEMPTS_KEY,
+  QUESTS_KEY,
+  saveLatestAnswer,
+  updateAttempt,
+} from './attemptRepository.js';
 
 const INITIAL_STATE = { attempt: null, elapsedSeconds: 0, saveError: null };
 
@@ -19,8 +24,10 @@ export function createRunningAttempt({ services, userDatabase, queryClient }, st
     store.setState({ attempt, elapsedSeconds: attempt.elapsed_s });
   }
 
+  // Scores and leaderboards list only finished attempts, so play does not read them again.
   function refreshLists() {
-    queryClient.invalidateQueries({ queryKey: ['user', ...QUESTS_KEY] });
+    const key = store.getState().attempt?.state === 'finished' ? QUESTS_KEY : OPEN_ATTEMPTS_KEY;
+    queryClient.invalidateQueries({ queryKey: ['user', ...key] });
   }
 
   // Play goes on after a failure, because the next write stores the same fields.
