@@ -8,6 +8,9 @@ import { QueryState } from '../../shared/components/QueryState.js';
 import { useNotes } from '../hooks/useNotes.js';
 import { SavedRow } from './SavedRow.js';
 
+// The first frame waits for these rows, whose swipe gesture is costly to mount.
+const ROWS_PER_SCREEN = 6;
+
 /** Lists the favourite or note rows of `rowsQuery`, each with its place and note. */
 export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const rows = rowsQuery.data;
@@ -34,6 +37,7 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   return (
     <CardList
       items={visibleRows}
+      initialNumToRender={ROWS_PER_SCREEN}
       getKey={(row) => row.object_id}
       renderCard={(row) => (
         <SavedRow

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
@@ -30,7 +30,8 @@ function DistanceLabel({ poi, position }) {
   );
 }
 
-function ResultRow({ poi, position, opensOnMap }) {
+// Memoised, because most rows outlast a keystroke.
+const ResultRow = memo(function ResultRow({ poi, position, opensOnMap }) {
   const { showPoi } = useMapActions();
 
   function showOnMap() {
@@ -47,7 +48,7 @@ function ResultRow({ poi, position, opensOnMap }) {
       {...(opensOnMap && { onPress: showOnMap })}
     />
   );
-}
+});
 
 function ResultSummary({ count, isByDistance }) {
   const { t } = useTranslation('map');
