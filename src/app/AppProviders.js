@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -18,9 +19,11 @@ function usePreferredTheme(settings) {
 
 export function AppProviders({ runtime, children }) {
   const theme = usePreferredTheme(runtime.settings);
+  const barStyle = theme.isDark ? 'light' : 'dark';
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <SafeAreaProvider>
         <RuntimeContext value={runtime}>
           <QueryClientProvider client={runtime.queryClient}>
