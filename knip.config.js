@@ -1,7 +1,7 @@
 export default {
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', '**/*.test.js'],
+      entry: ['scripts/*.js', 'scripts/bench/*.js', '**/*.test.js'],
     },
     dev: {
       entry: ['**/*.test.js'],
