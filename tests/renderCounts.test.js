@@ -72,7 +72,7 @@ describe('an audio tick', () => {
     await pressControl('Back');
     await screen.findByTestId('mini-player');
 
-    expect(await listRenderedComponents(advanceAudio)).toEqual(['ProgressLine']);
+    expect(await listRenderedComponents(advanceAudio)).toEqual(['PlaybackProgress']);
   });
 });
 
@@ -107,8 +107,8 @@ describe('a download tick', () => {
     await pressControl('Show list');
 
     expect(await listRenderedComponents(downloadOneFile)).toEqual([
+      'DownloadProgress',
       'ProgressCaption',
-      'ProgressLine',
     ]);
   });
 

@@ -1,21 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { ListRow } from '../../shared/components/ListRow.js';
+import { Spinner } from '../../shared/components/Spinner.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useSharing } from '../../shared/links/useSharing.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { useTheme } from '../../shared/theme/useTheme.js';
 import { exportBackup } from '../services/backupActions.js';
 import { MAX_BACKUP_BYTES } from '../utils/backupFile.js';
 
 /** A press writes the backup file and opens the share sheet. */
 export function BackupRow() {
   const { t } = useTranslation('backup');
-  const { colors } = useTheme();
   const { formatMegabytes } = useLocale();
   const { shareFile } = useSharing();
   const runtime = useRuntime();
@@ -34,13 +32,7 @@ export function BackupRow() {
       leading={<IconTile icon="archive" hue="green" />}
       title={t('export.title')}
       subtitle={t('export.subtitle')}
-      trailing={
-        isPending ? (
-          <ActivityIndicator color={colors.accentText} aria-hidden />
-        ) : (
-          <Icon name="share-outline" color="accentText" />
-        )
-      }
+      trailing={isPending ? <Spinner /> : <Icon name="share-outline" color="accentText" />}
       aria-busy={isPending}
       disabled={isPending}
       onPress={() => mutate()}

@@ -4,22 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { Badge } from '../../shared/components/Badge.js';
 import { Card } from '../../shared/components/Card.js';
-import { Icon } from '../../shared/components/Icon.js';
+import { FactRow } from '../../shared/components/FactRow.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
-import { formatSeason, getSeasonYear } from '../utils/season.js';
-
-function Fact({ icon, text }) {
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={16} color="muted" />
-      <Text variant="caption" color="muted" style={styles.factText}>
-        {text}
-      </Text>
-    </View>
-  );
-}
+import { formatSeason } from '../utils/season.js';
 
 /** `port` is the summary of the place where passengers board, once it has loaded. */
 export function CruiseCard({ cruise, port }) {
@@ -41,17 +30,11 @@ export function CruiseCard({ cruise, port }) {
       </View>
       <View style={styles.text}>
         <Text variant="heading">{locale.localize(cruise, 'title')}</Text>
-        <Fact
+        <FactRow
           icon="boat-outline"
           text={port ? `${t('departsFrom', { locality: port.locality })} · ${tripType}` : tripType}
         />
-        <Fact
-          icon="calendar-outline"
-          text={t('season.dates', {
-            dates: formatSeason(cruise, locale),
-            year: getSeasonYear(cruise),
-          })}
-        />
+        <FactRow icon="calendar-outline" text={formatSeason(t, cruise, locale)} />
       </View>
     </Card>
   );
@@ -60,6 +43,4 @@ export function CruiseCard({ cruise, port }) {
 const styles = StyleSheet.create({
   header: { aspectRatio: 16 / 7, padding: spacing.gap },
   text: { gap: 6, padding: 14 },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  factText: { flex: 1 },
 });

@@ -5,16 +5,13 @@ import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useLinks } from '../../shared/links/useLinks.js';
-import { formatSeason, getSeasonYear } from '../utils/season.js';
+import { formatSeason } from '../utils/season.js';
 
 export function CruiseTimetable({ cruise }) {
   const { t } = useTranslation('cruises');
   const locale = useLocale();
   const { openLink } = useLinks();
-  const seasonText = t('season.dates', {
-    dates: formatSeason(cruise, locale),
-    year: getSeasonYear(cruise),
-  });
+  const seasonText = formatSeason(t, cruise, locale);
   const rows = [
     { name: 'season', icon: 'calendar-outline', text: seasonText },
     { name: 'departures', icon: 'time-outline', text: locale.localize(cruise, 'departures_text') },

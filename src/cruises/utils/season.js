@@ -8,12 +8,10 @@ export function isInUsualSeason(cruise, isoDate) {
   return from <= to ? from <= day && day <= to : from <= day || day <= to;
 }
 
-export function formatSeason(cruise, locale) {
-  return [cruise.season_from, cruise.season_to]
-    .map((isoDate) => locale.formatDate(isoDate, { day: 'numeric', month: 'short' }))
+/** Returns the season's dates with their year. `t` translates in the 'cruises' namespace. */
+export function formatSeason(t, cruise, { formatDate }) {
+  const dates = [cruise.season_from, cruise.season_to]
+    .map((isoDate) => formatDate(isoDate, { day: 'numeric', month: 'short' }))
     .join(' – ');
-}
-
-export function getSeasonYear(cruise) {
-  return cruise.season_from.slice(0, 4);
+  return t('season.dates', { dates, year: cruise.season_from.slice(0, 4) });
 }

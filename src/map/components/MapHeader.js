@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../shared/components/BackButton.js';
+import { FocusedStatusBar } from '../../shared/components/FocusedStatusBar.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { spacing, THEMES } from '../../shared/theme/tokens.js';
 import { ThemeContext, useTheme } from '../../shared/theme/useTheme.js';
@@ -17,7 +16,6 @@ import { TrailToggle } from './TrailToggle.js';
 export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLayout }) {
   const { t } = useTranslation('map');
   const theme = useTheme();
-  const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const { setQuery, showView } = useMapActions();
   const query = useMapState((state) => state.query);
@@ -31,7 +29,7 @@ export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLa
   return (
     <ThemeContext value={isOverMap ? THEMES.light : theme}>
       <View onLayout={onLayout} style={[styles.header, { paddingTop: top + spacing.gap }]}>
-        {isOverMap && isFocused && <StatusBar style="dark" />}
+        {isOverMap && <FocusedStatusBar style="dark" />}
         <SearchField
           leading={isPushed && <BackButton />}
           value={query}

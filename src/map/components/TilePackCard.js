@@ -20,9 +20,9 @@ const VIEWS_BY_STATUS = {
     notice: { tone: 'warning', icon: 'wifi' },
     actionNames: ['pause'],
   },
-  paused: { subtitle: 'pausedProgress', actionNames: ['resume', 'delete'] },
-  failed: { subtitle: 'progress', notice: { tone: 'danger' }, actionNames: ['retry', 'delete'] },
-  downloaded: { subtitle: 'downloaded', actionNames: ['delete'] },
+  paused: { subtitle: 'pausedProgress', actionNames: ['resume', 'remove'] },
+  failed: { subtitle: 'progress', notice: { tone: 'danger' }, actionNames: ['retry', 'remove'] },
+  downloaded: { subtitle: 'downloaded', actionNames: ['remove'] },
 };
 
 function useActions(actionNames) {
@@ -30,7 +30,7 @@ function useActions(actionNames) {
   const { download, pause, remove } = useRuntime().tilePack;
   const requestConfirmation = useConfirmation();
 
-  async function confirmAndDelete() {
+  async function confirmAndRemove() {
     const isConfirmed = await requestConfirmation({
       title: t('tiles.deleteTitle'),
       message: t('tiles.deleteMessage'),
@@ -42,15 +42,10 @@ function useActions(actionNames) {
     }
   }
 
-  const actions = {
-    download: { icon: 'download-outline', variant: 'primary', onPress: download },
-    pause: { icon: 'pause', onPress: pause },
-    resume: { icon: 'play', variant: 'primary', onPress: download },
-    retry: { icon: 'refresh', variant: 'primary', onPress: download },
-    delete: { icon: 'trash-outline', onPress: confirmAndDelete },
-  };
+  const handlers = { download, resume: download, retry: download, pause, remove: confirmAndRemove };
   return actionNames.map((name) => ({
-    ...actions[name],
+    name,
+    onPress: handlers[name],
     label: t(`tiles.actions.${name}`),
     accessibilityLabel: t(`tiles.actionLabels.${name}`),
   }));

@@ -14,19 +14,20 @@ import { RateButton } from './RateButton.js';
 import { SeekBar } from './SeekBar.js';
 import { estimateSpeechSeconds } from './sentences.js';
 import { useNarration } from './useNarrationPlayer.js';
+import { formatVoiceLabel } from './voiceLabel.js';
 
 /** Names the voice that is heard, and offers the other one. */
-function VoiceRow({ narration, credit, isSpeech }) {
+function VoiceRow({ narration, source }) {
   const { t } = useTranslation('audio');
   const styles = useStyles();
   const { narrationPlayer } = useRuntime();
-  const recordingVoice = credit ? t('recording', { credit }) : t('syntheticVoice');
+  const isSpeech = source === 'speech';
   const switchVoice = isSpeech ? narrationPlayer.play : narrationPlayer.readAloud;
   const switchLabel = t(isSpeech ? 'playRecording' : 'readAloud');
   return (
     <View style={styles.voiceRow}>
       <Text variant="caption" color="muted" style={styles.voice}>
-        {isSpeech ? t('phoneVoice') : recordingVoice}
+        {formatVoiceLabel(t, source, narration.credit)}
       </Text>
       <Touchable
         aria-label={switchLabel}
@@ -58,8 +59,8 @@ function DurationCaption({ text, hasFile }) {
   );
 }
 
-/** The player of one narration. `credit` names the author of a real recording. */
-export function AudioCard({ narration, credit }) {
+/** The player of one narration. */
+export function AudioCard({ narration }) {
   const { t } = useTranslation('audio');
   const styles = useStyles();
   const hasFile = useMediaUri(narration.audioKey) !== null;
@@ -74,7 +75,7 @@ export function AudioCard({ narration, credit }) {
         </View>
         <RateButton />
       </View>
-      {hasFile && <VoiceRow narration={narration} credit={credit} isSpeech={source === 'speech'} />}
+      {hasFile && <VoiceRow narration={narration} source={source} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { ProgressLine } from '../../shared/components/ProgressLine.js';
 import { Text } from '../../shared/components/Text.js';
 import { ToastObstacle } from '../../shared/components/ToastObstacle.js';
 import { Touchable } from '../../shared/components/Touchable.js';
@@ -31,16 +32,11 @@ function useBarNarration() {
   });
 }
 
-function ProgressLine() {
-  const styles = useStyles();
+function PlaybackProgress() {
   const progress = useNarrationPlayer(
     (state) => state.durationSeconds && state.positionSeconds / state.durationSeconds,
   );
-  return (
-    <View style={styles.track}>
-      <View style={[styles.progress, { width: `${progress * 100}%` }]} />
-    </View>
-  );
+  return <ProgressLine progress={progress} />;
 }
 
 function NarrationSummary({ narration }) {
@@ -86,7 +82,7 @@ function NarrationBar({ narration, bottomInset }) {
   const { narrationPlayer } = useRuntime();
   return (
     <View testID="mini-player" style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <ProgressLine />
+      <PlaybackProgress />
       <View style={styles.row}>
         <NarrationSummary narration={narration} />
         <PlayPauseButton narration={narration} />
@@ -124,8 +120,6 @@ export function MiniPlayerLayout({ children }) {
 const useStyles = createThemedStyles((colors) => ({
   layout: { flex: 1 },
   bar: { backgroundColor: colors.card },
-  track: { height: 2, backgroundColor: colors.raised },
-  progress: { height: 2, backgroundColor: colors.accentText },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

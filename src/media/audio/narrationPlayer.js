@@ -12,7 +12,8 @@ const IDLE_STATE = {
 };
 
 /**
- * Plays one narration at a time: `{ id, title, text, language, audioKey, artwork, coverKey, poiId }`.
+ * Plays one narration at a time: `{ id, title, text, language, audioKey, artwork }`, which for a
+ * poi also has `poiId`, `coverKey` and the `credit` of a real recording.
  *
  * In `store`, `status` is 'idle', 'loading', 'playing' or 'paused', and `source` is 'audio' or
  * 'speech'. While idle, `outcome` tells how the last narration ended: 'finished', 'stopped',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { ProgressLine } from '../../shared/components/ProgressLine.js';
 import { Text } from '../../shared/components/Text.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { Touchable } from '../../shared/components/Touchable.js';
@@ -35,10 +36,9 @@ function useCompletionToast() {
   );
 }
 
-function ProgressLine() {
-  const styles = useStyles();
+function DownloadProgress() {
   const { progress } = useMediaPackProgress();
-  return <View style={[styles.progressLine, { width: `${progress * 100}%` }]} />;
+  return <ProgressLine progress={progress} />;
 }
 
 function ProgressCaption() {
@@ -51,7 +51,7 @@ function ProgressCaption() {
   );
 }
 
-/** Follows an unfinished download across the tabs. Once hidden, it returns when the status changes. */
+/** Shows an unfinished download on every tab. Once hidden, it returns in any other status. */
 export function MediaDownloadBar({ isHidden }) {
   const { t } = useTranslation('mediaPack');
   const styles = useStyles();
@@ -65,36 +65,31 @@ export function MediaDownloadBar({ isHidden }) {
   if (!icon || isHidden || isInSettings || status === hiddenStatus) return null;
   return (
     <View style={styles.bar} testID="media-download-bar">
-      <ProgressLine />
-      <Touchable onPress={() => navigation.navigate('Settings')} style={styles.summary}>
-        <Icon {...icon} />
-        <View style={styles.text}>
-          <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {t(`status.${status}`)}
-          </Text>
-          <ProgressCaption />
-        </View>
-      </Touchable>
-      <IconButton
-        icon="close"
-        color="muted"
-        label={t('hideProgress')}
-        onPress={() => setHiddenStatus(status)}
-      />
+      <DownloadProgress />
+      <View style={styles.row}>
+        <Touchable onPress={() => navigation.navigate('Settings')} style={styles.summary}>
+          <Icon {...icon} />
+          <View style={styles.text}>
+            <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {t(`status.${status}`)}
+            </Text>
+            <ProgressCaption />
+          </View>
+        </Touchable>
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('hideProgress')}
+          onPress={() => setHiddenStatus(status)}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-    borderTopWidth: 2,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  progressLine: { position: 'absolute', top: -2, height: 2, backgroundColor: colors.accentText },
+  bar: { backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -38,18 +38,19 @@ export function useMediaPackActions(status) {
   }
 
   const download = () => runCommand('download');
-  const actions = {
-    download: { icon: 'download-outline', variant: 'primary', onPress: download },
-    pause: { icon: 'pause', onPress: () => runCommand('pause') },
-    resume: { icon: 'play', variant: 'primary', onPress: download },
-    retry: { icon: 'refresh', variant: 'primary', onPress: download },
-    allowMobileData: { icon: 'cellular', onPress: () => saveIsWifiOnly(false) },
-    redownload: { icon: 'refresh', onPress: () => confirmCommand('redownload', false) },
-    remove: { icon: 'trash-outline', onPress: () => confirmCommand('remove', true) },
+  const handlers = {
+    download,
+    resume: download,
+    retry: download,
+    pause: () => runCommand('pause'),
+    allowMobileData: () => saveIsWifiOnly(false),
+    redownload: () => confirmCommand('redownload', false),
+    remove: () => confirmCommand('remove', true),
   };
 
   return ACTION_NAMES_BY_STATUS[status].map((name) => ({
-    ...actions[name],
+    name,
+    onPress: handlers[name],
     label: t(`actions.${name}`),
     accessibilityLabel: t(`actionNames.${name}`),
   }));

@@ -37,7 +37,7 @@ export function PoiAudio({ poi }) {
   const hasAllPictures = usePictures(poi).isComplete;
   return (
     <>
-      <AudioCard narration={narration} credit={poi.media_credits[narration.audioKey]} />
+      <AudioCard narration={narration} />
       {!(hasAudioFile && hasAllPictures) && <DownloadMediaButton />}
     </>
   );

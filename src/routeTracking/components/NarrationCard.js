@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayPauseButton } from '../../media/audio/PlayPauseButton.js';
 import { useNarration } from '../../media/audio/useNarrationPlayer.js';
+import { formatVoiceLabel } from '../../media/audio/voiceLabel.js';
 import { Card } from '../../shared/components/Card.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
@@ -17,14 +18,6 @@ import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { createCueNarration } from '../utils/cueNarration.js';
 
 const COLLAPSED_LINE_COUNT = 3;
-
-function getVoiceLabel(t, cue, { audioKey }, source) {
-  if (source === 'speech') {
-    return t('audio:phoneVoice');
-  }
-  const credit = cue.poi?.media_credits[audioKey];
-  return credit ? t('audio:recording', { credit }) : t('audio:syntheticVoice');
-}
 
 function TextLink({ label, ...touchableProps }) {
   return (
@@ -83,7 +76,7 @@ export function NarrationCard({ cue }) {
             {narration.title}
           </Text>
           <Text variant="caption" color={isPlaying ? 'accentText' : 'muted'}>
-            {isPlaying ? getVoiceLabel(t, cue, narration, source) : silentLabel}
+            {isPlaying ? formatVoiceLabel(t, source, narration.credit) : silentLabel}
           </Text>
         </View>
         <PlayPauseButton narration={narration} variant="primary" />

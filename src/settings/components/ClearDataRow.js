@@ -1,16 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
 import { ListRow } from '../../shared/components/ListRow.js';
+import { Spinner } from '../../shared/components/Spinner.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { isDiskFullError } from '../../shared/database/database.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { useTheme } from '../../shared/theme/useTheme.js';
 
 export function ClearDataRow() {
   const { t } = useTranslation('settings');
-  const { colors } = useTheme();
   const { dataClearing } = useRuntime();
   const requestConfirmation = useConfirmation();
   const { mutate, isPending } = useMutation({
@@ -42,7 +40,7 @@ export function ClearDataRow() {
       color="danger"
       title={t('clear.title')}
       subtitle={t('clear.subtitle')}
-      trailing={isPending && <ActivityIndicator color={colors.danger} aria-hidden />}
+      trailing={isPending && <Spinner color="danger" />}
       aria-busy={isPending}
       disabled={isPending}
       onPress={confirmClearing}

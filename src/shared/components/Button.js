@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../theme/tokens.js';
 import { useTheme } from '../theme/useTheme.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -24,7 +25,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, disabled, sty
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...props}
     >
-      {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {isBusy && <Spinner color={foreground} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="strong" color={foreground} style={styles.label}>
         {label}

@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
 import { BackButton } from './BackButton.js';
+import { FocusedStatusBar } from './FocusedStatusBar.js';
 import { Footer } from './Footer.js';
 import { Text } from './Text.js';
 import { useBottomInset } from './useBottomInset.js';
@@ -27,10 +26,9 @@ function HeroStatusBar({ isHeroLight }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <>
-      {isFocused && <StatusBar style={isHeroLight ? 'dark' : 'light'} />}
+      <FocusedStatusBar style={isHeroLight ? 'dark' : 'light'} />
       {!isHeroLight && (
         <LinearGradient
           colors={[colors.shade, 'transparent']}

@@ -8,9 +8,20 @@ import { ListRow } from './ListRow.js';
 import { Notice } from './Notice.js';
 import { ProgressBar } from './ProgressBar.js';
 
+const ACTION_APPEARANCES = {
+  download: { icon: 'download-outline', variant: 'primary' },
+  resume: { icon: 'play', variant: 'primary' },
+  retry: { icon: 'refresh', variant: 'primary' },
+  pause: { icon: 'pause' },
+  allowMobileData: { icon: 'cellular' },
+  redownload: { icon: 'refresh' },
+  remove: { icon: 'trash-outline' },
+};
+
 /**
- * The state of one optional download. `progress` runs from 0 to 1, `notice` holds the props of a
- * `Notice`, and `actions` those of each `Button`, with `accessibilityLabel` for a fuller name.
+ * The state of one optional download. `progress` runs from 0 to 1, and `notice` holds the props of
+ * a `Notice`. An action is `{ name, label, accessibilityLabel, onPress }`, where `name` is a key of
+ * `ACTION_APPEARANCES`.
  */
 export function DownloadCard({
   icon,
@@ -36,12 +47,13 @@ export function DownloadCard({
       {notice && <Notice {...notice} />}
       {actions.length > 0 && (
         <View style={styles.actions}>
-          {actions.map(({ accessibilityLabel, ...buttonProps }) => (
+          {actions.map(({ name, accessibilityLabel, ...buttonProps }) => (
             <Button
-              key={buttonProps.label}
+              key={name}
               variant="secondary"
-              aria-label={accessibilityLabel ?? buttonProps.label}
+              aria-label={accessibilityLabel}
               style={styles.action}
+              {...ACTION_APPEARANCES[name]}
               {...buttonProps}
             />
           ))}

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens.js';
-import { useTheme } from '../theme/useTheme.js';
 import { EmptyState } from './EmptyState.js';
+import { Spinner } from './Spinner.js';
 
 /** Stands in for a query without data: failed, loading, or null because the record was removed. */
 export function QueryState({ query }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (query.isError) {
     return (
       <EmptyState
@@ -28,10 +27,10 @@ export function QueryState({ query }) {
     );
   }
   return (
-    <ActivityIndicator
+    <Spinner
       size="large"
-      color={colors.accentText}
-      aria-label={t('loading')}
+
+      label={t('loading')}
       style={styles.spinner}
     />
   );

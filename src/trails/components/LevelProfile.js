@@ -8,9 +8,10 @@ const MARKER_RADIUS = 6;
 const MARGIN = MARKER_RADIUS + 2;
 
 /** Draws water level against distance, with a dot at `positionKm` if given. It is decorative. */
-export function LevelProfile({ profile, lengthKm = profile.at(-1).km, positionKm, height = 72 }) {
+export function LevelProfile({ profile, positionKm, height = 72 }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const lengthKm = profile.at(-1).km;
   const maxLevel = Math.max(1, ...profile.map((point) => point.level_m));
   const scaleX = (km) => MARGIN + (km / lengthKm) * (width - 2 * MARGIN);
   const scaleY = (level) => height - MARGIN - (level / maxLevel) * (height - 2 * MARGIN);

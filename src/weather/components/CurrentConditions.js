@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../shared/components/Icon.js';
+import { FactRow } from '../../shared/components/FactRow.js';
 import { Text } from '../../shared/components/Text.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { useWeatherText } from '../hooks/useWeatherText.js';
@@ -8,17 +8,6 @@ import { getAgeMinutes, isForecastStale } from '../utils/forecastRules.js';
 import { formatCanalTime, formatCelsius, formatDegrees } from '../utils/formatValues.js';
 import { WeatherIcon } from './WeatherIcon.js';
 import { WindArrow } from './WindArrow.js';
-
-function Fact({ icon, text }) {
-  return (
-    <View style={styles.fact}>
-      {icon}
-      <Text variant="caption" color="onFill" style={styles.factText}>
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 /** Lies on the sky. Conditions that are no longer current say when they were. */
 export function CurrentConditions({ forecast, isNight, time }) {
@@ -60,12 +49,14 @@ export function CurrentConditions({ forecast, isNight, time }) {
         <WeatherIcon weatherCode={current.weatherCode} size={104} isNight={isNight} isOnSky />
       </View>
       <View style={styles.facts}>
-        <Fact
-          icon={<WindArrow direction={current.windDirection} size={16} color="onFill" />}
+        <FactRow
+          color="onFill"
+          leading={<WindArrow direction={current.windDirection} size={16} color="onFill" />}
           text={describeWind(current)}
         />
-        <Fact
-          icon={<Icon name="sunny-outline" size={16} color="onFill" />}
+        <FactRow
+          color="onFill"
+          icon="sunny-outline"
           text={t('current.daylight', {
             sunrise: formatCanalTime(days[0].sunrise),
             sunset: formatCanalTime(days[0].sunset),
@@ -82,6 +73,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   temperature: { fontSize: 68, lineHeight: 72, letterSpacing: -2 },
   facts: { gap: spacing.xs },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  factText: { flexShrink: 1 },
 });

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
+import { Spinner } from '../../shared/components/Spinner.js';
 import { Text } from '../../shared/components/Text.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
-import { useTheme } from '../../shared/theme/useTheme.js';
 import { useRefreshState } from '../hooks/useForecasts.js';
 
 /** Takes the place of a forecast that is loading, unreadable or not cached. */
 export function MissingForecast({ query }) {
   const { t } = useTranslation('weather');
-  const { colors } = useTheme();
   const { weather } = useRuntime();
   const { status } = useRefreshState();
   const isOffline = useIsOffline();
@@ -24,7 +23,7 @@ export function MissingForecast({ query }) {
   if (!isOffline && ['idle', 'refreshing'].includes(status)) {
     return (
       <View style={styles.loading}>
-        <ActivityIndicator size="large" color={colors.accentText} aria-hidden />
+        <Spinner size="large" />
         <Text color="muted">{t('refreshing')}</Text>
       </View>
     );

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Card } from '../../shared/components/Card.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Notice } from '../../shared/components/Notice.js';
+import { Spinner } from '../../shared/components/Spinner.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import {
@@ -12,7 +12,6 @@ import {
   useLocationStatus,
   useLocationWatch,
 } from '../../shared/location/useLocation.js';
-import { useTheme } from '../../shared/theme/useTheme.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { findNearestMunicipality } from '../utils/municipalities.js';
 
@@ -22,7 +21,6 @@ const BLOCKED_STATUSES = ['denied', 'off', 'approximate'];
 /** Calls `onSelect(municipalityId)` at the first fix after a press. The fix stays on the phone. */
 export function NearestMunicipalityRow({ municipalities, onSelect }) {
   const { t } = useTranslation('weather');
-  const { colors } = useTheme();
   const { formatKilometers } = useLocale();
   const status = useLocationStatus();
   const fix = useLocationFix();
@@ -60,9 +58,7 @@ export function NearestMunicipalityRow({ municipalities, onSelect }) {
           icon="navigate"
           title={t('nearest.title')}
           subtitle={t(isSearching ? 'nearest.searching' : 'nearest.subtitle')}
-          trailing={
-            isSearching ? <ActivityIndicator color={colors.accentText} aria-hidden /> : null
-          }
+          trailing={isSearching ? <Spinner /> : null}
           aria-busy={isSearching}
           onPress={handlePress}
         />

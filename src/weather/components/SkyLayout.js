@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { BackButton } from '../../shared/components/BackButton.js';
+import { FocusedStatusBar } from '../../shared/components/FocusedStatusBar.js';
 import { useBottomInset } from '../../shared/components/useBottomInset.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme.js';
@@ -28,7 +27,6 @@ export function SkyLayout({ skyColors, title, hero, onRefresh, children }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const isFocused = useIsFocused();
   // Only a pull shows the control: on iOS it would shift the page during an automatic refresh.
   const [isPulled, setIsPulled] = useState(false);
   const [topColor] = skyColors;
@@ -42,7 +40,7 @@ export function SkyLayout({ skyColors, title, hero, onRefresh, children }) {
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
-      {isFocused && <StatusBar style="light" />}
+      <FocusedStatusBar style="light" />
       <View style={[styles.overscrollBackdrop, skyStyle]} />
       <View style={[styles.bar, skyStyle, { paddingTop: top + spacing.xs }]}>
         <BackButton color="onFill" />

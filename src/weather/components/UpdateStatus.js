@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../shared/components/Badge.js';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { Spinner } from '../../shared/components/Spinner.js';
 import { Text } from '../../shared/components/Text.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../shared/theme/tokens.js';
-import { useTheme } from '../../shared/theme/useTheme.js';
 import { useRefreshState } from '../hooks/useForecasts.js';
 import { useWeatherText } from '../hooks/useWeatherText.js';
 
 /** The button serves those who cannot pull to refresh, such as screen reader users. */
 function RefreshButton() {
   const { t } = useTranslation('weather');
-  const { colors } = useTheme();
   const { weather } = useRuntime();
   const { status } = useRefreshState();
   const isOffline = useIsOffline();
@@ -28,13 +27,7 @@ function RefreshButton() {
     );
   }
   if (status === 'refreshing') {
-    return (
-      <ActivityIndicator
-        color={colors.accentText}
-        aria-label={t('refreshing')}
-        style={styles.spinner}
-      />
-    );
+    return <Spinner label={t('refreshing')} style={styles.spinner} />;
   }
   return (
     <IconButton icon="refresh" color="accentText" label={t('refresh')} onPress={weather.refresh} />
