@@ -1,9 +1,4 @@
-import {
-  IntroductionStep,
-  PreviewStep,
-  RefusalStep,
-  ResultStep,
-} from './components/RestoreSteps.js';
+import { ErrorStep, IntroductionStep, PreviewStep, ResultStep } from './components/RestoreSteps.js';
 import { useRestore } from './hooks/useRestore.js';
 
 export function RestoreScreen() {
@@ -26,7 +21,7 @@ export function RestoreScreen() {
     );
   }
   if (previewMutation.isError) {
-    return <RefusalStep error={previewMutation.error} {...pickerProps} />;
+    return <ErrorStep error={previewMutation.error} {...pickerProps} />;
   }
   return <IntroductionStep {...pickerProps} />;
 }

@@ -93,7 +93,7 @@ test('an update may carry unknown fields', async () => {
 
 test.each([
   ['an unknown schema', (update) => (update.meta.schema_version = 99)],
-  ['no places', (update) => (update.pois = [])],
+  ['no pois', (update) => (update.pois = [])],
   ['a repeated id', (update) => update.pois.push(update.pois[0])],
   ['a broken reference', (update) => update.trails[0].object_ids.push('missing')],
   ['a missing translation', (update) => delete update.quests.at(-1).title_pl],

@@ -67,7 +67,7 @@ function queryRoute(database, collectionName, id, poiRowsSql) {
   );
 }
 
-/** Resolves with a trail or cruise and `poisById`, the summaries of its places; or with null. */
+/** Resolves with a trail or cruise and `poisById`, the summaries of its pois; or with null. */
 export async function findRoute(database, collectionName, id) {
   const { record, pois } = await queryRoute(
     database,
@@ -78,7 +78,7 @@ export async function findRoute(database, collectionName, id) {
   return record && { ...record, poisById: indexById(pois) };
 }
 
-/** Resolves with `{ record, pois }`: a trail or cruise, or null, and the full records of its places. */
+/** Resolves with `{ record, pois }`: a trail or cruise, or null, and its pois' full records. */
 export function findRouteWithPois(database, collectionName, id) {
   return queryRoute(database, collectionName, id, 'SELECT record AS summary FROM pois_records');
 }
@@ -93,7 +93,7 @@ export async function findPoiSummaries(database, ids) {
   return indexById(pois);
 }
 
-/** Resolves with the summaries of the `{ trails, cruises }` that pass a place. */
+/** Resolves with the summaries of the `{ trails, cruises }` that pass a poi. */
 export function listRoutesThroughPoi(database, poiId) {
   return queryJson(
     database,
@@ -102,7 +102,7 @@ export function listRoutesThroughPoi(database, poiId) {
   );
 }
 
-/** Resolves with up to `limit` other places within about 11 km, nearest first. */
+/** Resolves with up to `limit` other pois within about 11 km, nearest first. */
 export async function listNearbyPois(database, { id, lat, lon }, limit) {
   const longitudeScale = Math.cos((lat * Math.PI) / 180);
   const { pois } = await queryJson(

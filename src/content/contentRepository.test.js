@@ -19,7 +19,7 @@ test('an id with SQL in it finds nothing', async () => {
   expect(await findRecord(database, 'pois', "x' OR '1' = '1")).toBeNull();
 });
 
-test('the trails through a place are those that list it', async () => {
+test('the trails through a poi are those that list it', async () => {
   const expectedIds = content.trails
     .filter((trail) => trail.object_ids.includes('buczyniec-plane'))
     .map((trail) => trail.id);
@@ -29,7 +29,7 @@ test('the trails through a place are those that list it', async () => {
   expect(trails.map((trail) => trail.id)).toEqual(expectedIds);
 });
 
-test('the first nearby place is the nearest other place', async () => {
+test('the first nearby poi is the nearest other poi', async () => {
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...content.pois), async (poi) => {
       const distances = content.pois

@@ -8,7 +8,7 @@ import { useRouteTracking } from './hooks/useRouteTracking.js';
 import { hasRouteKey, isTracking } from './utils/sessionState.js';
 import { hasGeometry } from './utils/trackedRoute.js';
 
-/** Opening the screen says what the user wants, so the permission dialog needs no further tap. */
+/** Requests an undetermined permission on mount, because tracking needs it. */
 function useLocationRequest() {
   const { location } = useRuntime();
   useEffect(() => {

@@ -28,7 +28,7 @@ function DayList({ days, time }) {
   );
 }
 
-/** `route.params.municipalityId`, if any, is shown in place of the user's last choice. */
+/** `route.params.municipalityId`, if any, is shown instead of the user's last choice. */
 export function WeatherScreen({ route }) {
   const { weather } = useRuntime();
   const isFocused = useIsFocused();

@@ -64,7 +64,7 @@ export function IntroductionStep({ isBusy, onPickFile }) {
   );
 }
 
-export function RefusalStep({ error, isBusy, onPickFile }) {
+export function ErrorStep({ error, isBusy, onPickFile }) {
   const { t } = useTranslation('backup');
   const { formatMegabytes } = useLocale();
   const code = error instanceof BackupError ? error.code : 'database';
@@ -72,7 +72,7 @@ export function RefusalStep({ error, isBusy, onPickFile }) {
     <StepScreen
       footer={<Button label={t('chooseAnotherFile')} isBusy={isBusy} onPress={onPickFile} />}
     >
-      <View style={styles.refusal}>
+      <View style={styles.error}>
         <StepHeading
           icon={ERROR_ICONS[code]}
           tone="danger"
@@ -136,5 +136,5 @@ export function ResultStep({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  refusal: { flexGrow: 1, justifyContent: 'center', gap: spacing.gap },
+  error: { flexGrow: 1, justifyContent: 'center', gap: spacing.gap },
 });

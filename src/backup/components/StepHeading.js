@@ -5,7 +5,7 @@ import { TONES } from '../../shared/components/tones.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
 
-/** Says where a restore stands. `tone` is a key of `TONES`. */
+/** Names the current step of a restore. `tone` is a key of `TONES`. */
 export function StepHeading({ icon, tone = 'accent', title, message }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];

@@ -59,7 +59,7 @@ test('favourites of both phones are kept, each once', async () => {
   expect(favourites.map((row) => row.object_id)).toEqual(['truso', 'katy-plane', 'lake-druzno']);
 });
 
-describe('notes on one place', () => {
+describe('notes on one poi', () => {
   test.each([
     ['two different notes both keep their text', 'Hat', 'Boots', 'Hat\n\nBoots'],
     ['equal notes stay one text', 'Hat', 'Hat', 'Hat'],

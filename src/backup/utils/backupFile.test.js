@@ -96,7 +96,7 @@ describe('reading', () => {
     ['no notes field', (file) => delete file.notes],
     ['a time beyond any date', (file) => (file.created_at = 9e15)],
     ['an empty note', (file) => (file.notes[0].text = ' ')],
-    ['two notes on one place', (file) => file.notes.push({ ...file.notes[0], id: 'other' })],
+    ['two notes on one poi', (file) => file.notes.push({ ...file.notes[0], id: 'other' })],
     ['a blank team name', (file) => (file.teams[0].name = '  ')],
     ['two teams of one name', (file) => file.teams.push(buildTeam('other', 'BLUE'))],
     ['11 players', (file) => (file.teams[0].players = 11)],

@@ -10,7 +10,7 @@ import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { formatSeason } from '../utils/season.js';
 
-/** `port` is the summary of the place where passengers board, once it has loaded. */
+/** `port` is the summary of the poi where passengers board, once it has loaded. */
 export function CruiseCard({ cruise, port }) {
   const { t } = useTranslation('cruises');
   const locale = useLocale();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
-import { FollowButton } from '../../routeTracking/components/FollowButton.js';
+import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
 import { hasGeometry } from '../../routeTracking/utils/trackedRoute.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
@@ -43,7 +43,7 @@ export function CruiseDetails({ cruise }) {
       <FigureRow figures={figures.filter(Boolean)} />
       <SeasonBadge cruise={cruise} />
       <LevelProfileCard profile={cruise.level_profile} />
-      {hasRoute && <FollowButton routeType="cruises" routeId={cruise.id} />}
+      {hasRoute && <RouteTrackingButton routeType="cruises" routeId={cruise.id} />}
       <Paragraphs text={localize(cruise, 'description')} />
       <WeatherOutlook municipalityIds={cruise.municipality_ids} isOnWater />
       <CruiseTimetable cruise={cruise} />

@@ -3,7 +3,7 @@ import { IconButton } from '../../shared/components/IconButton.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { useAddFavourite, useDeleteFavourite, useFavourites } from '../hooks/useFavourites.js';
 
-/** The heart of a place or its summary. Other props go to `IconButton`. */
+/** Toggles the favourite of a poi or its summary. Other props go to `IconButton`. */
 export function FavouriteButton({ poi, ...iconButtonProps }) {
   const { t } = useTranslation('favourites');
   const { haptics } = useServices();

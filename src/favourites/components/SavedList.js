@@ -11,7 +11,7 @@ import { SavedRow } from './SavedRow.js';
 // The first frame waits for these rows, whose swipe gesture is costly to mount.
 const ROWS_PER_SCREEN = 6;
 
-/** Lists the favourite or note rows of `rowsQuery`, each with its place and note. */
+/** Lists the favourite or note rows of `rowsQuery`, each with its poi and note. */
 export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const rows = rowsQuery.data;
   const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
@@ -30,7 +30,7 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
       </ScrollView>
     );
   }
-  // A row that was just added has no place in the previous result, but is not unavailable.
+  // A row that was just added has no poi in the previous result, but is not unavailable.
   const visibleRows = poisQuery.isPlaceholderData
     ? rows.filter((row) => poisQuery.data.has(row.object_id))
     : rows;

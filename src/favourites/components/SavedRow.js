@@ -13,7 +13,7 @@ import { createNoteParams } from '../hooks/useNotes.js';
 import { NoteText } from './NoteText.js';
 import { SwipeToDelete } from './SwipeToDelete.js';
 
-/** A favourite's or note's `row`. `poi` is missing if a content update removed the place. */
+/** A favourite's or note's `row`. `poi` is missing if a content update removed it. */
 export function SavedRow({ row, poi, note, deleteLabel, onDelete }) {
   const { t } = useTranslation('favourites');
   const { localize } = useLocale();
@@ -27,13 +27,13 @@ export function SavedRow({ row, poi, note, deleteLabel, onDelete }) {
         <Card isFlush testID={`saved-${row.object_id}`}>
           <View style={styles.header}>
             {poi ? (
-              <PoiRow poi={poi} trailing={null} disabled={isSwiping} style={styles.place} />
+              <PoiRow poi={poi} trailing={null} disabled={isSwiping} style={styles.poiRow} />
             ) : (
               <ListRow
                 title={title}
                 subtitle={t('common:unavailable.title')}
                 leading={<IconTile icon="archive-outline" hue="slate" size={56} />}
-                style={styles.place}
+                style={styles.poiRow}
               />
             )}
             <IconButton
@@ -62,6 +62,6 @@ export function SavedRow({ row, poi, note, deleteLabel, onDelete }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  place: { flex: 1, paddingLeft: spacing.gap, paddingRight: 0 },
+  poiRow: { flex: 1, paddingLeft: spacing.gap, paddingRight: 0 },
   note: { justifyContent: 'center', paddingHorizontal: spacing.page, paddingBottom: spacing.gap },
 });

@@ -14,7 +14,7 @@ export function useFavourites() {
   return useUserQuery(KEY, listFavourites);
 }
 
-/** The mutation takes a place or its summary. */
+/** The mutation takes a poi or its summary. */
 export function useAddFavourite() {
   const { clock } = useServices();
   return useUserMutation(KEY, (database, { id, title_pl, title_en }) =>
@@ -22,7 +22,7 @@ export function useAddFavourite() {
   );
 }
 
-/** The mutation takes a favourite's row. The place's note stays. */
+/** The mutation takes a favourite's row. The poi's note stays. */
 export function useDeleteFavourite() {
   const { t } = useTranslation('favourites');
   return useUndoableDelete({

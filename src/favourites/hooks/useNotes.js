@@ -10,7 +10,7 @@ export function useNotes() {
   return useUserQuery(KEY, listNotes);
 }
 
-/** The query's data is the place's note, or null if it has none. */
+/** The query's data is the poi's note, or null if it has none. */
 export function useNote(poiId) {
   // The editor starts from the first data that it receives, so no stale note may stay cached.
   return useUserQuery([...KEY, poiId], (database) => findNote(database, poiId), { gcTime: 0 });
@@ -39,7 +39,7 @@ export function useDeleteNote(meta) {
   });
 }
 
-/** Returns the `Note` route's parameters for a place. */
+/** Returns the `Note` route's parameters for a poi. */
 export function createNoteParams({ id, title_pl, title_en }) {
   return { object_id: id, title_pl, title_en };
 }

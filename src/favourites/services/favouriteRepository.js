@@ -2,7 +2,7 @@ export function listFavourites(database) {
   return database.query('SELECT * FROM favourites ORDER BY created_at DESC, rowid DESC');
 }
 
-/** The titles are stored so that the row stays readable if an update removes the place. */
+/** The titles are stored so that the row stays readable if an update removes the poi. */
 export function insertFavourite(database, favourite) {
   return database.execute(
     `INSERT INTO favourites (object_id, title_pl, title_en, created_at) VALUES (?, ?, ?, ?)

@@ -7,7 +7,7 @@ export async function findNote(database, poiId) {
   return note;
 }
 
-/** A place has one note: a second one replaces its text and keeps its id. */
+/** A poi has one note: a second one replaces its text and keeps its id. */
 export function upsertNote(database, note) {
   return database.execute(
     `INSERT INTO notes (id, object_id, title_pl, title_en, text, updated_at)

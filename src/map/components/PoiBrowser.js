@@ -18,7 +18,7 @@ const USER_ZOOM = 13;
 // The camera is fitted before the header reports its layout.
 const ESTIMATED_HEADER_HEIGHT = 126;
 
-/** A content update may have removed a selected place, which then drops out of the selection. */
+/** A content update may have removed a selected poi, which then drops out of the selection. */
 function useSelectedPois(pois) {
   const selection = useMapState((state) => state.selection);
   return useMemo(() => {

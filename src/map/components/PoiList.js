@@ -87,7 +87,7 @@ function MapFailureNotice({ onRetry }) {
   );
 }
 
-/** The places that match the session's query and categories, nearest first if there is a fix. */
+/** The pois that match the session's query and categories, nearest first if there is a fix. */
 export function PoiList({ searchIndex, hasMap, onRetryMap }) {
   const { language } = useLocale();
   const query = useMapState((state) => state.query);

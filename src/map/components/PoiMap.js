@@ -17,7 +17,7 @@ import { createRouteLines } from '../utils/routeLines.js';
 // Keeps the end of a fitted trail from under the location button.
 const LOCATION_BUTTON_CLEARANCE = 56;
 
-/** The places that pass the filter, and the selected one even if it does not. */
+/** The pois that pass the filter, and the selected one even if it does not. */
 function usePins(searchIndex, selectedPoi) {
   const { localize } = useLocale();
   const { categories } = useCatalog();

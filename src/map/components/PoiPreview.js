@@ -30,7 +30,7 @@ function PositionCaption({ poi }) {
   );
 }
 
-/** The sheet's content for one place. */
+/** The sheet's content for one poi. */
 export function PoiPreview({ poi, onClose }) {
   const { t } = useTranslation('map');
   const { localize } = useLocale();

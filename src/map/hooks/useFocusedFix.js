@@ -4,7 +4,7 @@ import { useRuntime } from '../../shared/runtime/useRuntime.js';
 
 /**
  * Like `useLocationFix`, but a new fix renders the caller only while its screen is focused. The
- * Map tab stays mounted during a quest or a followed route, which receive a fix every second.
+ * Map tab stays mounted during a quest or a tracked route, which receive a fix every second.
  */
 export function useFocusedFix() {
   const { store } = useRuntime().location;

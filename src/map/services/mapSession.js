@@ -6,7 +6,7 @@ const INITIAL_STATE = {
   // 'map', 'list', or 'search': the list while typing on the map, whose rows lead back to the map.
   view: 'map',
   query: '',
-  // `{ poiIds, poiId, zoom }`. `poiId` is null while the sheet lists places that share a position.
+  // `{ poiIds, poiId, zoom }`. `poiId` is null while the sheet lists pois that share a position.
   selection: null,
   trailOverlay: null,
 };

@@ -25,7 +25,7 @@ test('a chosen result clears the query, so that its neighbours show', () => {
   expect(getState()).toMatchObject({ view: 'map', query: '' });
 });
 
-test('going back from a place in a group returns to the group', () => {
+test('going back from a poi in a group returns to the group', () => {
   session.selectPins(['castle', 'museum']);
   session.selectInGroup('museum');
   session.goBack();

@@ -7,16 +7,16 @@ function createWordList(text) {
 }
 
 function hasEveryPrefix(wordList, prefixes) {
-  // An indexed loop: without a JIT, a callback per place costs more than the comparison.
+  // An indexed loop: without a JIT, a callback per poi costs more than the comparison.
   for (let index = 0; index < prefixes.length; index += 1) {
     if (!wordList.includes(prefixes[index])) return false;
   }
   return true;
 }
 
-/** Returns one entry per place, in the same order. The entries may be reordered freely. */
+/** Returns one entry per poi, in the same order. The entries may be reordered freely. */
 export function createSearchIndex(pois) {
-  // Many places share a type or a locality.
+  // Many pois share a type or a locality.
   const getWordList = memoize(createWordList);
   return pois.map((poi) => {
     const titleWords = createWordList(`${poi.title_pl} ${poi.title_en}`);
@@ -26,7 +26,7 @@ export function createSearchIndex(pois) {
 }
 
 /**
- * Returns the places in `categoryIds` (empty means all) in which every word of `query` starts a
+ * Returns the pois in `categoryIds` (empty means all) in which every word of `query` starts a
  * word of the title, type or locality. Title matches come first; otherwise index order is kept.
  */
 export function searchPois(searchIndex, { query, categoryIds }) {

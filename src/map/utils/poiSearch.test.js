@@ -52,15 +52,15 @@ test('lists a title match before a locality match', () => {
   expect(searchIds('milomlyn')).toEqual(['lock', 'marina']);
 });
 
-test('returns every place in order for a blank query and no category', () => {
+test('returns every poi in order for a blank query and no category', () => {
   expect(searchIds('  ')).toEqual(['marina', 'lock', 'gallery']);
 });
 
-test('returns the places of any selected category', () => {
+test('returns the pois of any selected category', () => {
   expect(searchIds('', ['museum', 'monument'])).toEqual(['lock', 'gallery']);
 });
 
-test('finds a place at every keystroke of its title', () => {
+test('finds a poi at every keystroke of its title', () => {
   fc.assert(
     fc.property(fc.constantFrom(...POIS), fc.nat(20), (poi, length) => {
       expect(searchIds(poi.title_pl.slice(0, length))).toContain(poi.id);

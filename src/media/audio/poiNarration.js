@@ -1,4 +1,4 @@
-/** Returns what the narration player needs to play a place's full record in `language`. */
+/** Returns what the narration player needs to play a poi's full record in `language`. */
 export function createPoiNarration(poi, language) {
   const title = poi[`title_${language}`];
   const audioKey = poi[`audio_${language}`];

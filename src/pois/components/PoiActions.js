@@ -6,7 +6,7 @@ import { ActionRow } from '../../shared/components/ActionRow.js';
 import { Card } from '../../shared/components/Card.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 
-/** The place's three actions, and its note below them. */
+/** The poi's three actions, and its note below them. */
 export function PoiActions({ poi }) {
   const { t } = useTranslation('pois');
   const navigation = useNavigation();

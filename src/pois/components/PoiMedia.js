@@ -29,7 +29,7 @@ export function PoiHero({ poi }) {
   );
 }
 
-/** The place's audio guide, and the offer of the media pack while one of its files is missing. */
+/** The poi's audio guide, and the offer of the media pack while one of its files is missing. */
 export function PoiAudio({ poi }) {
   const { language } = useLocale();
   const narration = createPoiNarration(poi, language);

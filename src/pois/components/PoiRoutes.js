@@ -8,7 +8,7 @@ import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 
-/** The trails and cruises that pass a place. */
+/** The trails and cruises that pass a poi. */
 export function PoiRoutes({ poiId }) {
   const { t } = useTranslation('pois');
   const { localize, formatKilometers, formatDuration } = useLocale();

@@ -3,7 +3,7 @@ import { ListRow } from '../../shared/components/ListRow.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { PoiThumbnail } from './PoiThumbnail.js';
 
-/** Opens the place of a summary. Other props go to `ListRow`. */
+/** Opens the poi of a summary. Other props go to `ListRow`. */
 export function PoiRow({ poi, ...rowProps }) {
   const { localize } = useLocale();
   const navigation = useNavigation();

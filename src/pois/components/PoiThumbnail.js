@@ -1,7 +1,7 @@
 import { Thumbnail } from '../../media/gallery/Thumbnail.js';
 import { radii } from '../../shared/theme/tokens.js';
 
-/** `poi` is a place's summary. */
+/** `poi` is a summary. */
 export function PoiThumbnail({ poi, size = 56 }) {
   return (
     <Thumbnail

@@ -3,7 +3,7 @@ import { Notice } from '../../shared/components/Notice.js';
 import { useEnableLocation, useLocationStatus } from '../../shared/location/useLocation.js';
 import { canConfirmByLocation } from '../utils/stopGuidance.js';
 
-/** Says why arrival cannot be detected, and offers the remedy. Renders nothing when it can be. */
+/** Says why arrival cannot be detected, if it cannot, and offers to enable location. */
 export function LocationNotice() {
   const { t } = useTranslation('quests');
   const status = useLocationStatus();

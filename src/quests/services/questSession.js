@@ -33,7 +33,7 @@ export function createQuestSession(runtime) {
     }
   }
 
-  // The stopwatch does not wait for its turn: the app may be suspended before a write ends.
+  // The stopwatch stops outside the mutex: the app may be suspended before a write ends.
   function pause() {
     stopwatch.stop();
     return runWithAttempt(runningAttempt.pause);

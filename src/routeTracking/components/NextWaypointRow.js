@@ -32,7 +32,7 @@ function RowContent({ picture, distance, caption, title }) {
   );
 }
 
-/** The next place, which opens its page, or the route's end after the last place. */
+/** The next poi, which opens its page, or the route's end after the last poi. */
 export function NextWaypointRow({ route }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();

@@ -6,7 +6,7 @@ import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
-import { summarizeProgress } from '../utils/tripSummary.js';
+import { summarizeProgress } from '../utils/routeProgress.js';
 
 function Figure({ value, label, alignItems }) {
   return (

@@ -7,7 +7,7 @@ import { BackHeader } from '../../shared/components/ScreenHeader.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 
-/** Asks before `routeKey` takes the place of `activeRoute`. */
+/** Asks before `routeKey` replaces `activeRoute`. */
 export function ReplaceSessionPrompt({ activeRoute, routeKey }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();

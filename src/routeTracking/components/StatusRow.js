@@ -7,7 +7,7 @@ import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { getPositionAtKm } from '../utils/routeLine.js';
-import { getStartDestination } from '../utils/tripSummary.js';
+import { getStartDestination } from '../utils/routeProgress.js';
 
 const APPEARANCES = {
   undetermined: { tone: 'accent', icon: 'locate' },
@@ -52,7 +52,7 @@ function useStatusAction(route, status) {
   return actions[status];
 }
 
-/** Explains any `status` but 'onRoute', and offers the way out of it. */
+/** Explains any `status` but 'onRoute', and offers the action that resolves it. */
 export function StatusRow({ route, status }) {
   const { t } = useTranslation('routeTracking');
   const { formatDistance } = useLocale();

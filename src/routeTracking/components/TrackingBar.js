@@ -51,7 +51,7 @@ function ActiveBar({ route, routeKey }) {
   );
 }
 
-/** Returns to the followed route from any tab. */
+/** Returns to the tracked route from any tab. */
 export function TrackingBar() {
   const { route, routeKey } = useRouteTracking(({ route, routeKey }) => ({ route, routeKey }));
   return route && <ActiveBar route={route} routeKey={routeKey} />;

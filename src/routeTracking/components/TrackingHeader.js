@@ -12,7 +12,7 @@ import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '../../shared
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { isFinished } from '../utils/sessionState.js';
 
-/** Leaving keeps the trip running; only the button at the end stops it. */
+/** Leaving keeps the session running; only the button at the end stops it. */
 export function TrackingHeader({ route }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();

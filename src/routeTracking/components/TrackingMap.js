@@ -11,7 +11,7 @@ import { shadows, spacing } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { useWaypointStates } from '../hooks/useWaypointDistances.js';
 import { sliceGeometry } from '../utils/routeLine.js';
-import { getDoneInterval } from '../utils/tripSummary.js';
+import { getDoneInterval } from '../utils/routeProgress.js';
 
 const ZOOM_BY_ACTIVITY = { boat: 12, kayak: 12.5, bike: 13.5, walk: 15.5 };
 // A long schematic trail has kilometres between its vertices, and the road is not on the line.

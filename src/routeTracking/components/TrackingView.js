@@ -67,7 +67,7 @@ function CourseNotice({ route }) {
   return route.record.type === 'water' && <Notice message={t('notForNavigation')} />;
 }
 
-/** The map and its banner stay in place, while the trip's details scroll beneath them. */
+/** The map and its banner stay fixed, while the session's details scroll beneath them. */
 export function TrackingView({ route }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();

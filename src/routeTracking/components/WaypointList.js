@@ -40,7 +40,7 @@ const WaypointRow = memo(function WaypointRow({ waypoint, state, distance }) {
   );
 });
 
-/** Every place of the route in travel order, with the numbers and colours of the map's markers. */
+/** Every poi of the route in travel order, with the numbers and colours of the map's markers. */
 export function WaypointList({ route }) {
   const { t } = useTranslation('routeTracking');
   const states = useWaypointStates(route);

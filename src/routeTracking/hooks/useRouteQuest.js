@@ -1,6 +1,6 @@
 import { useSummaries } from '../../content/useContent.js';
 
-// A cruise is no trail, but sails one if both lead from the same place to the same place.
+// A cruise matches a water trail that has the same first and last poi.
 function isSameCourse(trail, { record, waypoints }) {
   if (record.type) {
     return trail.id === record.id;

@@ -2,14 +2,14 @@ import { pick } from 'es-toolkit/object/pick';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { roundApproximateMeters } from '../../shared/utils/geo.js';
-import { getLiveProgress } from '../utils/sessionState.js';
-import { measureProgress } from '../utils/tracker.js';
 import {
   findNextCue,
   findNextPlane,
   listUpcomingWaypoints,
   measureDistanceMeters,
-} from '../utils/tripSummary.js';
+} from '../utils/routeProgress.js';
+import { getLiveProgress } from '../utils/sessionState.js';
+import { measureProgress } from '../utils/tracker.js';
 import { useRouteTracking } from './useRouteTracking.js';
 
 /**
@@ -38,7 +38,7 @@ function useLiveProgress(route, selector) {
   });
 }
 
-/** Returns `{ poi, distance }`. After the last place, `distance` is to the route's end. */
+/** Returns `{ poi, distance }`. After the last poi, `distance` is to the route's end. */
 export function useNextWaypoint(route) {
   return useLiveProgress(route, ({ progress, describeDistance }) => {
     const routeEnd = { remainingKm: measureProgress(route, progress).leftKm };

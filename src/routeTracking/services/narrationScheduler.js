@@ -4,9 +4,9 @@ import { subscribeToChange } from '../../shared/utils/subscribeToChange.js';
 import { createCueNarration } from '../utils/cueNarration.js';
 import { findCue, isCueNear } from '../utils/narrationQueue.js';
 
-/** Hands the session's queued cues to the narration player, one at a time. */
+/** Passes the session's queued cues to the narration player, one at a time. */
 export function createNarrationScheduler({ narrationPlayer, settings, services }, store) {
-  // A pause, such as for a call, holds the queue only until its place has been left behind.
+  // A pause, such as for a call, holds the queue only while its cue is near.
   function isPlayerAvailable({ route, tracker }) {
     const { status, narration } = narrationPlayer.store.getState();
     return status === 'paused'
@@ -16,7 +16,7 @@ export function createNarrationScheduler({ narrationPlayer, settings, services }
 
   function playNext() {
     const state = store.getState();
-    // Without a fix, nothing says that the queued place is still near.
+    // Without a fix, nothing says that the queued cue is still near.
     if (state.queuedIds.length > 0 && state.fix && isPlayerAvailable(state)) {
       const cue = findCue(state.route, state.queuedIds[0]);
       services.haptics.playSelection();

@@ -33,7 +33,7 @@ function playHaptics(haptics, state, previousState) {
   }
 }
 
-/** Owns the one followed route. `IDLE_STATE` describes `store`. */
+/** Owns the one tracked route. `IDLE_STATE` describes `store`. */
 export function createRouteTrackingController(runtime) {
   const { services, content, device, location, i18n } = runtime;
   const store = createStore(() => IDLE_STATE);
@@ -94,7 +94,7 @@ export function createRouteTrackingController(runtime) {
     }
   }
 
-  /** Starts `{ routeType, routeId }` from the beginning, in place of any other session. */
+  /** Starts `{ routeType, routeId }` from the beginning, replacing any other session. */
   function startSession({ routeType, routeId }) {
     resetState({ routeKey: { routeType, routeId } });
     return loadRoute();
@@ -105,7 +105,7 @@ export function createRouteTrackingController(runtime) {
     loadRoute,
     startSession,
 
-    /** Starts `routeKey`, unless it is the current session or another route is being followed. */
+    /** Starts `routeKey`, unless it is the current session or another route is being tracked. */
     async openSession(routeKey) {
       await (restorePromise ??= restoreSession());
       if (!hasRouteKey(store.getState(), routeKey) && !isTracking(store.getState())) {

@@ -7,7 +7,7 @@ const BACKWARD_WEIGHT = 0.6;
 const MAX_JUMP_COST_KM = 0.08;
 
 /**
- * Where a line touches itself, the branch that continues the trip wins. The cost approaches
+ * Where a line touches itself, the branch that continues the progress wins. The cost approaches
  * `MAX_JUMP_COST_KM`, so a branch that is nearer by more than that wins at any distance.
  */
 function calculateJumpCostKm(km, { farthestKm, direction }) {

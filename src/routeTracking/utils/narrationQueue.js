@@ -9,10 +9,10 @@ function measureAheadKm({ line }, { km, direction }, cue) {
 
 function isDue(route, progress, fix, cue) {
   const { arrivalKm, leadKm, reversalKm, staleKm } = route.thresholds;
-  // Until the trip is under way its direction is a guess, and only what is right here is due.
-  const isUnderWay = progress.maxKm - progress.minKm > reversalKm;
+  // Until the direction is known, only a cue within `arrivalKm` is due.
+  const isDirectionKnown = progress.maxKm - progress.minKm > reversalKm;
   const aheadKm = measureAheadKm(route, progress, cue);
-  if (aheadKm < -arrivalKm || aheadKm > (isUnderWay ? leadKm : arrivalKm)) {
+  if (aheadKm < -arrivalKm || aheadKm > (isDirectionKnown ? leadKm : arrivalKm)) {
     return false;
   }
   return !route.isSchematic || calculateDistanceMeters(fix, cue.position) <= staleKm * 1000;

@@ -7,8 +7,8 @@ import {
 } from '../../../tests/support/routeTrips.js';
 import { readShippedContent } from '../../../tests/support/shippedContent.js';
 import { findCue, listMissedCues } from './narrationQueue.js';
+import { summarizeProgress } from './routeProgress.js';
 import { hasGeometry } from './trackedRoute.js';
-import { summarizeProgress } from './tripSummary.js';
 
 const { trails, cruises } = readShippedContent();
 const SHIPPED_TRIPS = [...trails, ...cruises].filter(hasGeometry).flatMap(({ id }) => [
@@ -32,8 +32,8 @@ function createLeg({ line }, fromKm, toKm) {
   return sampleLine(line, { fromKm, toKm, stepMeters: 2.5 });
 }
 
-function listMissedIds(route, trip) {
-  return listMissedCues(route, trip.tracker.progress, trip).map((cue) => cue.id);
+function listMissedIds(route, simulation) {
+  return listMissedCues(route, simulation.tracker.progress, simulation).map((cue) => cue.id);
 }
 
 function listExpectedKms({ cues, line }, isReversed) {
@@ -46,18 +46,18 @@ function listExpectedKms({ cues, line }, isReversed) {
 }
 
 test.each(SHIPPED_TRIPS)(
-  'a noisy trip over $id (reversed: $isReversed) starts each narration once, in order, and finishes',
+  'a noisy traversal over $id (reversed: $isReversed) starts each narration once, in order, and finishes',
   ({ id, isReversed }) => {
     const route = getShippedRoute(id);
     const stepMeters = route.line.lengthKm < 5 ? 1.3 : 20;
     const options = { isReversed, stepMeters, noiseMeters: 8, seed: 2027 };
 
-    const trip = createTrip(route).travel(createTripPositions(route.record, options));
+    const simulation = createTrip(route).travel(createTripPositions(route.record, options));
 
-    const startedKms = trip.startedIds.map((cueId) => findCue(route, cueId).km);
+    const startedKms = simulation.startedIds.map((cueId) => findCue(route, cueId).km);
     expect(startedKms).toEqual(listExpectedKms(route, isReversed));
-    expect(new Set(trip.startedIds).size).toBe(route.cues.length);
-    expect(summarizeProgress(route, trip.tracker.progress).fraction).toBe(1);
+    expect(new Set(simulation.startedIds).size).toBe(route.cues.length);
+    expect(summarizeProgress(route, simulation.tracker.progress).fraction).toBe(1);
   },
 );
 
@@ -67,14 +67,14 @@ test.each([false, true])(
     const route = getShippedRoute('elblag-buczyniec');
     const options = { isReversed, stepMeters: 2.2, noiseMeters: 8 };
 
-    const trip = createTrip(route, { narrationSeconds: 75 });
-    trip.travel(createTripPositions(route.record, options));
+    const simulation = createTrip(route, { narrationSeconds: 75 });
+    simulation.travel(createTripPositions(route.record, options));
 
-    expect(trip.startedIds).toHaveLength(route.cues.length);
+    expect(simulation.startedIds).toHaveLength(route.cues.length);
   },
 );
 
-test('a narration starts before the boat reaches its place', () => {
+test('a narration starts before the boat reaches its poi', () => {
   const route = createRoute([2]);
 
   expect(createTrip(route).travel(createLeg(route, 0, 1.7)).startedIds).toEqual(['2']);
@@ -90,19 +90,19 @@ test('jitter at the edge of the approach never repeats a narration', () => {
   const route = createRoute([2]);
   const waiting = addNoise(Array(600).fill(createPosition(1650)), { noiseMeters: 15 });
 
-  const trip = createTrip(route).travel([...createLeg(route, 0, 1.65), ...waiting]);
+  const simulation = createTrip(route).travel([...createLeg(route, 0, 1.65), ...waiting]);
 
-  expect(trip.startedIds).toEqual(['2']);
+  expect(simulation.startedIds).toEqual(['2']);
 });
 
 test('narrations passed during a gap are offered, not played', () => {
   const route = createRoute([1, 2, 3.8]);
-  const trip = createTrip(route).travel(createLeg(route, 0, 0.3));
+  const simulation = createTrip(route).travel(createLeg(route, 0, 0.3));
 
-  trip.skipMinutes(20).travel(createLeg(route, 3, 3.1));
+  simulation.skipMinutes(20).travel(createLeg(route, 3, 3.1));
 
-  expect(trip.startedIds).toEqual([]);
-  expect(listMissedIds(route, trip)).toEqual(['1', '2']);
+  expect(simulation.startedIds).toEqual([]);
+  expect(listMissedIds(route, simulation)).toEqual(['1', '2']);
 });
 
 test('narrations before the point of joining are not offered', () => {
@@ -114,27 +114,27 @@ test('narrations before the point of joining are not offered', () => {
 test('a queued narration that falls far behind is offered, not played', () => {
   const route = createRoute([1, 1.01, 1.02]);
 
-  const trip = createTrip(route, { narrationSeconds: 300 }).travel(createLeg(route, 0, 3));
+  const simulation = createTrip(route, { narrationSeconds: 300 }).travel(createLeg(route, 0, 3));
 
-  expect(trip.startedIds).toEqual(['1', '1.01']);
-  expect(listMissedIds(route, trip)).toEqual(['1.02']);
+  expect(simulation.startedIds).toEqual(['1', '1.01']);
+  expect(listMissedIds(route, simulation)).toEqual(['1.02']);
 });
 
 test('a narration missed on the way out plays on the way back', () => {
   const route = createRoute([2], { is_round_trip: true });
-  const trip = createTrip(route).travel(createLeg(route, 0, 1));
+  const simulation = createTrip(route).travel(createLeg(route, 0, 1));
 
-  trip.skipMinutes(30).travel(createLeg(route, 4, 2));
+  simulation.skipMinutes(30).travel(createLeg(route, 4, 2));
 
-  expect(trip.startedIds).toEqual(['2']);
+  expect(simulation.startedIds).toEqual(['2']);
 });
 
-test('on a schematic trail, a narration waits while the road is far from its place', () => {
+test('on a schematic trail, a narration waits while the road is far from its poi', () => {
   const route = createRoute([2], { type: 'land', activity: 'walk', is_schematic: true });
-  const trip = createTrip(route).travel([createPosition(2000, 500)]);
-  expect(trip.startedIds).toEqual([]);
+  const simulation = createTrip(route).travel([createPosition(2000, 500)]);
+  expect(simulation.startedIds).toEqual([]);
 
-  trip.travel([createPosition(2000, 100)]);
+  simulation.travel([createPosition(2000, 100)]);
 
-  expect(trip.startedIds).toEqual(['2']);
+  expect(simulation.startedIds).toEqual(['2']);
 });

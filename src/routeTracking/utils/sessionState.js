@@ -3,8 +3,8 @@ import { createTracker, updateTracker } from './tracker.js';
 
 /**
  * `routeKey` is `{ routeType, routeId }`, and `route` is null until it has loaded. `fix` is the
- * one that `tracker` last used, and is null while a running trip has no usable fix. `startedIds`,
- * `queuedIds` and `currentCueId` name cues.
+ * one that `tracker` last used, and is null while a running session has no usable fix.
+ * `startedIds`, `queuedIds` and `currentCueId` name cues.
  */
 export const IDLE_STATE = {
   routeKey: null,

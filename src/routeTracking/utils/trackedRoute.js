@@ -18,7 +18,7 @@ function createWaypoints(record, pois) {
   }));
 }
 
-// A cue is a narration at a km. Its `record` has the title, and `poi` is set for a place.
+// A cue is a narration at a km. Its `record` has the title, and only a waypoint's cue has `poi`.
 function createCues(record, waypoints, line) {
   const cues = [
     ...waypoints.map(({ id, km, poi }) => ({ id, km, record: poi, poi, artwork: poi.artwork })),

@@ -51,7 +51,7 @@ function hasDeparted({ thresholds }, { minKm, maxKm }) {
 function findHeading(route, progress, accuracyKm) {
   const { line, thresholds } = route;
   const { km, farthestKm, direction } = progress;
-  // Someone who walks about at an end of the route is yet to set off from it.
+  // Movement within an end zone does not count as a departure.
   const isInEndZone = Math.min(km, line.lengthKm - km) < thresholds.endZoneKm;
   if (!line.isLoop && isInEndZone && !hasDeparted(route, progress)) {
     return { direction: km < line.lengthKm / 2 ? 1 : -1, farthestKm: km };

@@ -30,8 +30,8 @@ function travelLegs(route, ...kms) {
   return createTrip(route).travel(positions);
 }
 
-function expectProgress(route, trip, { doneKm, leftKm }) {
-  expect(measureProgress(route, trip.tracker.progress)).toEqual({
+function expectProgress(route, simulation, { doneKm, leftKm }) {
+  expect(measureProgress(route, simulation.tracker.progress)).toEqual({
     doneKm: expect.closeTo(doneKm, 1),
     leftKm: expect.closeTo(leftKm, 1),
   });
@@ -47,34 +47,36 @@ function listTrailStatuses(route, offsetsMeters, accuracyMeters = 8) {
 }
 
 describe('direction', () => {
-  test('a trip that starts at the far end is reversed from its first fix', () => {
-    const trip = createTrip(walk).travel([createPosition(4000)]);
+  test('a session that starts at the far end is reversed from its first fix', () => {
+    const simulation = createTrip(walk).travel([createPosition(4000)]);
 
-    expectProgress(walk, trip, { doneKm: 0, leftKm: 4 });
+    expectProgress(walk, simulation, { doneKm: 0, leftKm: 4 });
   });
 
   test.each([
     [2, 3],
     [2, 1],
-  ])('a trip from km %d to km %d has 1 km left', (fromKm, toKm) => {
+  ])('travel from km %d to km %d has 1 km left', (fromKm, toKm) => {
     expectProgress(walk, travelLegs(walk, fromKm, toKm), { doneKm: 3, leftKm: 1 });
   });
 
-  test('20 minutes of jitter at a lock neither turn nor advance the trip', () => {
+  test('20 minutes of jitter at a lock neither turn nor advance the progress', () => {
     const waiting = addNoise(Array(1200).fill(createPosition(2000)), { noiseMeters: 12 });
-    const trip = travelLegs(cruise, 0, 2).travel(waiting);
+    const simulation = travelLegs(cruise, 0, 2).travel(waiting);
 
-    expect(trip.history.every(({ progress }) => progress.direction === 1)).toBe(true);
-    expectProgress(cruise, trip, { doneKm: 2, leftKm: 2 });
+    expect(simulation.history.every(({ progress }) => progress.direction === 1)).toBe(true);
+    expectProgress(cruise, simulation, { doneKm: 2, leftKm: 2 });
   });
 
-  test('one spike along the line does not move the trip', () => {
-    const trip = travelLegs(walk, 0, 1).travel([1300, 1000, 1000].map((x) => createPosition(x)));
+  test('one spike along the line does not move the progress', () => {
+    const simulation = travelLegs(walk, 0, 1).travel(
+      [1300, 1000, 1000].map((x) => createPosition(x)),
+    );
 
-    expectProgress(walk, trip, { doneKm: 1, leftKm: 3 });
+    expectProgress(walk, simulation, { doneKm: 1, leftKm: 3 });
   });
 
-  test('walking back to the pier before departure does not finish the trip', () => {
+  test('walking back to the pier before departure does not finish the session', () => {
     expectProgress(roundTrip, travelLegs(roundTrip, 0.4, 0), { doneKm: 0, leftKm: 8 });
   });
 });
@@ -89,11 +91,11 @@ describe('out and back', () => {
   });
 
   test('a turn during a gap in fixes is found once the boat moves', () => {
-    const trip = travelLegs(roundTrip, 0, 2).skipMinutes(30);
+    const simulation = travelLegs(roundTrip, 0, 2).skipMinutes(30);
 
-    trip.travel(createLeg(roundTrip, 3, 2.5));
+    simulation.travel(createLeg(roundTrip, 3, 2.5));
 
-    expectProgress(roundTrip, trip, { doneKm: 5.5, leftKm: 2.5 });
+    expectProgress(roundTrip, simulation, { doneKm: 5.5, leftKm: 2.5 });
   });
 });
 
@@ -116,14 +118,14 @@ describe('loop', () => {
   });
 
   test('a gap of more than half a lap counts as forward travel', () => {
-    const trip = travelLegs(loop, 0, 0.3).skipMinutes(40);
+    const simulation = travelLegs(loop, 0, 0.3).skipMinutes(40);
 
-    expectProgress(loop, trip.travel(createLeg(loop, 2.8, 3)), { doneKm: 3, leftKm: 1 });
+    expectProgress(loop, simulation.travel(createLeg(loop, 2.8, 3)), { doneKm: 3, leftKm: 1 });
   });
 });
 
 describe('matching', () => {
-  test.each(['spur', 'crossing'])('a line with a %s is followed without a jump', (shape) => {
+  test.each(['spur', 'crossing'])('a line with a %s is tracked without a jump', (shape) => {
     const route = createFixtureRoute(VERTICES[shape]);
     const { history } = travelLegs(route, 0, route.line.lengthKm);
 
@@ -134,26 +136,26 @@ describe('matching', () => {
 
   test('after a gap, the first fix finds the other branch of a hairpin', () => {
     const route = createFixtureRoute(VERTICES.hairpin, BOAT);
-    const trip = travelLegs(route, 0, 1).skipMinutes(20);
+    const simulation = travelLegs(route, 0, 1).skipMinutes(20);
 
-    trip.travel([createPosition(1000, 150)]);
+    simulation.travel([createPosition(1000, 150)]);
 
-    expect(trip.tracker.progress.km).toBeCloseTo(3.15, 1);
+    expect(simulation.tracker.progress.km).toBeCloseTo(3.15, 1);
   });
 
-  test('a boat 300 m beside a lake line is followed to the finish', () => {
+  test('a boat 300 m beside a lake line is tracked to the finish', () => {
     const positions = Array.from({ length: 401 }, (_, index) => createPosition(index * 10, 300));
-    const trip = createTrip(cruise).travel(positions);
+    const simulation = createTrip(cruise).travel(positions);
 
-    expect(trip.history.some((tracker) => tracker.isFar)).toBe(false);
-    expect(trip.tracker.progress.isFinished).toBe(true);
+    expect(simulation.history.some((tracker) => tracker.isFar)).toBe(false);
+    expect(simulation.tracker.progress.isFinished).toBe(true);
   });
 
   test('the road of a schematic trail may lie 500 m from its line', () => {
     const route = createFixtureRoute(VERTICES.straight, { is_schematic: true });
-    const trip = createTrip(route).travel([createPosition(1000, 500)]);
+    const simulation = createTrip(route).travel([createPosition(1000, 500)]);
 
-    expectProgress(route, trip, { doneKm: 1, leftKm: 3 });
+    expectProgress(route, simulation, { doneKm: 1, leftKm: 3 });
   });
 
   test('a fix far from the route starts no progress', () => {
@@ -163,10 +165,10 @@ describe('matching', () => {
   });
 
   test('one far spike does not leave the route', () => {
-    const trip = travelLegs(cruise, 0, 1).travel([createPosition(3000, 5000)]);
+    const simulation = travelLegs(cruise, 0, 1).travel([createPosition(3000, 5000)]);
 
-    expect(trip.tracker.isFar).toBe(false);
-    expectProgress(cruise, trip, { doneKm: 1, leftKm: 3 });
+    expect(simulation.tracker.isFar).toBe(false);
+    expectProgress(cruise, simulation, { doneKm: 1, leftKm: 3 });
   });
 });
 

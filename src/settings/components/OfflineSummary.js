@@ -45,7 +45,7 @@ function OfflinePart({ name, isReady }) {
   );
 }
 
-/** Answers at a glance whether the phone can leave the network behind. */
+/** Shows which parts of the guide are available offline. */
 export function OfflineSummary() {
   const { t } = useTranslation('settings');
   const styles = useStyles();

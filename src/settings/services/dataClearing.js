@@ -43,14 +43,14 @@ export function createDataClearing(runtime) {
   }
 
   // A failure here does not change whether the data was cleared.
-  function settleClearing() {
+  function recoverClearing() {
     return applyUndoLog().catch((error) =>
       console.warn(`Applying "${UNDO_LOG_KEY}" failed; the next launch repeats it.`, error),
     );
   }
 
   return {
-    start: settleClearing,
+    start: recoverClearing,
 
     async clearUserData() {
       try {
@@ -62,7 +62,7 @@ export function createDataClearing(runtime) {
         await settings.saveSetting('lastMunicipalityId', null);
         await deleteUserRecords(userDatabase, undoLog.clearingId);
       } finally {
-        await settleClearing();
+        await recoverClearing();
         await queryClient.resetQueries({ queryKey: ['user'] });
       }
     },

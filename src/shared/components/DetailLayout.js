@@ -40,7 +40,7 @@ function HeroStatusBar({ isHeroLight }) {
 }
 
 /**
- * The page of a place, trail, cruise or quest. `hero` fills the top, under the status bar; the back
+ * The page of a poi, trail, cruise or quest. `hero` fills the top, under the status bar; the back
  * button and `actions` (overlay `IconButton`s) lie on it, and gain a title bar once it scrolls away.
  * `isHeroLight` says that the hero is a map, over which the status bar is dark.
  */

@@ -2,7 +2,7 @@ import { spacing } from '../theme/tokens.js';
 import { createThemedStyles } from '../theme/useTheme.js';
 import { ToastObstacle } from './ToastObstacle.js';
 
-/** A screen's main actions, which stay in place below its scrolling content. */
+/** A screen's main actions, which stay fixed below its scrolling content. */
 export function Footer({ children }) {
   const styles = useStyles();
   return <ToastObstacle style={styles.footer}>{children}</ToastObstacle>;

@@ -4,7 +4,7 @@ import { spacing } from '../theme/tokens.js';
 import { EmptyState } from './EmptyState.js';
 import { Spinner } from './Spinner.js';
 
-/** Stands in for a query without data: failed, loading, or null because the record was removed. */
+/** Shows a query without data: failed, loading, or null because the record was removed. */
 export function QueryState({ query }) {
   const { t } = useTranslation();
   if (query.isError) {

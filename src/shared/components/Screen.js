@@ -6,7 +6,7 @@ import { Footer } from './Footer.js';
 import { useBottomInset } from './useBottomInset.js';
 
 /**
- * A page that clears the safe areas and the keyboard. `header` and `footer` stay in place while
+ * A page that clears the safe areas and the keyboard. `header` and `footer` stay fixed while
  * `children` scroll. A screen with its own virtualised list sets `isScrollable` to false.
  */
 export function Screen({ header, footer, isScrollable = true, scrollProps, children }) {

@@ -7,7 +7,7 @@ export function createPhoneUrl(phone) {
   return `tel:${phone.replace(/[^\d+]/g, '')}`;
 }
 
-/** An approximate position would lead to the wrong door, so such a place is found by address. */
+/** An approximate position would give a wrong destination, so such a poi uses its address. */
 function getDirectionsDestination(poi) {
   if (!poi.is_approximate) {
     return `${poi.lat},${poi.lon}`;

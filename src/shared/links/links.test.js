@@ -20,11 +20,11 @@ test('a phone link drops the separators', () => {
   expect(createPhoneUrl('+48 (12) 345-67')).toBe('tel:+481234567');
 });
 
-test('directions to an exact place use its position', () => {
+test('directions to an exact poi use its position', () => {
   expect(createDirectionsUrl(POI, 'ios')).toBe('https://maps.apple.com/?daddr=53.97926%2C19.61865');
 });
 
-test('directions to an approximate place use its address, as text', () => {
+test('directions to an approximate poi use its address, as text', () => {
   const address = 'ul. Długa 1 & 3 #2';
 
   const url = new URL(createDirectionsUrl({ ...POI, is_approximate: true, address }, 'android'));

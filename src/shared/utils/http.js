@@ -41,7 +41,7 @@ function sendRequest(fetch, url, readBody, options = {}) {
   const controller = new AbortController();
   const interruption = createInterruption(url);
 
-  async function exchange() {
+  async function fetchResponse() {
     if (signal?.aborted) throw createAbortError(url);
     const response = await fetch(url, { headers, signal: controller.signal });
     assertSuccessStatus(response, url);
@@ -54,7 +54,7 @@ function sendRequest(fetch, url, readBody, options = {}) {
 
   interruption.startTimer(timeoutMs);
   signal?.addEventListener('abort', interruption.abort);
-  return Promise.race([exchange(), interruption.promise])
+  return Promise.race([fetchResponse(), interruption.promise])
     .catch((error) => {
       controller.abort();
       if (error instanceof HttpError) throw error;

@@ -7,7 +7,7 @@ import { createWaypointMarker } from '../../map/utils/routeMarkers.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 
-/** The map at the top of a trail's or cruise's page, numbered like its list of places. */
+/** The map at the top of a trail's or cruise's page, numbered like its list of pois. */
 export function RouteHero({ route, waypoints }) {
   const { t } = useTranslation('trails');
   const { localize } = useLocale();

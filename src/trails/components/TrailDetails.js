@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SourceList } from '../../content/SourceList.js';
 import { PlayQuestButton } from '../../quests/components/PlayQuestButton.js';
-import { FollowButton } from '../../routeTracking/components/FollowButton.js';
+import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
@@ -64,7 +64,7 @@ export function TrailDetails({ trail }) {
       <FigureRow figures={figures} />
       <LevelProfileCard profile={trail.level_profile} />
       <View style={styles.actions}>
-        <FollowButton routeType="trails" routeId={trail.id} style={styles.action} />
+        <RouteTrackingButton routeType="trails" routeId={trail.id} style={styles.action} />
         <PlayQuestButton trailId={trail.id} style={styles.action} />
       </View>
       <Paragraphs text={localize(trail, 'description')} />

@@ -39,7 +39,7 @@ function WaypointRow({ waypoint: { number, km, poi } }) {
   );
 }
 
-/** The places of a trail or cruise by kilometre. `waypoints` come from `useWaypoints`. */
+/** The pois of a trail or cruise by kilometre. `waypoints` come from `useWaypoints`. */
 export function WaypointList({ waypoints, isSchematic }) {
   const { t } = useTranslation('trails');
   if (waypoints.length === 0) {

@@ -26,7 +26,7 @@ function createTrackElements(name, geometry) {
 
 /**
  * Returns a GPX 1.1 document. `waypoints` is `[{ lat, lon, name, description }]`. A schematic line
- * is no path that anyone can follow, so it gives no track.
+ * is not a navigable path, so it gives no track.
  */
 export function createGpx({ name, description, waypoints, geometry, isSchematic }) {
   return [

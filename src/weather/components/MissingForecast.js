@@ -9,7 +9,7 @@ import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { useRefreshState } from '../hooks/useForecasts.js';
 
-/** Takes the place of a forecast that is loading, unreadable or not cached. */
+/** Replaces a forecast that is loading, unreadable or not cached. */
 export function MissingForecast({ query }) {
   const { t } = useTranslation('weather');
   const { weather } = useRuntime();

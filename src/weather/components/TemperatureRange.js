@@ -10,7 +10,7 @@ import { getTemperatureColor } from '../weatherTokens.js';
 const BAR_HEIGHT = 6;
 const CHARACTER_WIDTH = 10;
 
-/** A day's low and high, around a bar that places them on `scale`. */
+/** A day's low and high, around a bar that positions them on `scale`. */
 export function TemperatureRange({ day, scale, style }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();

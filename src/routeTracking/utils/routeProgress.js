@@ -84,7 +84,7 @@ export function getDoneInterval({ line }, { originKm, farthestKm, direction }) {
   return direction > 0 ? [0, farthestKm] : [farthestKm, line.lengthKm];
 }
 
-/** Returns the place at the start of the route if there is one, and else the line's first point. */
+/** Returns the poi at the start of the route if there is one, and else the line's first point. */
 export function getStartDestination({ waypoints: [waypoint], line, thresholds }) {
   return waypoint?.km <= thresholds.arrivalKm ? waypoint.poi : getPositionAtKm(line, 0);
 }

@@ -5,7 +5,7 @@ import {
   listUpcomingWaypoints,
   measureDistanceMeters,
   summarizeProgress,
-} from './tripSummary.js';
+} from './routeProgress.js';
 
 const cruise = getShippedRoute('elblag-buczyniec-cruise');
 
@@ -18,7 +18,7 @@ function travelBetween(route, fromKm, toKm) {
   return createTrip(route).travel([...positions, positions.at(-1)]).tracker.progress;
 }
 
-test('the next plane is measured along the route, past the places before it', () => {
+test('the next plane is measured along the route, past the pois before it', () => {
   expect(findNextPlane(cruise, travelBetween(cruise, 0, 1))).toMatchObject({
     id: 'caluny-plane',
     planeNumber: 1,
@@ -39,7 +39,7 @@ test('a plane stays current until the boat has left its track', () => {
   expect(findNextPlane(cruise, progress)).toMatchObject({ id: 'caluny-plane', isReached: true });
 });
 
-test('before the turning point, the next place may be on the return leg', () => {
+test('before the turning point, the next poi may be on the return leg', () => {
   const route = getShippedRoute('three-planes-cruise');
   const { lengthKm } = route.line;
 
@@ -49,7 +49,7 @@ test('before the turning point, the next place may be on the return leg', () => 
   expect(waypoint.remainingKm).toBeCloseTo(lengthKm - waypoint.km, 1);
 });
 
-test('on a loop, the places that were passed do not come up again', () => {
+test('on a loop, the pois that were passed do not come up again', () => {
   const route = getShippedRoute('elblag-old-town-walk');
 
   const upcoming = listUpcomingWaypoints(route, travelBetween(route, 0, 0.5));
@@ -59,7 +59,7 @@ test('on a loop, the places that were passed do not come up again', () => {
   );
 });
 
-test('a schematic trail measures a place in a straight line', () => {
+test('a schematic trail measures a poi in a straight line', () => {
   const route = getShippedRoute('canal-cycle-trail');
   const waypoint = { ...route.waypoints[2], remainingKm: 9 };
   const fix = offsetPosition(waypoint.poi, { northMeters: 2000 });

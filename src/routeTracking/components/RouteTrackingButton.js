@@ -5,8 +5,8 @@ import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { hasRouteKey, isFinished, isTracking } from '../utils/sessionState.js';
 
-/** Opens Follow. `routeType` is 'trails' or 'cruises', and the route must have a geometry. */
-export function FollowButton({ routeType, routeId, style }) {
+/** `routeType` is 'trails' or 'cruises', and the route must have a geometry. */
+export function RouteTrackingButton({ routeType, routeId, style }) {
   const { t } = useTranslation('routeTracking');
   const navigation = useNavigation();
   const { routeTracking } = useRuntime();
