@@ -164,7 +164,7 @@ describe('the mini player', () => {
   test('opens its place, where the card replaces it', async () => {
     await readAloudAndGoHome();
 
-    await pressControl(`Now playing: ${TITLE}`);
+    await pressControl(new RegExp(`^Now playing: ${TITLE}`));
 
     await screen.findByTestId('audio-card');
     await waitFor(() => expect(screen.queryByTestId('mini-player')).not.toBeOnTheScreen());

@@ -79,7 +79,7 @@ describe.each([
 
   test('resumes its open attempt with one try left', async () => {
     const { questSession } = await launchWithFixture();
-    await pressControl(/Resume The Hat Wager/);
+    await pressControl(/^Resume: .*The Hat Wager/);
     await screen.findByText('An idea from across the ocean');
 
     const answer = await questSession.submitAnswer('american-idea', '18');

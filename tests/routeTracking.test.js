@@ -39,7 +39,7 @@ describe('position', () => {
 
     moveTo(2.2);
 
-    expect(await screen.findByLabelText(/Next place: Truso.*≈ 6.5.km/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/≈ 6.5.km, next place: Truso/)).toBeOnTheScreen();
   });
 
   test('a 20-minute-old fix gives no distance and no story until a fresh one', async () => {

@@ -56,6 +56,6 @@ export async function completeStop(stop) {
 
 /** Resumes the one unfinished attempt from Home. */
 export async function resumeQuest() {
-  await pressControl(/^Resume /);
+  await pressControl(/^Resume: /);
   await screen.findByRole('button', { name: 'Pause' });
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '../../shared/map/mapStyle.js';
 import { MarkerSymbol, PinSymbol, UserSymbol } from '../../shared/map/MapSymbols.js';
-import { SymbolButton } from '../../shared/map/SymbolButton.js';
+import { formatMarkerName, SymbolButton } from '../../shared/map/SymbolButton.js';
 import { convertToCoordinate } from './geoJson.js';
 import { LabelLayer } from './layers/LabelLayer.js';
 import { PinLayers } from './layers/PinLayers.js';
@@ -25,7 +25,7 @@ function ViewSymbols({ Mapbox, markers = NO_ITEMS, selectedPin, userPosition, on
           isSelected={marker.state === 'active'}
         >
           <SymbolButton
-            label={marker.title}
+            label={formatMarkerName(marker)}
             onPress={onMarkerPress && (() => onMarkerPress(marker.id))}
           >
             <MarkerSymbol label={marker.label} state={marker.state} />

@@ -6,6 +6,7 @@ import { OverviewMap } from '../../map/components/OverviewMap.js';
 import { Card } from '../../shared/components/Card.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
+import { Touchable } from '../../shared/components/Touchable.js';
 import { getFillColor, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme.js';
 
@@ -25,12 +26,7 @@ export function MapPreview() {
     .filter((poi) => poi.is_inclined_plane)
     .map((plane) => ({ ...plane, color: getFillColor('orange') }));
   return (
-    <Card
-      isFlush
-      aria-label={`${t('map.title')}, ${t('map.subtitle')}`}
-      onPress={() => navigation.navigate('MapTab')}
-      style={styles.card}
-    >
+    <Card isFlush style={styles.card}>
       <OverviewMap
         bounds={PREVIEW_BOUNDS}
         colorScheme={theme.name}
@@ -38,21 +34,28 @@ export function MapPreview() {
         dots={dots}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.text}>
-        <Text variant="heading">{t('map.title')}</Text>
-        <Text variant="caption" color="muted">
-          {t('map.subtitle')}
-        </Text>
-      </View>
-      <View style={styles.expandIcon}>
-        <Icon name="expand" size={20} color="onFill" />
-      </View>
+      <Touchable
+        aria-label={`${t('map.title')}, ${t('map.subtitle')}`}
+        onPress={() => navigation.navigate('MapTab')}
+        style={styles.button}
+      >
+        <View style={styles.text}>
+          <Text variant="heading">{t('map.title')}</Text>
+          <Text variant="caption" color="muted">
+            {t('map.subtitle')}
+          </Text>
+        </View>
+        <View style={styles.expandIcon}>
+          <Icon name="expand" size={20} color="onFill" />
+        </View>
+      </Touchable>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { height: 220, flexDirection: 'row', alignItems: 'flex-end', borderRadius: radii.chip },
+  card: { height: 220, borderRadius: radii.chip },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
   text: { flex: 1, padding: 14 },
   expandIcon: {
     width: MIN_TOUCH_SIZE,

@@ -45,11 +45,12 @@ function NarrationSummary({ narration }) {
   // The container navigates in the focused stack. `useNavigation` would cover the tab bar.
   const navigation = useContext(NavigationContainerRefContext);
   const isPaused = useNarrationPlayer((state) => state.status === 'paused');
+  const status = t(isPaused ? 'paused' : 'title');
   const Container = narration.poiId ? Touchable : View;
   return (
     <Container
       accessible
-      aria-label={t('openPoi', { title: narration.title })}
+      aria-label={t('openPoi', { title: narration.title, status })}
       onPress={narration.poiId && (() => navigation.navigate('Poi', { id: narration.poiId }))}
       style={styles.summary}
     >
@@ -69,7 +70,7 @@ function NarrationSummary({ narration }) {
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {t(isPaused ? 'paused' : 'title')}
+          {status}
         </Text>
       </View>
     </Container>

@@ -22,10 +22,11 @@ export function LeaderboardRow({ attempt, style }) {
   const medalColor = MEDAL_COLORS[rank - 1];
   const time = formatStopwatchTime(attempt.elapsed_s);
   const date = formatDate(getCanalDate(attempt.finished_at), DATE_OPTIONS);
+  const details = [time, `${attempt.correct}/${attempt.stop_count}`, date].join(' · ');
 
   return (
     <Touchable
-      aria-label={t('leaderboard.row', { rank, team, points: score, time })}
+      aria-label={t('leaderboard.row', { rank, team, details, points: score })}
       onPress={() => navigation.push('QuestResults', { attemptId: id })}
       style={[styles.row, style]}
     >
@@ -37,7 +38,7 @@ export function LeaderboardRow({ attempt, style }) {
       <View style={styles.text}>
         <Text variant="strong">{team}</Text>
         <Text variant="caption" color="muted">
-          {[time, `${attempt.correct}/${attempt.stop_count}`, date].join(' · ')}
+          {details}
         </Text>
       </View>
       <View style={styles.score}>

@@ -17,6 +17,7 @@ export function OpenAttemptCard({ attempt }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const title = localize(attempt, 'title');
+  const status = t('pausedTeam', { team: attempt.team_name });
   const details = [
     t('stopOfCount', { number: attempt.current_stop + 1, total: attempt.stop_count }),
     t('pointsShort', { points: attempt.score }),
@@ -25,14 +26,14 @@ export function OpenAttemptCard({ attempt }) {
 
   return (
     <Card
-      aria-label={t('resumeAttempt', { title, team: attempt.team_name, details })}
+      aria-label={t('resumeAttempt', { status, title, details })}
       onPress={() => navigation.navigate('QuestPlay', { attemptId: attempt.id }, { pop: true })}
       style={styles.card}
     >
       <View style={styles.row}>
         <View style={styles.text}>
           <Text variant="label" color="accentText">
-            {t('pausedTeam', { team: attempt.team_name })}
+            {status}
           </Text>
           <Text variant="strong">{title}</Text>
           <Text variant="caption" color="muted">

@@ -50,9 +50,10 @@ export function NextWaypointRow({ route }) {
     );
   }
   const title = localize(poi, 'title');
+  const caption = t(route.isSchematic && !poi.is_approximate ? 'straightLine' : 'nextPlace');
   return (
     <Touchable
-      aria-label={t('nextPlaceLabel', { title, distance })}
+      aria-label={`${distance}, ${caption}: ${title}`}
       onPress={() => navigation.navigate('Poi', { id: poi.id })}
       style={styles.row}
     >
@@ -61,7 +62,7 @@ export function NextWaypointRow({ route }) {
           <Thumbnail pictureKey={poi.photo_keys[0]} artwork={poi.artwork} style={styles.picture} />
         }
         distance={distance}
-        caption={t(route.isSchematic && !poi.is_approximate ? 'straightLine' : 'nextPlace')}
+        caption={caption}
         title={title}
       />
     </Touchable>

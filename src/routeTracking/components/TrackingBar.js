@@ -31,17 +31,23 @@ function ActiveBar({ route, routeKey }) {
   const isOnRoute = status === 'onRoute' && next !== null;
   const isOffTrail = status === 'offTrail';
   const routeTitle = localize(route.record, route.titleField);
-  const nextTitle = next?.poi ? localize(next.poi, 'title') : t('routeEnd');
+
+  function getWaypointTitle({ poi }) {
+    return poi ? localize(poi, 'title') : t('routeEnd');
+  }
+
+  const headline = isOnRoute ? getWaypointTitle(next) : t(`status.${status}.title`);
+  const summary = [headline, routeTitle, isOnRoute && next.distance].filter(Boolean).join(', ');
   return (
     <Touchable
-      aria-label={t('returnToRoute', { title: routeTitle })}
+      aria-label={t('returnToRoute', { summary })}
       onPress={() => navigation.navigate('RouteTracking', routeKey, { pop: true })}
       style={[styles.bar, isOffTrail && styles.alert]}
     >
       <Icon name={isOffTrail ? 'warning' : 'navigate'} color="onFill" />
       <View style={styles.texts}>
         <BarText variant="strong" style={styles.title}>
-          {isOnRoute ? nextTitle : t(`status.${status}.title`)}
+          {headline}
         </BarText>
         <BarText variant="caption">{routeTitle}</BarText>
       </View>

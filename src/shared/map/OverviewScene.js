@@ -6,7 +6,7 @@ import { OverviewGeometry } from './OverviewGeometry.js';
 import { dropOverlappingPoints, placeLabels } from './placement.js';
 import { projectToScreen } from './projection.js';
 import { ScreenAnchor } from './ScreenAnchor.js';
-import { SymbolButton } from './SymbolButton.js';
+import { formatMarkerName, SymbolButton } from './SymbolButton.js';
 
 const LINE_SAMPLE_COUNT = 80;
 
@@ -71,7 +71,7 @@ export function OverviewScene({
       {markerPoints.map(({ marker, x, y }) => (
         <ScreenAnchor key={marker.id} x={x} y={y} isDecorative={!onMarkerPress}>
           <SymbolButton
-            label={marker.title}
+            label={formatMarkerName(marker)}
             onPress={onMarkerPress && (() => onMarkerPress(marker.id))}
           >
             <MarkerSymbol label={marker.label} state={marker.state} />
