@@ -6,6 +6,8 @@ const MIME_TYPES = { m4a: 'audio/mp4', mp3: 'audio/mpeg', webp: 'image/webp' };
 /** A Map that copies each change to IndexedDB, which applies them in order. */
 class PersistentMap extends Map {
   #store;
+  /** Settles when IndexedDB has applied every change so far. */
+  lastWrite = Promise.resolve();
 
   constructor(store, initialEntries) {
     super();
@@ -14,12 +16,12 @@ class PersistentMap extends Map {
   }
 
   set(key, value) {
-    set(key, value, this.#store).catch(console.error);
+    this.lastWrite = set(key, value, this.#store).catch(console.error);
     return super.set(key, value);
   }
 
   delete(key) {
-    del(key, this.#store).catch(console.error);
+    this.lastWrite = del(key, this.#store).catch(console.error);
     return super.delete(key);
   }
 }
@@ -28,6 +30,7 @@ class PersistentMap extends Map {
 export async function createBrowserFileSystem() {
   const store = createStore('steenke-files', 'files');
   const files = new PersistentMap(store, await entries(store));
+  const fileSystem = createFakeFileSystem(files);
   const blobUrlsByBytes = new WeakMap();
 
   function getUri(path) {
@@ -39,5 +42,21 @@ export async function createBrowserFileSystem() {
     return blobUrlsByBytes.get(bytes);
   }
 
-  return { ...createFakeFileSystem(files), getUri };
+  /** Makes `write` resolve only when its change would survive a reload, as on a phone. */
+  function makeDurable(write) {
+    return async (...parameters) => {
+      await write(...parameters);
+      await files.lastWrite;
+    };
+  }
+
+  return {
+    ...fileSystem,
+    getUri,
+    writeText: makeDurable(fileSystem.writeText),
+    appendBytes: makeDurable(fileSystem.appendBytes),
+    moveFile: makeDurable(fileSystem.moveFile),
+    deleteFile: makeDurable(fileSystem.deleteFile),
+    deleteDirectory: makeDurable(fileSystem.deleteDirectory),
+  };
 }
