@@ -1,5 +1,6 @@
 # The map shows the categories as chips, in this order.
 # icon: an Ionicons name. color: a palette name of the theme. artwork: the default scene of a place.
+# search_terms: words besides its name, in any language, that find the category's places.
 - id: monument
   name_pl: Zabytki kanału
   name_en: Monuments
@@ -15,6 +16,7 @@
   color: amber
   kind: monument
   artwork: castle
+  search_terms: [zabytki, history, historic]
 
 - id: church
   name_pl: Kościoły
@@ -23,6 +25,7 @@
   color: violet
   kind: monument
   artwork: church
+  search_terms: [kościół, church]
 
 - id: museum
   name_pl: Muzea
@@ -31,6 +34,7 @@
   color: indigo
   kind: tourist
   artwork: museum
+  search_terms: [muzeum, wystawa, exhibition]
 
 - id: nature
   name_pl: Przyroda
@@ -39,6 +43,7 @@
   color: green
   kind: tourist
   artwork: forest
+  search_terms: [natura, wildlife]
 
 - id: viewpoint
   name_pl: Widoki
@@ -47,6 +52,7 @@
   color: lime
   kind: tourist
   artwork: viewpoint
+  search_terms: [punkt widokowy, panorama]
 
 - id: port
   name_pl: Porty
@@ -55,6 +61,7 @@
   color: blue
   kind: service
   artwork: port
+  search_terms: [rejsy, statek, statki, cruises, boat]
 
 - id: marina
   name_pl: Mariny
@@ -63,6 +70,7 @@
   color: cyan
   kind: service
   artwork: marina
+  search_terms: [żeglarze, jachty, cumowanie, sailing, yachts, mooring]
 
 - id: campsite
   name_pl: Biwaki
@@ -71,6 +79,7 @@
   color: teal
   kind: commercial
   artwork: campsite
+  search_terms: [camping, kempingi, namioty, pola namiotowe, noclegi, tents, accommodation]
 
 - id: hotel
   name_pl: Noclegi
@@ -79,6 +88,7 @@
   color: purple
   kind: commercial
   artwork: hotel
+  search_terms: [hotele, pokoje, accommodation, rooms]
 
 - id: food
   name_pl: Jedzenie
@@ -87,6 +97,7 @@
   color: rose
   kind: commercial
   artwork: restaurant
+  search_terms: [restauracje, obiad, restaurants, eat, lunch, dinner]
 
 - id: information
   name_pl: Informacja
@@ -103,3 +114,4 @@
   color: slate
   kind: service
   artwork: station
+  search_terms: [dworzec, pociąg, kolej, PKP, trains, railway]

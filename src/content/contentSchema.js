@@ -35,6 +35,7 @@ export const categorySchema = v.object({
   color: text,
   kind: v.picklist(['tourist', 'commercial', 'service', 'monument']),
   artwork: id,
+  search_terms: v.optional(v.array(text)),
 });
 
 export const municipalitySchema = v.object({

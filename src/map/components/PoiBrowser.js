@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCatalog } from '../../content/useContent.js';
 import { calculateBounds } from '../../shared/map/bounds.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
@@ -36,7 +37,8 @@ export function PoiBrowser({ pois, isPushed }) {
   const view = useMapState((state) => state.view);
   const { baseLayer, onLoadError, retryLoad } = useBaseLayer();
   const { selectedPois, selectedPoi } = useSelectedPois(pois);
-  const searchIndex = useMemo(() => createSearchIndex(pois), [pois]);
+  const { categories } = useCatalog();
+  const searchIndex = useMemo(() => createSearchIndex(pois, categories), [pois, categories]);
   const [headerHeight, setHeaderHeight] = useState(top + ESTIMATED_HEADER_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(0);
 

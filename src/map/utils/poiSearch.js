@@ -15,19 +15,27 @@ function hasEveryPrefix(wordList, prefixes) {
 }
 
 /** Returns one entry per poi, in the same order. The entries may be reordered freely. */
-export function createSearchIndex(pois) {
+export function createSearchIndex(pois, categories = []) {
   // Many pois share a type or a locality.
   const getWordList = memoize(createWordList);
+  const categoryWordsById = new Map(
+    categories.map(({ id, name_pl, name_en, search_terms = [] }) => [
+      id,
+      createWordList([name_pl, name_en, ...search_terms].join(' ')),
+    ]),
+  );
   return pois.map((poi) => {
     const titleWords = createWordList(`${poi.title_pl} ${poi.title_en}`);
     const otherWords = getWordList(`${poi.type_pl} ${poi.type_en}`) + getWordList(poi.locality);
-    return { poi, categoryId: poi.category_id, titleWords, allWords: titleWords + otherWords };
+    const allWords = titleWords + otherWords + (categoryWordsById.get(poi.category_id) ?? '');
+    return { poi, categoryId: poi.category_id, titleWords, allWords };
   });
 }
 
 /**
  * Returns the pois in `categoryIds` (empty means all) in which every word of `query` starts a
- * word of the title, type or locality. Title matches come first; otherwise index order is kept.
+ * word of the title, type, locality or category. Title matches come first; otherwise index order
+ * is kept.
  */
 export function searchPois(searchIndex, { query, categoryIds }) {
   const prefixes = createWordList(query).match(/ \S+/g) ?? [];

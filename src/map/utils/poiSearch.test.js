@@ -22,7 +22,11 @@ const POIS = [
     'Stare Miasto',
   ),
 ];
-const SEARCH_INDEX = createSearchIndex(POIS);
+const CATEGORIES = [
+  { id: 'marina', name_pl: 'Mariny', name_en: 'Marinas', search_terms: ['żeglarze'] },
+  { id: 'monument', name_pl: 'Zabytki', name_en: 'Monuments' },
+];
+const SEARCH_INDEX = createSearchIndex(POIS, CATEGORIES);
 
 function searchIds(query, categoryIds = []) {
   return searchPois(SEARCH_INDEX, { query, categoryIds }).map(({ id }) => id);
@@ -46,6 +50,14 @@ test('matches the start of a word only', () => {
 
 test('matches a word after punctuation', () => {
   expect(searchIds('elblag')).toEqual(['gallery']);
+});
+
+test('matches the name of a category', () => {
+  expect(searchIds('zabytki milomlyn')).toEqual(['lock']);
+});
+
+test('matches a search term of a category', () => {
+  expect(searchIds('zeglarze')).toEqual(['marina']);
 });
 
 test('lists a title match before a locality match', () => {
