@@ -21,7 +21,7 @@ export async function createTeam(name) {
 }
 
 /** Goes from the step after the team to the first stop. It allows location, if it is asked for. */
-async function completeSetup() {
+export async function completeSetup() {
   await screen.findByRole('button', { name: /Play without location|Start the quest/ });
   if (screen.queryByText('Play without location')) {
     await pressControl('Use location');

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,12 @@ import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { isFinished } from '../utils/sessionState.js';
+
+/** A quest opened from this screen can open it again, so the stack may hold it twice. */
+function removeTrackingRoutes(state) {
+  const routes = state.routes.filter(({ name }) => name !== 'RouteTracking');
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
 
 /** Leaving keeps the session running; only the button at the end stops it. */
 export function TrackingHeader({ route }) {
@@ -35,7 +41,7 @@ export function TrackingHeader({ route }) {
   async function stopTracking() {
     const hasProgress = routeTracking.store.getState().tracker.progress !== null;
     if (hasArrived || !hasProgress || (await confirmStop())) {
-      navigation.goBack();
+      navigation.dispatch(removeTrackingRoutes);
       discardSession();
     }
   }

@@ -1,4 +1,5 @@
 import { useSummaries } from '../../content/useContent.js';
+import { useRouteTracking } from './useRouteTracking.js';
 
 // A cruise matches a water trail that has the same first and last poi.
 function isSameCourse(trail, { record, waypoints }) {
@@ -15,4 +16,13 @@ export function useRouteQuest(route) {
   const { data: trails = [] } = useSummaries('trails');
   const trailIds = trails.filter((trail) => isSameCourse(trail, route)).map((trail) => trail.id);
   return quests.find((quest) => trailIds.includes(quest.trail_id));
+}
+
+/** Returns the route key that follows `quest`: its trail, or the cruise already followed along it. */
+export function useQuestRouteKey(quest) {
+  const { route, routeKey } = useRouteTracking(({ route, routeKey }) => ({ route, routeKey }));
+  const trail = useSummaries('trails').data?.find(({ id }) => id === quest.trail_id);
+  return route && trail && isSameCourse(trail, route)
+    ? routeKey
+    : { routeType: 'trails', routeId: quest.trail_id };
 }

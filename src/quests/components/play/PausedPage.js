@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useQuestRouteKey } from '../../../routeTracking/hooks/useRouteQuest.js';
 import { Button } from '../../../shared/components/Button.js';
 import { Card } from '../../../shared/components/Card.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
@@ -18,6 +19,7 @@ export function PausedPage({ attempt }) {
   const { questSession } = useRuntime();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const routeKey = useQuestRouteKey(attempt.quest);
   const abandonMutation = useMutation({
     mutationFn: () => questSession.abandon(),
     onSuccess: () => navigation.goBack(),
@@ -56,6 +58,12 @@ export function PausedPage({ attempt }) {
       <Card isFlush>
         <StopSummary attempt={attempt} />
       </Card>
+      <Button
+        variant="secondary"
+        icon="navigate-outline"
+        label={t('paused.follow')}
+        onPress={() => navigation.navigate('RouteTracking', routeKey)}
+      />
     </PlayPage>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../../content/Artwork.js';
+import { useQuestRouteKey } from '../../../routeTracking/hooks/useRouteQuest.js';
 import { Badge } from '../../../shared/components/Badge.js';
 import { Card } from '../../../shared/components/Card.js';
 import { Icon } from '../../../shared/components/Icon.js';
@@ -32,6 +33,7 @@ export function StopCard({ attempt }) {
   const navigation = useNavigation();
   const { quest, current_stop: stopIndex } = attempt;
   const stop = quest.stops[stopIndex];
+  const routeKey = useQuestRouteKey(quest);
   const [isMapShown, setIsMapShown] = useState(stop.task_type === 'arrive');
 
   return (
@@ -61,9 +63,7 @@ export function StopCard({ attempt }) {
         <CardAction
           icon="navigate-outline"
           label={t('play.follow')}
-          onPress={() =>
-            navigation.navigate('RouteTracking', { routeType: 'trails', routeId: quest.trail_id })
-          }
+          onPress={() => navigation.navigate('RouteTracking', routeKey)}
         />
       </View>
     </Card>
