@@ -79,10 +79,10 @@ test('a trail is exported as GPX with its places and line', async () => {
   expect(gpx.trk.trkseg.trkpt).toHaveLength(planesTrail.geometry.length);
 });
 
-test('a cruise sends visitors to the operator for the timetable', async () => {
+test.each(['Tickets', 'Timetable and tickets'])('"%s" opens the operator’s site', async (name) => {
   const services = await openFromBuczyniec(planesCruise.title_en);
 
-  await pressControl('Timetable and tickets', 'link');
+  await pressControl(name, 'link');
 
   expect(services.linking.openUrl).toHaveBeenCalledWith(planesCruise.website);
 });

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
 import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
 import { hasGeometry } from '../../routeTracking/utils/trackedRoute.js';
+import { Button } from '../../shared/components/Button.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useLinks } from '../../shared/links/useLinks.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { LevelProfileCard } from '../../trails/components/LevelProfileCard.js';
 import { RouteHero } from '../../trails/components/RouteHero.js';
 import { WaypointList } from '../../trails/components/WaypointList.js';
@@ -20,6 +23,7 @@ import { SeasonBadge } from './SeasonBadge.js';
 export function CruiseDetails({ cruise }) {
   const { t } = useTranslation('cruises');
   const { localize, formatDuration } = useLocale();
+  const { openLink } = useLinks();
   const waypoints = useWaypoints(cruise);
   const hasRoute = hasGeometry(cruise);
   const figures = [
@@ -43,7 +47,19 @@ export function CruiseDetails({ cruise }) {
       <FigureRow figures={figures.filter(Boolean)} />
       <SeasonBadge cruise={cruise} />
       <LevelProfileCard profile={cruise.level_profile} />
-      {hasRoute && <RouteTrackingButton routeType="cruises" routeId={cruise.id} />}
+      <View style={styles.actions}>
+        {hasRoute && (
+          <RouteTrackingButton routeType="cruises" routeId={cruise.id} style={styles.action} />
+        )}
+        <Button
+          role="link"
+          variant={hasRoute ? 'secondary' : 'primary'}
+          icon="open-outline"
+          label={t('tickets')}
+          onPress={() => openLink(cruise.website)}
+          style={styles.action}
+        />
+      </View>
       <Paragraphs text={localize(cruise, 'description')} />
       <WeatherOutlook municipalityIds={cruise.municipality_ids} isOnWater />
       <CruiseTimetable cruise={cruise} />
@@ -53,3 +69,8 @@ export function CruiseDetails({ cruise }) {
     </DetailLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  action: { flexGrow: 1, flexShrink: 1 },
+});
