@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { XMLParser } from 'fast-xml-parser';
+import { MapScreen } from '../src/map/MapScreen.js';
 import { launchApp, openTab, pressControl, restartApp } from './support/launchApp.js';
 import { readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
@@ -109,4 +110,18 @@ test('a schematic trail says that its course is approximate', async () => {
   await openFromBuczyniec(trails.find((trail) => trail.id === 'canal-cycle-trail').name_en);
 
   expect(await screen.findByText('Approximate course')).toBeOnTheScreen();
+});
+
+test('Back from the map of a trail returns to the trail, also in the Map tab', async () => {
+  await launchOffline();
+  await openTab('Map');
+  await screen.findByRole('searchbox');
+  const { navigation } = screen.UNSAFE_getByType(MapScreen).props;
+  navigation.navigate('Trail', { id: 'elblag-buczyniec' });
+  await pressControl('Show on map');
+  await screen.findByRole('searchbox');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Follow trail')).toBeOnTheScreen();
 });

@@ -72,6 +72,16 @@ describe('chips', () => {
     }
   });
 
+  test('one whose places are all out of view brings them into view', async () => {
+    const { services } = await openMap();
+    await selectFromSearch('zamek ostroda', 'ostroda-castle');
+
+    await pressControl('Campsites', 'checkbox');
+
+    const campsites = pois.filter((poi) => poi.category_id === 'campsite');
+    expect(campsites.every(getMapProps(services).ref.current.isVisible)).toBe(true);
+  });
+
   test('several stay selected across tabs', async () => {
     await openMap();
     await pressControl('Museums', 'checkbox');
@@ -234,6 +244,15 @@ describe('location', () => {
     await pressControl('Show my position');
 
     expect(await screen.findByText(/You are 150\skm from the canal region/)).toBeTruthy();
+  });
+
+  test('the list asks for permission to sort by distance', async () => {
+    await openMap({ locationState: { position: pois[0] } });
+    await pressControl('Show list');
+
+    await pressControl('Nearest first');
+
+    expect(await screen.findByText(/places, nearest first/)).toBeOnTheScreen();
   });
 
   test('the list starts with the nearest place', async () => {

@@ -91,6 +91,7 @@ export function FakeMapView({
   const gesture = useMapGestures({ controller, viewRef, isEnabled: isInteractive, onUserMove });
 
   useImperativeHandle(ref, () => ({
+    isVisible: controller.isVisible,
     fitBounds: (bounds) => controller.fitBounds(bounds, fullPadding),
     moveTo: (position, zoom) => controller.moveTo(position, zoom, fullPadding),
   }));

@@ -6,6 +6,7 @@ import {
   calculatePaddedCenter,
   calculateScale,
   fitCamera,
+  projectToScreen,
   projectToWorld,
 } from '../../../src/shared/map/projection.js';
 
@@ -88,6 +89,10 @@ export function createCameraController({ bounds, size, padding, isAnimated }) {
     store,
     stopAnimation,
     isDragging: () => performance.now() - dragEndedAt < DRAG_CLICK_MS,
+    isVisible(position) {
+      const { x, y } = projectToScreen(position, getCamera());
+      return x >= 0 && x <= getSize().width && y >= 0 && y <= getSize().height;
+    },
     resize(nextSize) {
       store.setState({ size: nextSize });
       setCamera(calculateTarget());

@@ -64,7 +64,7 @@ export function MapboxCanvas({
   onPinPress,
   onClusterExpand,
   onMapPress,
-  onUserMove,
+  onCameraChanged,
   onLoadError,
   ...symbolProps
 }) {
@@ -94,7 +94,7 @@ export function MapboxCanvas({
       logoPosition={{ bottom, left: ORNAMENT_MARGIN }}
       attributionPosition={{ bottom, left: ORNAMENT_MARGIN + LOGO_WIDTH }}
       onPress={() => onMapPress?.()}
-      onCameraChanged={onUserMove && (({ gestures }) => gestures.isGestureActive && onUserMove())}
+      onCameraChanged={isInteractive ? onCameraChanged : undefined}
     >
       <Mapbox.Camera
         ref={cameraRef}

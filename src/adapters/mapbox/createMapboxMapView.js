@@ -17,9 +17,10 @@ function convertPadding(padding) {
 
 /** Returns the service's `MapView`, which mounts Mapbox only once `loadMapbox` has set the token. */
 export function createMapboxMapView(loadMapbox) {
-  return function MapboxMapView({ ref, initialBounds, padding, ...canvasProps }) {
+  return function MapboxMapView({ ref, initialBounds, padding, onUserMove, ...canvasProps }) {
     const isMotionReduced = useReducedMotion();
     const cameraRef = useRef(null);
+    const visibleBoundsRef = useRef(convertBounds(initialBounds));
     const [Mapbox, setMapbox] = useState(null);
     const [initialStop, setInitialStop] = useState(() => ({
       bounds: convertBounds(initialBounds),
@@ -50,11 +51,23 @@ export function createMapboxMapView(loadMapbox) {
     }
 
     function expandCluster(position, zoomLevel) {
-      canvasProps.onUserMove?.();
+      onUserMove?.();
       moveTo(position, zoomLevel);
     }
 
+    function handleCameraChange({ properties, gestures }) {
+      // Android omits the bounds when it fails to calculate them.
+      visibleBoundsRef.current = properties.bounds ?? visibleBoundsRef.current;
+      if (gestures.isGestureActive) onUserMove?.();
+    }
+
+    function isVisible({ lat, lon }) {
+      const { ne, sw } = visibleBoundsRef.current;
+      return lon >= sw[0] && lon <= ne[0] && lat >= sw[1] && lat <= ne[1];
+    }
+
     useImperativeHandle(ref, () => ({
+      isVisible,
       fitBounds: (bounds) => moveCamera({ bounds: convertBounds(bounds) }),
       moveTo,
     }));
@@ -68,6 +81,7 @@ export function createMapboxMapView(loadMapbox) {
             cameraRef={cameraRef}
             initialStop={initialStop}
             bottomPadding={padding?.bottom ?? 0}
+            onCameraChanged={handleCameraChange}
             onClusterExpand={expandCluster}
           />
         )}

@@ -170,6 +170,16 @@ describe('camera', () => {
     });
   });
 
+  test('tells which positions the camera shows', async () => {
+    const ref = createRef();
+    await renderMap({ ref });
+    getMapNode().props.onCameraChanged({
+      properties: { bounds: { ne: [19.85, 53.77], sw: [19.83, 53.75] } },
+      gestures: { isGestureActive: false },
+    });
+    expect([LOCK, PORT].map(ref.current.isVisible)).toEqual([true, false]);
+  });
+
   test('starts from a move requested before Mapbox has loaded', async () => {
     const ref = createRef();
     render(createMapElement({ ref }));

@@ -1,12 +1,14 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { Text } from '../../shared/components/Text.js';
+import { Touchable } from '../../shared/components/Touchable.js';
 import { VirtualList } from '../../shared/components/VirtualList.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useEnableLocation } from '../../shared/location/useLocation.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
@@ -52,11 +54,21 @@ const ResultRow = memo(function ResultRow({ poi, position, opensOnMap }) {
 
 function ResultSummary({ count, isByDistance }) {
   const { t } = useTranslation('map');
+  const { canRequest, enableLocation } = useEnableLocation();
   if (count === 0) return null;
   return (
-    <Text variant="caption" color="muted" aria-live="polite" style={styles.summary}>
-      {t(isByDistance ? 'list.countByDistance' : 'list.count', { count })}
-    </Text>
+    <View style={styles.summary}>
+      <Text variant="caption" color="muted" aria-live="polite">
+        {t(isByDistance ? 'list.countByDistance' : 'list.count', { count })}
+      </Text>
+      {canRequest && (
+        <Touchable onPress={enableLocation} style={styles.sortButton}>
+          <Text variant="label" color="accentText">
+            {t('list.sortByDistance')}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
@@ -132,5 +144,13 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   notice: { marginHorizontal: spacing.gap, marginBottom: spacing.sm },
-  summary: { paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.xs,
+  },
+  sortButton: { justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useCatalog, useRecord } from '../../content/useContent.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
-import { useServices } from '../../shared/runtime/useRuntime.js';
+import { useRuntime, useServices } from '../../shared/runtime/useRuntime.js';
 import { getFillColor } from '../../shared/theme/tokens.js';
 import { REGION_BOUNDS } from '../../shared/utils/geo.js';
 import { indexById } from '../../shared/utils/indexBy.js';
@@ -46,6 +46,21 @@ function usePins(searchIndex, selectedPoi) {
   }, [pois, extraPoi, categories, localize]);
 }
 
+/** Zooms out to the places of the chosen categories when a chip would leave the map empty. */
+function useFitToFilter(searchIndex, camera) {
+  const { store } = useRuntime().categoryFilter;
+  useEffect(
+    () =>
+      store.subscribe(({ categoryIds }) => {
+        const pois = searchPois(searchIndex, { query: '', categoryIds });
+        if (categoryIds.length > 0 && pois.length > 0 && !pois.some(camera.isVisible)) {
+          camera.fitBounds(calculateBounds(pois));
+        }
+      }),
+    [store, searchIndex, camera],
+  );
+}
+
 /** The map view with the session's pins and trail. It moves to a new selection or trail. */
 export function PoiMap({
   mapRef,
@@ -76,6 +91,7 @@ export function PoiMap({
     [visibleTrail],
   );
 
+  useFitToFilter(searchIndex, camera);
   useEffect(() => camera.fitBounds(initialBounds), [camera, initialBounds]);
 
   useEffect(() => {

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useRef } from 'react';
 
 /**
- * Returns the map view's `mapRef` and a `camera` with `fitBounds`, `moveTo` and `release`. The
- * header and the sheet report their height after a move has begun, so the last move is repeated
- * when `padding` changes, until `release` is called.
+ * Returns the map view's `mapRef` and a `camera` with `fitBounds`, `moveTo`, `isVisible` and
+ * `release`. The header and the sheet report their height after a move has begun, so the last move
+ * is repeated when `padding` changes, until `release` is called.
  */
 export function useMapCamera(padding) {
   const mapRef = useRef(null);
@@ -21,6 +21,7 @@ export function useMapCamera(padding) {
     return {
       fitBounds: (bounds) => startMove(() => mapRef.current?.fitBounds(bounds)),
       moveTo: (position, zoom) => startMove(() => mapRef.current?.moveTo(position, zoom)),
+      isVisible: (position) => mapRef.current.isVisible(position),
       release() {
         lastMoveRef.current = null;
       },

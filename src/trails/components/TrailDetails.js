@@ -57,7 +57,7 @@ export function TrailDetails({ trail }) {
           variant="overlay"
           icon="expand"
           label={t('pois:showOnMap')}
-          onPress={() => navigation.navigate('Map', { trailId: trail.id }, { pop: true })}
+          onPress={() => navigation.navigate('Map', { trailId: trail.id })}
         />
       }
     >
