@@ -1,5 +1,6 @@
 # lat and lon select the weather forecast. They are the seat of the municipality or, where the seat
-# is a separate town, a village inside the municipality. Source: GUGiK PRNG.
+# is a separate town or outside the region, a village in the municipality. Source: GUGiK PRNG.
+# Along the inclined planes the canal is the border of Pasłęk and Rychliki, so a plane touches both.
 - id: elblag
   name: Elbląg
   type: city
@@ -66,6 +67,12 @@
   lat: 54.04787
   lon: 19.38586
 
+- id: milejewo
+  name: Milejewo
+  type: rural
+  lat: 54.21754
+  lon: 19.54396
+
 - id: milomlyn
   name: Miłomłyn
   type: urban-rural
@@ -101,6 +108,12 @@
   type: urban-rural
   lat: 53.71886
   lon: 19.33651
+
+- id: tolkmicko
+  name: Tolkmicko
+  type: urban-rural
+  lat: 54.2839 # Suchacz
+  lon: 19.43862
 
 - id: zalewo
   name: Zalewo

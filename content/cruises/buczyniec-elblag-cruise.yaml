@@ -22,9 +22,11 @@ season_from: 2024-04-27
 season_to: 2024-09-30
 departures_text_pl: >-
   W 2024 roku statki pływały przez pochylnie codziennie. Aktualne dni i godziny rejsów podaje
-  przewoźnik na swojej stronie.
+  przewoźnik na swojej stronie. Podane daty sezonu pochodzą z rozkładu rejsu do Miłomłyna, a dla tej
+  trasy mogą być inne.
 departures_text_en: >-
-  In 2024 ships crossed the planes daily. The operator’s website has the current days and times.
+  In 2024 ships crossed the planes daily. The operator’s website has the current days and times. The
+  season’s dates come from the timetable of the Miłomłyn cruise, and may differ on this route.
 booking_text_pl: >-
   Bilety kupisz na stronie przewoźnika albo w jego biurze obsługi klienta: osobiście,
   telefonicznie lub e-mailem. W 2024 roku biura działały w Ostródzie, Buczyńcu i Elblągu. Latem
@@ -61,7 +63,7 @@ stop_object_ids:
   - elblag-port
 sources:
   - https://dziennikelblaski.pl/1145579,Kanal-Elblaski-Gdzie-i-jak-poplynac-Przewodnik-po-rejsach.html
-  - dziennikelblaski.pl, article 1045323
+  - dziennikelblaski.pl, art. 1045323
   - https://ulrikeunddieterunterwegs.com/post/2019/07/12/juli-2019
   - https://oberlandkanal.info.pl/parametry-odcinka-pochylniowego
   - OpenStreetMap

@@ -12,9 +12,11 @@ artwork: lock
 season_from: 2024-04-27
 season_to: 2024-09-30
 departures_text_pl: >-
-  Aktualne dni i godziny rejsów podaje przewoźnik na swojej stronie.
+  Aktualne dni i godziny rejsów podaje przewoźnik na swojej stronie. Podane daty sezonu pochodzą z
+  rozkładu rejsu do Miłomłyna, a dla tej trasy mogą być inne.
 departures_text_en: >-
-  The operator’s website has the current days and times.
+  The operator’s website has the current days and times. The season’s dates come from the timetable
+  of the Miłomłyn cruise, and may differ on this route.
 booking_text_pl: >-
   Bilety kupisz na stronie przewoźnika albo w jego biurze obsługi klienta: osobiście,
   telefonicznie lub e-mailem. W 2024 roku biura działały w Ostródzie, Buczyńcu i Elblągu.

@@ -1,10 +1,10 @@
 title_pl: Szlak czterech pochylni z Buczyńca do Jeleni
 title_en: Four planes, Buczyniec to Jelenie
 description_pl: >-
-  Esencja kanału w dwie godziny. Statek rusza z Buczyńca i na około ośmiu kilometrach zjeżdża z
-  czterech pochylni: Buczyniec, Kąty, Oleśnica i Jelenie. To te same cztery, które ruszyły w 1860
+  Esencja kanału w dwie godziny. Statek rusza z Buczyńca i na około ośmiu kilometrach pokonuje
+  cztery pochylnie: Buczyniec, Kąty, Oleśnicę i Jelenie. To te same cztery, które ruszyły w 1860
   roku i do dziś są napędzane kołami wodnymi. Oleśnica, trzecia z kolei, jest najwyższa na całym
-  kanale: ma 24,2 metra.
+  kanale: statek opada na niej o 24,2 metra.
 
   Dobry wybór z dziećmi i dla każdego, kto ma tylko pół dnia, bo co chwilę coś się dzieje.
 description_en: >-
@@ -20,9 +20,11 @@ duration_min: 120
 season_from: 2024-04-27
 season_to: 2024-09-30
 departures_text_pl: >-
-  Aktualne dni i godziny rejsów podaje przewoźnik na swojej stronie.
+  Aktualne dni i godziny rejsów podaje przewoźnik na swojej stronie. Podane daty sezonu pochodzą z
+  rozkładu rejsu do Miłomłyna, a dla tej trasy mogą być inne.
 departures_text_en: >-
-  The operator’s website has the current days and times.
+  The operator’s website has the current days and times. The season’s dates come from the timetable
+  of the Miłomłyn cruise, and may differ on this route.
 booking_text_pl: >-
   Bilety kupisz na stronie przewoźnika albo w jego biurze obsługi klienta: osobiście,
   telefonicznie lub e-mailem. W 2024 roku biura działały w Ostródzie, Buczyńcu i Elblągu. Latem

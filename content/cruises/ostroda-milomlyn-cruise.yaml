@@ -1,10 +1,10 @@
 title_pl: Przez dwie śluzy z Ostródy do Miłomłyna
 title_en: Two locks, Ostróda to Miłomłyn
 description_pl: >-
-  Rejs nazywany przez przewoźnika szlakiem Kanału Elbląskiego pokazuje jego najstarszą część.
-  Statek przecina Jezioro Drwęckie, skręca w wąski kanał i wspina się dwiema śluzami: Zieloną i
-  Miłomłyn. Ta druga podnosi go o 2,8 metra, najwięcej na całym kanale. Stoi w miejscu, gdzie w
-  1844 roku zaczęła się budowa.
+  Rejs nazywany przez przewoźnika szlakiem Kanału Elbląskiego pokazuje jego najstarszą część. Statek
+  przecina Jezioro Drwęckie, skręca w wąski kanał i pokonuje dwie śluzy: Zieloną i miłomłyńską. Ta
+  druga podnosi go o 2,8 metra, najwięcej na całym kanale. Stoi w miejscu, gdzie w 1844 roku zaczęła
+  się budowa.
 
   Tędy pływał kajakiem Karol Wojtyła, co upamiętniają pomnik i dąb przy śluzie. Na tej trasie nie
   ma pochylni.
@@ -55,7 +55,7 @@ stop_object_ids:
 sources:
   - https://zegluga.com.pl/de/oferta/der-weg-des-oberlaendisches-kanals-ostroda-milomlyn/
   - https://variustur.pl/turystyka-przyjazdowa/kanal-elblaski/
-  - oberlandkanal.info.pl, “Śluzy Miłomłyn i Zielona”
+  - oberlandkanal.info.pl, "Śluzy Miłomłyn i Zielona, 175 lat"
   - OpenStreetMap
   - https://zegluga.com.pl/en/regulations/
   - https://dziennikelblaski.pl/1046994,Ruszyl-sezon-na-wodzie-i-dobrze-sie-zapowiada.html

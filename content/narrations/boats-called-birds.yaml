@@ -4,13 +4,13 @@ lat: 54.03911
 lon: 19.5698
 text_pl: >-
   Dlaczego tutejsze statki są takie chude? Bo szyje się je na miarę. Każdy musi zmieścić się na
-  wózku pochylni i w ciasnej śluzie, więc może mieć niewiele ponad trzy metry szerokości. Długi
-  bywa za to na dwadzieścia pięć metrów. To proporcje ogórka, i to szklarniowego.
+  wózku pochylni i w ciasnej śluzie, więc może mieć niewiele ponad trzy metry szerokości. Długi bywa
+  za to na dwadzieścia pięć metrów. To proporcje szklarniowego ogórka.
 
   Seria statków pasażerskich, która stała się wizytówką kanału, powstała w latach sześćdziesiątych
-  ubiegłego wieku daleko stąd, w Krakowie. Dostały imiona takie jak Łabędź i Pingwin, więc
-  przezwano je Ptaszkami. Pingwin pasuje tu najlepiej: nie lata, świetnie pływa, a po lądzie
-  porusza się powoli i z godnością.
+  ubiegłego wieku daleko stąd, w Krakowie. Jednostki dostały imiona takie jak Łabędź i Pingwin, więc
+  przezwano je Ptaszkami. Pingwin pasuje tu najlepiej: nie lata, świetnie pływa, a po lądzie porusza
+  się powoli i z godnością.
 text_en: >-
   Why are the boats here so thin? Because they are made to measure. Each must fit on the carriage
   of a plane and into a tight lock, so it can be little more than three metres wide. Yet it may be

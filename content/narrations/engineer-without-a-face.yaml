@@ -23,8 +23,8 @@ text_en: >-
   searched long and in vain for a photograph of him, so picture him as you please. His best
   portrait is this canal.
 sources:
-  - oberlandkanal.info.pl, "Kanał Elbląski - opis wiarygodny"
+  - oberlandkanal.info.pl, "Kanał Elbląski, opis wiarygodny"
   - https://oberlandkanal.info.pl/mierniczy-steenke-i-jego-autorytety
   - https://pojezierzeilawskie.pl/steenke-georg/
-  - kanalelblaski.eu, article 1557
-  - mojemazury.pl, article 436992
+  - kanalelblaski.eu, art. 1557
+  - mojemazury.pl, art. 436992

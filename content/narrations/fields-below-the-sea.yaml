@@ -20,5 +20,5 @@ text_en: >-
   board. If they stood there, the sea would come just to the top of their head.
 sources:
   - https://kezk.bio.ug.edu.pl/index.php?mod=1&sub=229
-  - portel.pl, article 131168
+  - portel.pl, art. 131168
   - https://dziennikzwiazkowy.com/reportaze-2/150-lat-kanau-ostrodzko-elblskiego/

@@ -3,7 +3,7 @@ title_en: The great outing of 1863
 lat: 54.02756
 lon: 19.59395
 text_pl: >-
-  Kanał zbudowano dla towarów, ale gapie zjawili się niemal od razu. Kto nie chciałby zobaczyć
+  Kanał zbudowano dla towarów, ale ciekawscy zjawili się niemal od razu. Kto nie chciałby zobaczyć
   statku na łące? Inżynier Steenke dobrze to rozumiał. W sierpniu 1863 roku sam urządził wycieczkę
   na pochylnie, a dla chętnych z Królewca wydał nawet specjalną broszurę. Jednego dnia w rejs
   wybrało się czterysta czterdzieści osiem osób.
@@ -22,4 +22,4 @@ text_en: >-
   moment when a boat climbs out of the water is as surprising as ever.
 sources:
   - http://www.cyfrowewm.pl/obiekt/727/pochylnia-buczyniec
-  - wnp.pl, article 397858
+  - wnp.pl, art. 397858

@@ -9,8 +9,8 @@ text_pl: >-
 
   Złote czasy trwały krótko. Już w 1872 roku do Ostródy dotarła kolej i zaczęła odbierać barkom
   ładunki. Osiem lat później kanał zarobił trzynaście tysięcy marek, a jego utrzymanie kosztowało
-  sześćdziesiąt tysięcy. Z pomocą przyszedł ładunek zupełnie nowego rodzaju: taki, który sam
-  wchodzi na pokład, wcale się nie spieszy i jeszcze się cieszy, że jest wolno. Czyli wy.
+  sześćdziesiąt tysięcy. Z pomocą przyszedł ładunek zupełnie nowego rodzaju: taki, który sam wchodzi
+  na pokład, wcale się nie spieszy i jeszcze się cieszy, że płynie powoli. Czyli wy.
 text_en: >-
   Had you come this way in the nineteenth century, you would have passed a floating shop. Up
   towards the lakes went coal, bricks, glass and furniture, along with salt, cheese and herrings.
@@ -21,5 +21,5 @@ text_en: >-
   maintain. Help came from an entirely new kind of cargo: one that walks on board by itself, is in
   no hurry, and is actually pleased to go slowly. In other words, you.
 sources:
-  - kanalelblaski.eu, article 1517
+  - kanalelblaski.eu, art. 1517
   - https://dziennikzwiazkowy.com/reportaze-2/150-lat-kanau-ostrodzko-elblskiego/

@@ -24,4 +24,4 @@ sources:
   - https://iczarter.pl/pl/region/petla-zulawska-i-kanal-elblaski/pochylnia-buczyniec.html
   - https://hueddersen.photography/essays/der-oberlaendische-kanal/
   - https://mycompanypolska.pl/artykul/dookola-swiata-w-krainie-kanalu-elblaskiego/777
-  - kanalelblaski.eu, article 1517
+  - kanalelblaski.eu, art. 1517

@@ -8,9 +8,10 @@ text_pl: >-
   spuścił część wody.
 
   Ruda Woda opadła o ponad półtora metra, Ilińsk i Bartężek niemal tyle samo. Najwięcej straciły
-  Piniewo i właśnie Sambród, bo przeszło pięć metrów. Jeziora wyraźnie się skurczyły, a kawał
-  dawnego dna stał się lądem. Spójrzcie teraz w górę, mniej więcej na wysokość dachu piętrowego
-  domu. Przed budową kanału tam była powierzchnia wody, a w miejscu waszych głów pływały ryby.
+  Piniewo i Sambród, którym płyniecie, bo przeszło pięć metrów. Jeziora wyraźnie się skurczyły, a
+  kawał dawnego dna stał się lądem. Spójrzcie teraz w górę, mniej więcej na wysokość dachu
+  piętrowego domu. Przed budową kanału tam była powierzchnia wody, a w miejscu waszych głów pływały
+  ryby.
 text_en: >-
   What do you do when the lakes you want to join lie at different heights? You could build locks
   between them. Steenke chose a bolder way: where a lake was too high, he simply let some of the

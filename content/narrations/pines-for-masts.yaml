@@ -3,9 +3,9 @@ title_en: The pines that went to sea
 lat: 53.83176
 lon: 19.81674
 text_pl: >-
-  Jednym z powodów, dla których powstał ten kanał, było drzewo. W lasach koło Taborza rosną sosny
-  wyjątkowo proste i smukłe, wysokie na mniej więcej czterdzieści metrów. Trudno o lepszy materiał
-  na maszty żaglowców.
+  Jednym z powodów, dla których powstał ten kanał, było pewne drzewo. W lasach koło Taborza rosną
+  sosny wyjątkowo proste i smukłe, wysokie na mniej więcej czterdzieści metrów. Trudno o lepszy
+  materiał na maszty żaglowców.
 
   Kłopot w tym, że las rósł tutaj, a stocznie stały nad morzem. Spróbujcie przewieźć furmanką, po
   piaszczystej drodze, pień dłuższy niż dwa autobusy. Woda niesie taki ciężar bez wysiłku. Kanałem

@@ -7,10 +7,10 @@ text_pl: >-
   na długo przed inżynierami. Budowniczowie uregulowali jej koryto i włączyli je do szlaku.
   Zdradza ją tylko słaby prąd, więc przyjrzyjcie się, w którą stronę kładą się rośliny pod wodą.
 
-  Po obu brzegach ciągną się Lasy Liwskie, a przy szuwarach rosną grążele i białe lilie wodne. To
-  ulubiony rodzaj drogi kajakarzy. Pod koniec lat pięćdziesiątych wiosłował po kanale ksiądz Karol
+  Po obu brzegach ciągną się Lasy Liwskie, a przy szuwarach rosną grążele i białe lilie wodne.
+  Kajakarze kochają takie miejsca. Pod koniec lat pięćdziesiątych wiosłował po kanale ksiądz Karol
   Wojtyła, późniejszy papież Jan Paweł Drugi. Na jego pamiątkę trasę między Ostródą a Miłomłynem
-  nazywa się szlakiem papieskim.
+  włączono do Szlaku Papieskiego.
 text_en: >-
   This piece of the canal has a secret: it is a river. Its name is the Liwa, and it ran this way
   to Lake Drwęckie long before any engineer came. The builders tidied its bed and made it part of

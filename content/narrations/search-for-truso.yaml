@@ -26,4 +26,4 @@ sources:
   - https://www.portalmorski.pl/inne/20417-wikingowiespodelblaga
   - https://wnet.fm/tag/truso/
   - https://www.portel.pl/kultura/osada-truso-wciaz-zaskakuje-badaczy/137970
-  - rmf24.pl, article 8060503
+  - rmf24.pl, art. 8060503

@@ -7,9 +7,9 @@ text_pl: >-
   drugiej śluza Zielona. Razem pokonują nieco ponad cztery metry, które dzielą Jezioro Drwęckie od
   najwyższej części kanału.
 
-  Śluza to winda bez liny i bez pompy. Łódź wpływa do komory, wrota się zamykają, a woda robi to,
-  co umie najlepiej: płynie w dół. Wpuszczona z góry podnosi łódź, wypuszczona dołem ją opuszcza.
-  Każde śluzowanie zabiera jednak górnym jeziorom całą komorę wody. Pochylnie koło Elbląga są
+  Śluza to winda bez liny i bez pompy. Łódź wpływa do komory, wrota się zamykają, a woda robi to, co
+  umie najlepiej: płynie w dół. Wpuszczona z góry podnosi łódź, wypuszczona dołem ją opuszcza. Każde
+  śluzowanie zabiera jednak górnym jeziorom całą komorę wody. Pochylnie koło Elbląga są
   oszczędniejsze: zużywają około jednej piątej tego, czego potrzebowałyby tam śluzy.
 text_en: >-
   This stretch is the landing on a staircase of water. Miłomłyn lock closes one end of it and

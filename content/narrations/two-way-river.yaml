@@ -22,5 +22,5 @@ text_en: >-
 sources:
   - https://wnet.fm/tag/truso/
   - https://ciekawostkihistoryczne.pl/2025/10/14/truso-port-wikingow-na-polskich-ziemiach
-  - doczz.net, document 5875701
+  - doczz.net, art. 5875701
   - https://kezk.bio.ug.edu.pl/index.php?mod=1&sub=229

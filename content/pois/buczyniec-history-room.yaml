@@ -3,11 +3,12 @@ title_en: Elbląg Canal History Room
 type_pl: Wystawa
 type_en: Exhibition
 category_id: museum
-municipality_id: paslek
+municipality_id: rychliki
 locality: Buczyniec
 lat: 53.97751
 lon: 19.61876
 accuracy_m: 80
+artwork: village
 description_pl: >-
   Zanim zobaczysz statek na trawie, dowiedz się, jak to działa. Izba Historii istnieje od 1998
   roku, a od 2016 mieści się w budynku wzorowanym na okolicznych domach podcieniowych, tuż przy

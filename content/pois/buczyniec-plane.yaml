@@ -3,7 +3,7 @@ title_en: Buczyniec inclined plane
 type_pl: Pochylnia
 type_en: Inclined plane
 category_id: monument
-municipality_id: paslek
+municipality_id: rychliki
 locality: Buczyniec
 lat: 53.97926
 lon: 19.61865
@@ -51,6 +51,7 @@ key_figures:
     value_pl: '1860'
     value_en: '1860'
 sources:
+  - encyklopedia.warmia.mazury.pl, "Pochylnia w Buczyńcu"
   - odtur.pl/atrakcje/buczyniec-kanal-elblaski-pochylnia-buczyniec-53062.html
   - iczarter.pl/pl/region/petla-zulawska-i-kanal-elblaski/pochylnia-buczyniec.html
   - kanalelblaski.eu, art. 1557

@@ -3,7 +3,7 @@ title_en: Buczyniec passenger port
 type_pl: Przystań pasażerska
 type_en: Passenger port
 category_id: port
-municipality_id: paslek
+municipality_id: rychliki
 locality: Buczyniec
 lat: 53.977
 lon: 19.6182
@@ -11,6 +11,7 @@ accuracy_m: 150
 is_approximate: true
 address: Pochylnia Buczyniec, Buczyniec
 website: https://www.zegluga.com.pl
+artwork: canal
 description_pl: >-
   Przystań na górnym stanowisku pochylni. Stąd statki Żeglugi Ostródzko-Elbląskiej płyną przez
   pięć pochylni do Elbląga oraz w krótsze rejsy do Oleśnicy i Jeleni. Rozkład podaje strona

@@ -28,8 +28,8 @@ description_en: >-
   that will lift the boat almost 14 metres.
 
   This is the lowest, the shortest and the youngest of the five planes. When the canal opened in
-  1860, five locks stood here, one after another. More than twenty years passed before they gave
-  way to a single track, 352 metres long. Traces of the old locks survive to this day.
+  1860, five locks stood here, one after another. More than twenty years passed before they gave way
+  to a slope of rails, 352 metres long. Traces of the old locks survive to this day.
 
   Całuny differs from its older sisters in one more way. In place of a water wheel it has a
   Francis turbine, built at the Schichau works in Elbląg and fitted around 1920. You may hear that

@@ -12,9 +12,10 @@ description_pl: >-
   Ten niepozorny przekop to najstarszy żeglowny kanał w Polsce. Powstał w latach trzydziestych
   czternastego wieku, ponad pięćset lat przed rozpoczęciem budowy Kanału Elbląskiego.
 
-  Pomysł nasuwał się sam. Iława i Zalewo otrzymały prawa miejskie w tym samym, 1305 roku, a ich
-  jeziora, Jeziorak i Ewingi, dzieliło wtedy zaledwie 750 metrów lądu. Wystarczyło go przeciąć, by
-  kupcy z Zalewa zyskali drogę wodną do Iławy, a dalej Iławką i Drwęcą do Wisły i nad Bałtyk.
+  Wykopali go sami mieszczanie z Zalewa, za zgodą Krzyżaków. Ich miasto, lokowane w 1305 roku,
+  leżało nad jeziorem Ewingi, na uboczu wodnych szlaków. Około 750 metrów przekopu zmieniło
+  wszystko: łodzie z drewnem i zbożem mogły odtąd ruszać przez Jeziorak do Iławy, a rzekami aż nad
+  Bałtyk.
 
   W dziewiętnastym wieku średniowieczny przekop stał się częścią nowego systemu wodnego, a lustro
   jeziora Ewingi obniżono o około 30 centymetrów, do poziomu Jezioraka. Dziś kanał ma nieco ponad
@@ -24,10 +25,10 @@ description_en: >-
   This modest cut is the oldest navigable canal in Poland. It was dug in the 1330s, more than five
   hundred years before work began on the Elbląg Canal.
 
-  The idea suggested itself. Iława and Zalewo had received their charters in the same year, 1305,
-  and their lakes, Jeziorak and Ewingi, were then separated by just 750 metres of land. Cut
-  through that, and the merchants of Zalewo had a waterway to Iława, and from there down the
-  Iławka and Drwęca rivers to the Vistula and the Baltic.
+  The townspeople of Zalewo dug it themselves, with the consent of the Teutonic Knights. Their town,
+  chartered in 1305, stood on Lake Ewingi, away from the water routes. A cut of about 750 metres
+  changed everything: boats laden with timber and grain could now cross Lake Jeziorak to Iława, and
+  follow the rivers to the Baltic.
 
   In the nineteenth century the medieval channel became part of the new canal system, and Lake
   Ewingi was lowered by about 30 centimetres to the level of Jeziorak. Today the canal is a little
@@ -43,6 +44,7 @@ key_figures:
     value_pl: XIV w.
     value_en: 14th c.
 sources:
+  - rp.pl/Turystyka/303289909-Oczyszcza-kanal-dla-zeglarzy.html
   - dobrzyki.pl/dobrzyki/113.html
   - historia.bibliotekaelblaska.pl/haslo/zalewo
   - docplayer.pl/53349583-Rys-1-polozenie-kanalu-dobrzyckiego-wsrod-jezior-oberlandu.html

@@ -11,9 +11,9 @@ accuracy_m: 100
 website: https://palacdrulity.pl
 artwork: palace
 description_pl: >-
-  Dwór z połowy dziewiętnastego wieku, dziś w neobarokowej szacie, stoi około półtora kilometra od
-  pochylni Buczyniec. Otacza go park ze stawem i dwoma pomnikowymi bukami czerwonolistnymi. Sama
-  wieś otrzymała przywilej lokacyjny w 1435 roku.
+  Rezydencja z połowy dziewiętnastego wieku, dziś w neobarokowej szacie, stoi około półtora
+  kilometra od pochylni Buczyniec. Otacza ją park ze stawem i dwoma pomnikowymi bukami
+  czerwonolistnymi. Sama wieś otrzymała przywilej lokacyjny w 1435 roku.
 description_en: >-
   This manor of the 1850s, now in neo-Baroque dress, stands about a kilometre and a half from the
   Buczyniec plane. Its park has a pond and two protected copper beeches. The village received its

@@ -10,7 +10,7 @@ lon: 19.435
 accuracy_m: 700
 is_approximate: true
 address: Dzierzgonka, gmina Markusy
-artwork: bridge
+artwork: wetland
 description_pl: >-
   Most na rzece Dzierzgoń obracał się, by przepuszczać łodzie, jeszcze w latach siedemdziesiątych
   ubiegłego wieku. Leży na niebieskim szlaku rowerowym wokół jeziora Druzno.

@@ -8,8 +8,9 @@ locality: Elbląg
 lat: 54.16108
 lon: 19.39565
 accuracy_m: 50
-address: Stary Rynek, Elbląg
-artwork: memorial
+is_approximate: true
+address: Brama Targowa, Stary Rynek, Elbląg
+artwork: town-gate
 description_pl: >-
   Ulubiony bohater elblążan stoi przy Bramie Targowej. Według legendy 8 marca 1521 roku ten
   czeladnik piekarski przeciął łopatą liny, na których wisiała krata bramy, i zatrzymał w ten

@@ -10,7 +10,7 @@ lon: 19.3926
 accuracy_m: 150
 is_approximate: true
 address: Bulwar Zygmunta Augusta, Elbląg
-artwork: bridge
+artwork: port
 description_pl: >-
   Spacerowe nabrzeże rzeki Elbląg, ujęte między dwa mosty zwodzone, o krok od katedry. W pobliżu
   cumują statki, które wyruszają przez jezioro Druzno ku pochylniom.

@@ -12,21 +12,20 @@ is_approximate: true
 address: ul. Świętego Ducha, Elbląg
 artwork: town-gate
 description_pl: >-
-  Wąskie przejście między kamienicami, rozparte gotyckimi łukami, to jeden z nielicznych
-  oryginalnych fragmentów średniowiecznego Elbląga. Było najkrótszą drogą między trzema
-  kościołami: Świętego Ducha, świętego Mikołaja i dominikańskim, w którym dziś działa galeria
-  sztuki.
+  Najwęższą uliczką Elbląga chodzono na skróty już w średniowieczu. Prowadziła od kościoła Świętego
+  Ducha, obok świętego Mikołaja, do trzeciej świątyni, dominikańskiej, w której dziś działa galeria
+  sztuki. Nad głowami przechodniów ściany domów spinają gotyckie łuki.
 
-  Ocalały odcinek łączy ulice Świętego Ducha i Mostową. Łatwo go przeoczyć, a szkoda, bo to
-  zabytek wyjątkowy w skali kraju.
+  Wojnę przetrwał tylko odcinek między ulicami Świętego Ducha i Mostową. Łatwo go przeoczyć, a
+  furtki na obu końcach bywają zamknięte.
 description_en: >-
-  This narrow passage between the houses, braced by Gothic arches, is one of the few original
-  pieces of medieval Elbląg. It was the shortest way between three churches: the Holy Spirit,
-  Saint Nicholas, and the Dominican church that is now an art gallery.
+  Elbląg’s narrowest street was a short cut even in the Middle Ages. It led from the church of the
+  Holy Spirit, past Saint Nicholas, to a third church, the Dominicans’, which is now an art gallery.
+  Overhead, Gothic arches brace the walls of the houses.
 
-  The surviving stretch links Świętego Ducha Street with Mostowa Street. It is easy to miss, and
-  worth finding, for Poland has little else like it.
+  Only the stretch between Świętego Ducha Street and Mostowa Street survived the war. It is easy to
+  miss, and the gates at its ends are sometimes locked.
 sources:
   - en.wikivoyage.org/wiki/Elbląg
-  - kolumber.pl/photos/show/golist:141594/photo:347067
-  - ewa-naprzeciwszczciu.blogspot.com/2019/04/
+  - encyklopedia.warmia.mazury.pl, "Ścieżka kościelna w Elblągu"
+  - truso.tv/wiadomosci/39778,ulice-elblaga-sciezka-koscielna

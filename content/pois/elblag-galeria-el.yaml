@@ -11,6 +11,7 @@ accuracy_m: 150
 is_approximate: true
 address: ul. Kuśnierska 6, Elbląg
 website: https://www.galeria-el.pl
+artwork: church
 description_pl: >-
   Sztuka współczesna w gotyckich murach. Galeria zajmuje dawny kościół dominikanów, którzy osiedli
   w Elblągu w 1238 roku. Trzynastowieczne prezbiterium przetrwało wszystkie pożary i wojny, a w

@@ -9,7 +9,7 @@ lat: 54.15745
 lon: 19.39416
 accuracy_m: 50
 address: ul. Świętego Ducha, Elbląg
-artwork: town-hall
+artwork: church
 description_pl: >-
   Gotyckie zabudowania dawnego szpitala są dziś siedzibą Biblioteki Elbląskiej. Od tutejszego
   kościoła Świętego Ducha zaczynała się średniowieczna Ścieżka Kościelna.

@@ -45,8 +45,8 @@ key_figures:
     label_en: Height
     value_pl: 26 m
     value_en: 26 m
-  - label_pl: Zegar od
-    label_en: Clock since
+  - label_pl: Pierwszy zegar
+    label_en: First clock
     value_pl: '1639'
     value_en: '1639'
 sources:

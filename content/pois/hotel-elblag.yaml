@@ -12,9 +12,9 @@ is_approximate: true
 address: Hotel Elbląg, Stary Rynek, Elbląg
 website: https://hotelelblag.eu
 description_pl: >-
-  Hotel na elbląskim Starym Mieście, z restauracją Dom Królów. W 2016 roku miał cztery gwiazdki.
+  Hotel na elbląskim Starym Mieście, z restauracją Dom Królów.
 description_en: >-
-  A hotel in Elbląg’s Old Town, with the Dom Królów restaurant. It held four stars in 2016.
+  A hotel in Elbląg’s Old Town, with the Dom Królów restaurant.
 sources:
   - hotelelblag.eu/popup/restauracja/
   - info.elblag.pl, art. 46202

@@ -10,7 +10,7 @@ lon: 19.563
 accuracy_m: 500
 is_approximate: true
 address: Centrum, Iława
-artwork: memorial
+artwork: palace
 description_pl: >-
   Cztery barokowe posągi postaci z mitologii, wśród nich Jowisz, Junona i Herkules, zdobiły
   niegdyś attykę pałacu w Kamieńcu. W 1976 roku przeniesiono je z ruin do centrum Iławy.

@@ -10,17 +10,17 @@ lon: 19.58103
 accuracy_m: 30
 artwork: inclined-plane
 description_pl: >-
-  Jelenie ustępują wysokością tylko Oleśnicy: statek wznosi się tu lub opada o prawie 22 metry, na
-  torach długości 433 metrów. W 1860 roku była to najniższa z czterech pochylni, a dalszą drogę ku
-  jezioru Druzno otwierało pięć śluz.
+  Pod względem wysokości pochylnia Jelenie ustępuje tylko Oleśnicy: statek wznosi się tu lub opada o
+  prawie 22 metry, na torach długości 433 metrów. W 1860 roku była to najniżej położona z czterech
+  pochylni, a dalszą drogę ku jezioru Druzno otwierało pięć śluz.
 
   Całość obsługują dwie osoby i jedno koło wodne. Na dźwięk gongu wózek rusza z prędkością około
   dwóch kilometrów na godzinę, a przeprawa trwa od kwadransa do pół godziny. Tutaj kończy się rejs
   szlakiem czterech pochylni, który wyrusza z Buczyńca.
 description_en: >-
   Only Oleśnica is taller than Jelenie, where boats rise or fall almost 22 metres on 433 metres of
-  track. In 1860 this was the lowest of four planes, and five locks took boats the rest of the way
-  down to Lake Druzno.
+  track. In 1860 this was the last of four planes on the way down, and five locks took boats the
+  rest of the way to Lake Druzno.
 
   Two operators and one water wheel run the whole thing. At the sound of the gong the carriage
   moves off at about two kilometres an hour, and the passage takes between fifteen minutes and

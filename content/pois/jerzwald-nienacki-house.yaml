@@ -16,7 +16,7 @@ description_pl: >-
   Samochodziku. Nad pobliskim Jeziorakiem rozgrywa się akcja „Nowych przygód Pana Samochodzika”.
 description_en: >-
   Zbigniew Nienacki, author of the much-loved Pan Samochodzik adventure books, lived in Jerzwałd
-  from 1967 to 1994. Nearby Lake Jeziorak is a setting in the series.
+  from 1967 to 1994. One of the novels is set on nearby Lake Jeziorak.
 sources:
   - nienacki.com
   - gazetaolsztynska.pl, art. 847056

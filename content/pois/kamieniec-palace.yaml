@@ -10,10 +10,10 @@ lon: 19.37708
 accuracy_m: 50
 artwork: palace
 description_pl: >-
-  „Nareszcie pałac!” miał zawołać Napoleon, kiedy 1 kwietnia 1807 roku przyjechał tu z surowego
-  zamku w Ostródzie. Został do 6 czerwca. Przez te dwa miesiące mała wieś była stolicą cesarstwa:
-  przeniesiono do niej kwaterę główną, przyjmowano zagraniczne poselstwa i rozstrzygano o
-  granicach Europy. Tutaj też cesarz spotykał się z Marią Walewską.
+  Po kilku tygodniach w surowym ostródzkim zamku Napoleon zatęsknił za wygodą i 1 kwietnia 1807 roku
+  przeniósł się tutaj, podobno z okrzykiem: „Nareszcie pałac!”. Został do 6 czerwca. Przez te dwa
+  miesiące mała wieś była stolicą cesarstwa: działała w niej kwatera główna, przyjmowano zagraniczne
+  poselstwa i rozstrzygano o granicach Europy. Tutaj też cesarz spotykał się z Marią Walewską.
 
   Barokową rezydencję ukończono w 1720 roku dla pruskiego feldmarszałka Albrechta Konrada Fincka
   von Finckensteina. Była tak okazała, że nazywano ją wschodniopruskim Wersalem. Jeszcze przed
@@ -23,10 +23,11 @@ description_pl: >-
   dachu oraz brama wjazdowa z tablicą przypominającą o pobycie cesarza. Cztery posągi, które
   zdobiły niegdyś attykę, można dziś oglądać w centrum Iławy.
 description_en: >-
-  “At last, a palace!” Napoleon is said to have cried, when he arrived from the bleak castle at
-  Ostróda on 1 April 1807. He stayed until 6 June. For those two months a small village was the
-  capital of an empire: headquarters moved in, foreign envoys were received, and the borders of
-  Europe were argued over. It was here, too, that the emperor spent time with Maria Walewska.
+  After some weeks in the bleak castle at Ostróda, Napoleon longed for comfort, and on 1 April 1807
+  he moved here, reportedly crying “At last, a palace!” He stayed until 6 June. For those two months
+  a small village was the capital of an empire: headquarters moved in, foreign envoys were received,
+  and the borders of Europe were argued over. It was here, too, that the emperor spent time with
+  Maria Walewska.
 
   The Baroque house was completed in 1720 for a Prussian field marshal, Albrecht Konrad Finck von
   Finckenstein, and was so grand that people called it the Versailles of East Prussia. Until the

@@ -13,16 +13,16 @@ description_pl: >-
   Kąty to druga pochylnia od góry i jedna z czterech, które ruszyły w 1860 roku. Statek pokonuje
   tu blisko 19 metrów wysokości, jadąc około 400 metrów po szynach. Napęd zapewnia koło wodne.
 
-  Nikt się nie spieszy: wózek, długi na mniej więcej 20 metrów i szeroki na trzy, toczy się
-  wolniej, niż idzie piechur. Odcinek kanału między Kątami a Buczyńcem upodobały sobie swego czasu
-  bobry. Tak zawzięcie niszczyły brzegi, że trzeba je było umocnić ciężkimi kamieniami.
+  Nikt się nie spieszy: wózek, długi na mniej więcej 20 metrów i szeroki na trzy, toczy się wolniej,
+  niż idzie piechur. Kamienie na brzegach kanału między Kątami a Buczyńcem to pamiątka po bobrach,
+  które przez pewien czas skutecznie utrudniały tu żeglugę.
 description_en: >-
   Kąty is the second plane from the top, and one of the four that started work in 1860. Boats rise
   or fall almost 19 metres here, on about 400 metres of rails, and a water wheel does the hauling.
 
   Nothing is hurried: the carriage, some 20 metres long and three wide, rolls along at less than
-  walking pace. Beavers once took a liking to the stretch of canal between here and Buczyniec, and
-  did so much damage that the banks had to be strengthened with heavy stones.
+  walking pace. The stones on the canal’s banks between here and Buczyniec are a reminder of the
+  beavers that, for a time, made life hard for the boats.
 key_figures:
   - label_pl: Różnica poziomów
     label_en: Rise

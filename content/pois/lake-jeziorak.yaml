@@ -1,4 +1,4 @@
-title_pl: Jezioro Jeziorak
+title_pl: Jeziorak
 title_en: Lake Jeziorak
 type_pl: Jezioro
 type_en: Lake

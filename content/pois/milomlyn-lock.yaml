@@ -22,8 +22,8 @@ description_pl: >-
 
   Z czterech śluz kanału ta pokonuje największą różnicę poziomów, blisko trzy metry. Komora ma
   prawie 34 metry długości, ale niewiele ponad trzy i pół metra szerokości, więc statek pasażerski
-  wchodzi do niej niemal na styk. Na brzegu rośnie dąb i stoi tablica ku czci Karola Wojtyły,
-  który pływał tędy kajakiem, zanim został papieżem.
+  wchodzi do niej niemal na styk. Na brzegu rośnie dąb i stoi pomnik ku czci Karola Wojtyły, który
+  pływał tędy kajakiem, zanim został papieżem.
 description_en: >-
   This is where it all began. On this very spot, on 28 October 1844, the first spade went into the
   ground for the Elbląg Canal. Five years later a timber lock was ready, and by 1926 it had been

@@ -11,6 +11,7 @@ accuracy_m: 400
 is_approximate: true
 address: ul. Kościelna 30, Miłomłyn
 website: https://www.zegluga.com.pl
+artwork: canal
 description_pl: >-
   Tu kończy się rejs z Ostródy przez Jezioro Drwęckie oraz śluzy Zielona i Miłomłyn. Statek płynie
   około dwóch i pół godziny, a powrót autobusem zajmuje mniej więcej pół godziny.

@@ -1,4 +1,4 @@
-title_pl: Kościół św. Piotra i Pawła w Morągu
+title_pl: Kościół Świętych Piotra i Pawła w Morągu
 title_en: Church of Sts Peter and Paul, Morąg
 type_pl: Kościół gotycki
 type_en: Gothic church

@@ -14,9 +14,9 @@ description_pl: >-
   osiemnastego. Dziś mieści muzeum, które przypomina najsłynniejszego morążanina: filozofa Johanna
   Gottfrieda Herdera, urodzonego w tym mieście w 1744 roku.
 description_en: >-
-  The Dohna family’s residence was built between 1562 and 1571, and enlarged in the early
-  eighteenth century. It now houses a museum that remembers Morąg’s most famous son, the
-  philosopher Johann Gottfried Herder, who was born in the town in 1744.
+  The Dohna family’s residence was built in the second half of the sixteenth century, and enlarged
+  in the early eighteenth century. It now houses a museum that remembers Morąg’s most famous son,
+  the philosopher Johann Gottfried Herder, who was born in the town in 1744.
 sources:
   - tonz.olsztyn.pl/?id=142
   - tailorhotel.pl/index.php/en/monuments-of-morag/

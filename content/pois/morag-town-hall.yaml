@@ -12,16 +12,16 @@ address: pl. Jana Pawła II 1, Morąg
 artwork: town-hall
 description_pl: >-
   Ceglany gotycki ratusz ze schodkowymi szczytami i smukłą wieżyczką zegarową stoi pośrodku
-  morąskiego rynku od drugiej połowy czternastego wieku. Kilka razy niszczyły go pożary i wojny,
-  ale zawsze był odbudowywany.
+  morąskiego rynku od średniowiecza. Podnosił się z ruin po wielkim pożarze w 1697 roku i po drugiej
+  wojnie światowej.
 
   Wejścia pilnują dwie armaty, symbol miasta. Odlano je w 1864 roku w Belgii, służyły Francuzom, a
   do Morąga trafiły jako zdobycz z wojny francusko-pruskiej. W ratuszu działa informacja
   turystyczna.
 description_en: >-
   This Gothic brick town hall, with its stepped gables and slender clock turret, has stood in the
-  middle of Morąg’s market square since the later fourteenth century. Fire and war have wrecked it
-  several times, and each time it was rebuilt.
+  middle of Morąg’s market square since the Middle Ages. It rose from the ruins after the great fire
+  of 1697, and again after the Second World War.
 
   Two cannons, the town’s emblem, stand guard outside. Cast in Belgium in 1864, they served the
   French army and came here as spoils of the Franco-Prussian War. The tourist information office

@@ -12,8 +12,8 @@ is_approximate: true
 address: Rozlewisko Morąskie, Morąg
 artwork: wetland
 description_pl: >-
-  Ostoja ptaków wodnych zaczyna się tuż za morąską starówką. Można je podglądać ze ścieżki i z
-  dwóch wież obserwacyjnych.
+  Tuż za morąską starówką zaczyna się ostoja ptaków wodnych. Można je podglądać ze ścieżki i z dwóch
+  wież obserwacyjnych.
 description_en: >-
   This refuge for water birds begins just outside Morąg’s old town. A path and two observation
   towers let you watch them.

@@ -14,9 +14,10 @@ description_pl: >-
   naraz takiej wysokości: ponad 24 metrów, czyli mniej więcej tyle, ile mierzy ośmiopiętrowy dom.
   Tory ciągną się przez 479 metrów, a wózki od 1860 roku wprawia w ruch koło wodne.
 
-  Ta środkowa z pięciu pochylni ma jeszcze dwie osobliwości. Tylko tutaj torowisko przecina droga,
-  trzeba więc uważać na przejeżdżające statki. Pod spodem zaś płynie struga Klepa. W jednym
-  miejscu spotykają się zatem trzy szlaki: potoku, drogi i kanału, który akurat wyszedł na ląd.
+  Ta środkowa z pięciu pochylni ma jeszcze dwie osobliwości. Tylko tutaj torowisko przecina droga
+  techniczna, trzeba więc uważać na przejeżdżające statki. Pod spodem zaś płynie struga Klepa. W
+  jednym miejscu spotykają się zatem trzy szlaki: potoku, drogi i kanału, który akurat wyszedł na
+  ląd.
 
   Pomysł przyjechał zza oceanu. W 1850 roku Georg Jacob Steenke oglądał w Stanach Zjednoczonych
   Kanał Morrisa z jego dwudziestoma trzema pochylniami. Własne zaprojektował wspólnie z Carlem
@@ -28,8 +29,9 @@ description_en: >-
   wheel has been hauling the carriages along it since 1860.
 
   This, the middle plane of the five, has two more curiosities. It is the only one whose rails are
-  crossed by a road, so look both ways for boats. And underneath it all runs a stream, the Klepa.
-  Three routes meet in one place: a brook, a road, and a canal that happens to be on dry land.
+  crossed by a service road, so look both ways for boats. And underneath it all runs a stream, the
+  Klepa. Three routes meet in one place: a brook, a road, and a canal that happens to be on dry
+  land.
 
   The idea came from across the Atlantic. In 1850 Georg Jacob Steenke studied the Morris Canal in
   the United States, which had twenty-three inclined planes. He designed his own with Carl Lentze,
@@ -49,6 +51,7 @@ key_figures:
     value_pl: '1860'
     value_en: '1860'
 sources:
+  - oberlandkanal.info.pl/kanalowe-skrzyzowanie-most-tunel-i-akwedukt-olesnica
   - pochylnie.pl/olesnica
   - cyfrowewm.pl/drukuj?from=resource&id=729
   - kanalelblaski.eu, art. 1557

@@ -38,10 +38,10 @@ description_en: >-
   enclose the courtyard. Restored after the Second World War, the castle is now home to a museum,
   a cultural centre, a gallery and a library.
 key_figures:
-  - label_pl: Ukończony
-    label_en: Completed
-    value_pl: ok. 1370
-    value_en: c. 1370
+  - label_pl: Początek budowy
+    label_en: Begun
+    value_pl: ok. 1350
+    value_en: c. 1350
   - label_pl: Pobyt Napoleona
     label_en: Napoleon’s stay
     value_pl: '1807'

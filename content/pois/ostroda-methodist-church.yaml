@@ -11,19 +11,20 @@ accuracy_m: 300
 is_approximate: true
 address: ul. Sienkiewicza, Ostróda
 description_pl: >-
-  Neogotycki kościół stoi na wysokiej skarpie nad starą częścią miasta. Jego budowę rozpoczęto w
-  1907 roku według projektu berlińskiego architekta Oskara Hossfelda. Wnętrze z drewnianymi
-  emporami mieści ponad 1400 osób, a organy powstały w Elblągu.
+  Gdy stara fara przestała mieścić mieszkańców rosnącej Ostródy, ewangelicy zbudowali kościół na
+  ponad 1400 osób. Neogotycki gmach z cegły, dzieło berlińskiego architekta Oskara Hossfelda,
+  ukończono w 1909 roku. Dziś modlą się w nim metodyści i luteranie.
 
-  Masywną wieżę z podwójnym hełmem widać z daleka. Urządzono w niej punkt widokowy na Ostródę i
-  Jezioro Drwęckie.
+  Łatwo tu trafić: wystarczy kierować się na szeroką wieżę z dwoma hełmami. Jest na niej punkt
+  widokowy, z którego widać miasto i Jezioro Drwęckie.
 description_en: >-
-  This neo-Gothic church stands on a high bank above the old part of town. It was begun in 1907 to
-  a design by the Berlin architect Oskar Hossfeld. The interior, with its wooden galleries, holds
-  more than 1,400 people, and the organ was built in Elbląg.
+  When Ostróda outgrew its old parish church, the Protestants built one for more than 1,400 people.
+  The neo-Gothic brick building, by the Berlin architect Oskar Hossfeld, was finished in 1909.
+  Methodists and Lutherans worship in it today.
 
-  The massive tower with its double spire can be seen from afar, and has a viewpoint over Ostróda
-  and Lake Drwęckie.
+  It is easy to find: just head for the broad tower with two spires. The tower has a viewpoint over
+  the town and Lake Drwęckie.
 sources:
+  - ostroda.luteranie.pl/index.php/kim-jestesmy/dawny-kosciol-luteranski-w-ostrodzie.html
   - mazury.travel/rowery/miejsce/ostroda/
   - encyklopedia.warmia.mazury.pl, "Kościół ewangelicko-metodystyczny w Ostródzie"

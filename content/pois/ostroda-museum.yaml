@@ -10,6 +10,7 @@ lon: 19.96121
 accuracy_m: 50
 address: ul. Mickiewicza 22, Ostróda
 website: https://muzeumwostrodzie.pl
+artwork: castle
 description_pl: >-
   Muzeum w krzyżackim zamku opowiada o dziejach Ostródy, która prawa miejskie otrzymała w 1329
   roku, oraz jej okolic. Osobna wystawa przypomina pobyt Napoleona w 1807 roku.

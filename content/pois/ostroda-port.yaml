@@ -11,6 +11,7 @@ accuracy_m: 200
 is_approximate: true
 address: ul. Mickiewicza 9A, Ostróda
 website: https://www.zegluga.com.pl
+artwork: cruise
 description_pl: >-
   Z przystani nad Jeziorem Drwęckim statki Żeglugi Ostródzko-Elbląskiej pływają do Miłomłyna, do
   Starych Jabłonek i w godzinne rejsy po jeziorze.

@@ -10,11 +10,9 @@ lon: 19.9565
 accuracy_m: 300
 is_approximate: true
 address: ul. Mickiewicza, Ostróda
-artwork: port
 description_pl: >-
-  Gdy zarząd kanału przenosił się z Czulpy do Ostródy, w 1904 roku kupiono tu działkę pod port
-  zimowy. Powstał w nim także suchy dok. Budynek dawnego urzędu wodnego stoi nieopodal, przy
-  śluzie.
+  W 1904 roku, gdy zarząd kanału przenosił się z Czulpy do Ostródy, kupiono tu działkę pod port
+  zimowy. Powstał w nim także suchy dok. Budynek dawnego urzędu wodnego stoi nieopodal, przy śluzie.
 description_en: >-
   The land for this winter harbour was bought in 1904, as the canal’s administration was moving
   from Czulpa to Ostróda, and a dry dock was built here too. The former waterway office stands

@@ -10,7 +10,7 @@ lon: 19.65761
 accuracy_m: 50
 description_pl: >-
   Skarbem gotyckiego kościoła obok zamku są barokowe organy, które Andreas Hildebrandt ukończył w
-  1719 roku. Odrestaurowano je w 2013 roku.
+  1719 roku. W 2013 roku przeszły renowację.
 description_en: >-
   The treasure of the Gothic church beside the castle is its Baroque organ, completed by Andreas
   Hildebrandt in 1719 and restored in 2013.

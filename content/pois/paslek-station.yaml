@@ -9,8 +9,8 @@ lat: 54.0555
 lon: 19.65647
 accuracy_m: 30
 description_pl: >-
-  Stacja w południowej części Pasłęka, ponad kilometr od zamku i starówki. Do najbliższych
-  pochylni jest stąd ponad pięć kilometrów w linii prostej.
+  Stacja w południowej części Pasłęka, przeszło kilometr od zamku i starówki. Do najbliższych
+  pochylni jest stąd nieco ponad pięć kilometrów w linii prostej.
 description_en: >-
   The station is on the south side of Pasłęk, over a kilometre from the castle and the old town.
   The nearest inclined planes are a little over five kilometres away as the crow flies.

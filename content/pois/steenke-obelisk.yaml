@@ -3,11 +3,13 @@ title_en: Georg Jacob Steenke obelisk
 type_pl: Pomnik
 type_en: Memorial
 category_id: monument
-municipality_id: paslek
+municipality_id: rychliki
 locality: Buczyniec
 lat: 53.97753
 lon: 19.61831
-accuracy_m: 80
+accuracy_m: 100
+is_approximate: true
+address: Pochylnia Buczyniec, Buczyniec
 artwork: memorial
 description_pl: >-
   Georg Jacob Steenke doczekał się pomnika za życia. W lipcu 1872 roku wdzięczni mieszkańcy
@@ -19,9 +21,9 @@ description_pl: >-
   jeziora z Elblągiem, leżącym prawie sto metrów niżej. Rozwiązania szukał nawet w Ameryce. Kanał
   zaprojektował, zbudował, a potem zarządzał nim aż do emerytury. Zmarł w Elblągu w 1884 roku.
 
-  Po drugiej wojnie światowej pomnik usunięto. Wrócił w 1986 roku, z dodanymi napisami po polsku i
-  po niderlandzku, choć Steenke, wbrew często powtarzanej opinii, nie był Holendrem, lecz pruskim
-  inżynierem. Najtrwalszy pomnik i tak wystawił sobie sam: wciąż jeżdżą po nim statki.
+  Po drugiej wojnie światowej pomnik usunięto. Wrócił po kilkudziesięciu latach, z dodanymi napisami
+  po polsku i po niderlandzku, choć Steenke, wbrew często powtarzanej opinii, nie był Holendrem,
+  lecz pruskim inżynierem. Najtrwalszy pomnik i tak wystawił sobie sam: wciąż jeżdżą po nim statki.
 description_en: >-
   Georg Jacob Steenke lived to see his own monument. In July 1872 the grateful people of the
   district set up this granite obelisk at the top of the Buczyniec plane. With its three steps, it
@@ -32,9 +34,9 @@ description_en: >-
   hundred metres below. His search for a way took him as far as America. He designed the canal,
   built it, and then ran it until he retired. He died in Elbląg in 1884.
 
-  The obelisk was removed after the Second World War. It came back in 1986 with inscriptions added
-  in Polish and Dutch, although Steenke, whatever you may hear, was no Dutchman but a Prussian.
-  His best monument is the one he built himself, and boats still ride over it.
+  The obelisk was removed after the Second World War. It came back decades later, with inscriptions
+  added in Polish and Dutch, although Steenke, whatever you may hear, was no Dutchman but a
+  Prussian. His best monument is the one he built himself, and boats still ride over it.
 key_figures:
   - label_pl: Odsłonięty
     label_en: Unveiled

@@ -10,7 +10,7 @@ lon: 19.49121
 accuracy_m: 1000
 is_approximate: true
 address: Janów, gmina Elbląg
-artwork: village
+artwork: wetland
 description_pl: >-
   Około 890 roku anglosaski żeglarz Wulfstan wypłynął z duńskiego Hedeby i po siedmiu dniach i
   nocach pod żaglami dotarł do portu zwanego Truso. Jego relację utrwalił król Alfred Wielki.
@@ -25,9 +25,10 @@ description_pl: >-
   centymetrów pod stopami. To, co udało się wydobyć, można obejrzeć w Muzeum
   Archeologiczno-Historycznym w Elblągu.
 description_en: >-
-  Around the year 890 an Anglo-Saxon seafarer named Wulfstan left Hedeby in Denmark, and after
-  seven days and nights under sail reached a port called Truso. King Alfred the Great preserved
-  his account. Then the port vanished, and for centuries nobody could say where it had been.
+  Around the year 890 an Anglo-Saxon seafarer named Wulfstan left the Danish town of Hedeby, and
+  after seven days and nights under sail reached a port called Truso. King Alfred the Great
+  preserved his account. Then the port vanished, and for centuries nobody could say where it had
+  been.
 
   The riddle was solved in 1981 by the archaeologist Marek Jagodziński. In the meadows near Janów,
   on the old shore of Lake Druzno, he came upon the traces of a large settlement founded by

@@ -163,11 +163,11 @@ stops:
       - Yes, as an old man
     correct_index: 2
     lesson_pl: >-
-      Steenke miał 71 lat, gdy postawiono mu pomnik. Po 1945 roku obelisk usunięto, ale w 1986 wrócił
-      na pochylnię.
+      Steenke miał 71 lat, gdy postawiono mu pomnik. Po 1945 roku obelisk usunięto, ale po latach
+      wrócił na pochylnię.
     lesson_en: >-
-      Steenke was 71 when his monument was put up. It was taken away after 1945, but came back to the
-      plane in 1986.
+      Steenke was 71 when his monument was put up. It was taken away after 1945, but came back to
+      the plane years later.
 
   - id: count-the-carriages
     object_id: buczyniec-plane
@@ -266,10 +266,10 @@ sources:
   - https://oberlandkanal.info.pl/parametry-odcinka-pochylniowego
   - https://oberlandkanal.info.pl/pomnik-gj-steenke-na-pochylni-buczyniec
   - https://oberlandkanal.info.pl/rejs-kanalowy-zachodnich-studentow-w-1957-r
-  - oberlandkanal.info.pl, "Kanał Elbląski - opis wiarygodny"
+  - oberlandkanal.info.pl, "Kanał Elbląski, opis wiarygodny"
   - https://pojezierzeilawskie.pl/steenke-georg/
   - https://iczarter.pl/pl/region/petla-zulawska-i-kanal-elblaski/pochylnia-buczyniec.html
   - https://mycompanypolska.pl/artykul/dookola-swiata-w-krainie-kanalu-elblaskiego/777
   - https://skipper-bootshandel.de/?p=15520
-  - kanalelblaski.eu, articles 1517, 1553 and 1557
-  - odtur.pl, article 53062
+  - kanalelblaski.eu, art. 1517, 1553, 1557
+  - odtur.pl, art. 53062

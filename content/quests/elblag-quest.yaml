@@ -40,7 +40,8 @@ ending_en: >-
 stops:
   - id: bakers-weapon
     object_id: elblag-baker-statue
-    artwork: elblag-baker-statue
+    # The statue’s position is that of the gate beside it, which is exact.
+    is_approximate: false
     title_pl: Broń prosto z piekarni
     title_en: A weapon from the bakery
     hint_pl: Znajdźcie pomnik chłopca przy Bramie Targowej.
@@ -69,7 +70,6 @@ stops:
 
   - id: measure-the-gate
     object_id: elblag-market-gate
-    artwork: elblag-market-gate
     title_pl: Brama mierzona łopatą
     title_en: A gate measured in shovels
     hint_pl: Stańcie przy Bramie Targowej i zadrzyjcie głowy.
@@ -97,7 +97,6 @@ stops:
 
   - id: missing-friars
     object_id: elblag-galeria-el
-    artwork: elblag-galeria-el
     title_pl: Gdzie się podziali mnisi?
     title_en: Where did the friars go?
     hint_pl: Idźcie na ulicę Kuśnierską, do dawnego kościoła dominikanów.
@@ -189,7 +188,6 @@ stops:
 
   - id: rolls-for-three-churches
     object_id: elblag-church-path
-    artwork: elblag-church-path
     title_pl: Mój stary skrót
     title_en: My old short cut
     hint_pl: Poszukajcie Ścieżki Kościelnej, przejścia między biblioteką a katedrą.
@@ -217,7 +215,6 @@ stops:
 
   - id: year-of-steps
     object_id: elblag-cathedral
-    artwork: elblag-cathedral
     title_pl: Schody na cały rok
     title_en: A year of stairs
     hint_pl: Stańcie pod wieżą katedry. Nie musicie na nią wchodzić.
@@ -242,11 +239,11 @@ stops:
       There are 365 steps, one for each day of the year. The terrace is 67 metres up, more than twice
       the height of the Market Gate.
 sources:
-  - dziennikelblaski.pl, article 703439
+  - dziennikelblaski.pl, art. 703439
   - https://pl.wikipedia.org/wiki/Brama_Targowa_w_Elblągu
   - https://elblag.net/niezbednik/zabytki-elblaga,73
-  - elblag.net, article 4586
+  - elblag.net, art. 4586
   - https://en.wikivoyage.org/wiki/Elbląg
-  - portel.pl, articles 127442 and 128732
-  - odtur.pl, article 53066
-  - doczz.net, document 5875701
+  - portel.pl, art. 127442, 128732
+  - odtur.pl, art. 53066
+  - doczz.net, art. 5875701

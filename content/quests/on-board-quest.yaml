@@ -69,7 +69,6 @@ stops:
   # The places of the next two stops lie away from the fairway, so their positions are on the route.
   - id: viking-treasure
     object_id: truso
-    artwork: truso
     lat: 54.09771
     lon: 19.46382
     title_pl: Kamyk na odwagę
@@ -101,7 +100,6 @@ stops:
 
   - id: family-formation
     object_id: lake-druzno
-    artwork: lake-druzno
     lat: 54.08436
     lon: 19.47523
     title_pl: Wolne miejsce w kluczu
@@ -131,10 +129,9 @@ stops:
 
   - id: first-slope
     object_id: caluny-plane
-    artwork: caluny-plane
     title_pl: Koniec wody!
     title_en: We are running out of water!
-    hint_pl: Poczekajcie na pokładzie, aż statek dotrze do pierwszej pochylni, Całun.
+    hint_pl: Poczekajcie na pokładzie, aż statek dotrze do pierwszej pochylni, w Całunach.
     hint_en: Wait on board until the boat reaches the first inclined plane, Całuny.
     story_pl: >-
       Mewa powiedziała mi coś okropnego. Podobno kanał się kończy, dalej jest trawa, a kapitan wcale
@@ -157,7 +154,6 @@ stops:
 
   - id: slow-race
     object_id: jelenie-plane
-    artwork: jelenie-plane
     title_pl: Jedno oko otwarte
     title_en: One eye open
     hint_pl: Na drugiej pochylni, w Jeleniach, popatrzcie, jak szybko przesuwa się trawa.
@@ -186,15 +182,14 @@ stops:
 
   - id: highest-slope
     object_id: olesnica-plane
-    artwork: olesnica-plane
     title_pl: Wyżej niż drzewa
     title_en: Higher than the trees
     hint_pl: Na trzeciej pochylni, w Oleśnicy, obejrzyjcie się za siebie.
     hint_en: On the third plane, Oleśnica, look back the way you came.
     story_pl: >-
-      Oleśnica, najwyższa ze wszystkich! A ja stoję na ławce, wiatr łaskocze mnie w pióra i… to jest
-      miłe. Policzmy. Całuny podniosły nas o jakieś 14 metrów, Jelenie o 22, a Oleśnica dokłada 24.
-      Mój dotychczasowy rekord to kretowisko. Muszę wiedzieć, czym się pochwalić mamie!
+      Oleśnica, najwyższa ze wszystkich! A ja tu stoję, wiatr łaskocze mnie w pióra i… to jest miłe.
+      Policzmy. Całuny podniosły nas o jakieś 14 metrów, Jelenie o 22, a Oleśnica dokłada 24. Mój
+      dotychczasowy rekord to kretowisko. Muszę wiedzieć, czym się pochwalić mamie!
     story_en: >-
       Oleśnica, the highest of them all! And here I am, with the wind tickling my feathers, and… it’s
       nice. Let’s add up. Całuny lifted us about 14 metres, Jelenie 22, and Oleśnica adds another 24.
@@ -214,7 +209,6 @@ stops:
 
   - id: top-of-the-hill
     object_id: buczyniec-plane
-    artwork: buczyniec-plane
     title_pl: Na samej górze
     title_en: Right at the top
     hint_pl: Miniecie jeszcze pochylnię Kąty. Piąta i ostatnia to Buczyniec.
@@ -246,5 +240,5 @@ sources:
   - https://cyfrowewm.pl/obiekt/731/pochylnia-caluny-nowe
   - https://cyfrowewm.pl/drukuj?from=resource&id=729
   - https://pochylnie.pl/olesnica
-  - kanalelblaski.eu, articles 1517 and 1557
-  - portel.pl, article 119035
+  - kanalelblaski.eu, art. 1517, 1557
+  - portel.pl, art. 119035

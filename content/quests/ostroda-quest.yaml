@@ -95,7 +95,6 @@ stops:
 
   - id: lift-for-boats
     object_id: ostroda-lock
-    artwork: ostroda-lock
     title_pl: Winda dla łodzi
     title_en: A lift for boats
     hint_pl: Idźcie ulicą Mickiewicza do śluzy. Oglądajcie ją z daleka, bo komora jest głęboka.
@@ -130,7 +129,6 @@ stops:
 
   - id: emperors-advice
     object_id: ostroda-castle
-    artwork: ostroda-castle
     title_pl: Po radę do cesarza
     title_en: Advice from an emperor
     hint_pl: Wróćcie ulicą Mickiewicza pod zamek, numer 22.
@@ -157,7 +155,6 @@ stops:
 
   - id: missing-wing
     object_id: ostroda-castle
-    artwork: ostroda-castle
     title_pl: Zamek bez skrzydła
     title_en: The castle that lost a wing
     hint_pl: Zostańcie przy zamku i pomyślcie, gdzie rano jest słońce.
@@ -233,10 +230,10 @@ stops:
     calculation: { operation: multiply, operands: [10, 3] }
     lesson_pl: >-
       Seerose pływała 10 kilometrów na godzinę, tyle co spokojny biegacz. Ten kościół był wtedy prawie
-      nowy: pochodzi z 1907 roku, a na jego wieży jest punkt widokowy.
+      nowy: ukończono go w 1909 roku, a na jego wieży jest punkt widokowy.
     lesson_en: >-
-      The Seerose did 10 kilometres an hour, the pace of a jogger. This church was almost new then: it
-      dates from 1907, and there is a viewpoint in its tower.
+      The Seerose did 10 kilometres an hour, the pace of a jogger. This church was almost new then:
+      it was finished in 1909, and there is a viewpoint in its tower.
 sources:
   - http://kanalelblaski.eu/1519-adolf-tetzlaff-i-jegobiala-flota.html
   - https://oberlandkanal.info.pl/historia-statkow-kanalowych-konrad
@@ -245,5 +242,5 @@ sources:
   - https://muzeumwostrodzie.pl/zamek-w-ostrodzie/
   - https://warownie.pl/2022/05/ostroda/
   - https://zamkiobronne.pl/zamek/ostroda/
-  - polaneis.pl, article 5393
+  - polaneis.pl, art. 5393
   - https://mazury.travel/rowery/miejsce/ostroda/

@@ -7,11 +7,11 @@ description_pl: >-
   ułożyliśmy sami i nie jest oznakowany. Zajmuje niecałą godzinę, więc zmieści się przed rejsem
   albo po nim.
 
-  Zacznij od wrót bezpieczeństwa, które w razie awarii odcinają wodę z jezior. Miń przystań,
-  zajrzyj do Izby Historii i stań przy obelisku Steenkego z 1872 roku. Potem zejdź ku dolnej
-  stacji, ponad dwadzieścia metrów niżej. Jeśli usłyszysz gong, poczekaj chwilę: zaraz ruszą
-  wózki. Trzymaj się ścieżek dla zwiedzających i nigdy nie wchodź na tory ani między liny, także
-  wtedy, gdy linia na mapie biegnie tuż przy nich. Dzieci prowadź za rękę.
+  Zacznij od wrót bezpieczeństwa, które w razie awarii odcinają wodę z jezior. Miń przystań, zajrzyj
+  do Izby Historii i stań przy obelisku Steenkego z 1872 roku. Potem zejdź ku dolnemu stanowisku,
+  ponad dwadzieścia metrów niżej. Jeśli usłyszysz gong, poczekaj chwilę: zaraz ruszą wózki. Trzymaj
+  się ścieżek dla zwiedzających i nigdy nie wchodź na tory ani między liny, także wtedy, gdy linia
+  na mapie biegnie tuż przy nich. Dzieci prowadź za rękę.
 description_en: >-
   From the deck an inclined plane is an adventure; from the bank it is a machine you can
   understand. We devised this walk ourselves and it is not waymarked. It takes under an hour, so

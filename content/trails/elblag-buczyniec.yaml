@@ -43,6 +43,6 @@ stops:
 sources:
   - https://oberlandkanal.info.pl/parametry-odcinka-pochylniowego
   - https://variustur.pl/turystyka-przyjazdowa/kanal-elblaski/
-  - portel.pl, article 119035
+  - portel.pl, art. 119035
   - https://odtur.pl/atrakcje/elblag-rejsy-statkiem-po-kanale-elblaskim-elblag-buczyniec-53066.html
   - OpenStreetMap

@@ -3,10 +3,10 @@ activity: boat
 name_pl: Jeziorakiem z Iławy do Zalewa
 name_en: The length of Jeziorak, Iława to Zalewo
 description_pl: >-
-  Całe najdłuższe jezioro Polski, od południa na północ. Wypływasz spomiędzy iławskich przystani,
-  mijasz wyspę Wielka Żuława i długą, wąską rynną docierasz do Makowa. Dalej Jeziorak rozlewa się
-  szeroko między wyspami. Na zachodnim brzegu leżą letniskowe Siemiany z ekomariną, dobre miejsce
-  na nocleg.
+  Najdłuższe jezioro Polski od krańca do krańca, z południa na północ. Wypływasz spomiędzy iławskich
+  przystani, mijasz wyspę Wielka Żuława i długą, wąską rynną docierasz do Makowa. Dalej Jeziorak
+  rozlewa się szeroko między wyspami. Na zachodnim brzegu leżą letniskowe Siemiany z ekomariną,
+  dobre miejsce na nocleg.
 
   Na północnym krańcu zaczyna się Kanał Dobrzycki, przekopany w XIV wieku i najstarszy żeglowny
   kanał w kraju. Prowadzi na jezioro Ewingi i do Zalewa, gdzie czekają gotycki kościół, wieża

@@ -43,7 +43,7 @@ stops:
   - ilawa-port-110
 sources:
   - https://wkw.wloclawek.pttk.pl/kajszlor_kanelblaski.html
-  - kanalelblaski.eu, article 1545
+  - kanalelblaski.eu, art. 1545
   - https://pojezierzeilawskie.pl/wrota-2/
   - https://pojezierzeilawskie.pl/jeziorak/
   - OpenStreetMap

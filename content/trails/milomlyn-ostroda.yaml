@@ -40,5 +40,5 @@ sources:
   - https://zegluga.com.pl/de/oferta/der-weg-des-oberlaendisches-kanals-ostroda-milomlyn/
   - https://petlazulawska.pl/2023/04/25/komunikat-nawigacyjny-nr-12-2023/
   - https://variustur.pl/turystyka-przyjazdowa/kanal-elblaski/
-  - oberlandkanal.info.pl, “Śluzy Miłomłyn i Zielona”
+  - oberlandkanal.info.pl, "Śluzy Miłomłyn i Zielona, 175 lat"
   - OpenStreetMap

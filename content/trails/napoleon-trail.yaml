@@ -1,7 +1,7 @@
 type: land
 activity: walk
 name_pl: Szlak Napoleoński z Kamieńca do Iławy
-name_en: Napoleon’s trail, Kamieniec to Iława
+name_en: The Napoleon Trail, Kamieniec to Iława
 description_pl: >-
   Dwie wielkie ruiny i lasy Pojezierza Iławskiego między nimi. Zielony szlak zaczyna się w
   Kamieńcu, przy barokowym pałacu, w którym Napoleon mieszkał od kwietnia do czerwca 1807 roku.
@@ -30,6 +30,6 @@ stops:
   - szymbark-castle
   - ilawa-station
 sources:
-  - szlaki.mazury.pl, trail 111
+  - szlaki.mazury.pl, szlak-111
   - https://zamkipolskie.com/szymb/szymb.html
   - GUGiK PRNG

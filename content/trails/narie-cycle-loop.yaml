@@ -3,9 +3,8 @@ activity: bike
 name_pl: Rowerem wokół jeziora Narie
 name_en: Around Lake Narie by bike
 description_pl: >-
-  Wycieczka, która łączy gotyckie miasteczko z jednym z najbardziej urozmaiconych jezior okolicy.
-  Narie ma dziewiętnaście wysp i ponad czterdzieści metrów głębokości, a jego brzeg co chwilę
-  skręca w kolejną zatokę.
+  Wycieczka, która łączy gotyckie miasteczko z jeziorem pełnym zatok. Narie ma dziewiętnaście wysp i
+  ponad czterdzieści metrów głębokości.
 
   Ruszasz spod morąskiego ratusza, przed którym stoją armaty z wojny francusko-pruskiej. Po
   niespełna ośmiu kilometrach docierasz do Kretowin nad samą wodą, najlepszego miejsca na pierwszy
@@ -13,9 +12,8 @@ description_pl: >-
   pętlę przeznacz pół dnia, a resztę zostaw na Morąg: zamek krzyżacki, kościół z kryształowymi
   sklepieniami i muzeum w pałacu Dohnów. Do miasta dojedziesz pociągiem.
 description_en: >-
-  This ride pairs a small Gothic town with one of the area’s most intricate lakes. Narie has
-  nineteen islands and is over forty metres deep, and its shore keeps turning into yet another
-  bay.
+  This ride pairs a small Gothic town with a lake full of bays. Narie has nineteen islands and is
+  over forty metres deep.
 
   You set off from Morąg’s town hall, guarded by cannons from the Franco-Prussian War. In just
   under eight kilometres you reach Kretowiny, right on the water and the best place for a first

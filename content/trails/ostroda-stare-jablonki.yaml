@@ -3,10 +3,10 @@ activity: kayak
 name_pl: Szlak Szeląga z Ostródy do Starych Jabłonek
 name_en: The Szeląg lakes, Ostróda to Stare Jabłonki
 description_pl: >-
-  Z centrum Ostródy w leśną ciszę jest stąd zaledwie kilka kilometrów. Śluza Ostróda podnosi
-  łodzie z Jeziora Drwęckiego na Pauzeńskie, a druga, Mała Ruś z ceglaną komorą i drewnianymi
-  wrotami, otwiera drogę na Szeląg Wielki. To długie i głębokie jezioro prowadzi na południe, do
-  ceglanego tunelu pod nasypem kolejowym.
+  Centrum Ostródy dzieli od leśnej ciszy zaledwie kilka kilometrów. Śluza Ostróda podnosi łodzie z
+  Jeziora Drwęckiego na Pauzeńskie, a druga, Mała Ruś z ceglaną komorą i drewnianymi wrotami,
+  otwiera drogę na Szeląg Wielki. To długie i głębokie jezioro prowadzi na południe, do ceglanego
+  tunelu pod nasypem kolejowym.
 
   Linia na mapie kończy się przed tunelem. Po jego drugiej stronie leżą Szeląg Mały i Stare
   Jabłonki ze stacją kolejową na linii do Ostródy. Trasę da się przepłynąć w jeden dzień. Śluzy

@@ -6,12 +6,12 @@ description_pl: >-
   Jezioro, śluza i zamek w czasie jednego spaceru. Trasę ułożyliśmy sami i nie jest oznakowana.
   Bez zwiedzania wnętrz zajmuje około godziny.
 
-  Z dworca wyjdź na promenadę nad Jeziorem Drwęckim i idź brzegiem, obok molo i przystani statków,
-  aż do śluzy. W sezonie można tu z bliska zobaczyć, jak łodzie wspinają się na Jezioro
-  Pauzeńskie. Ulicą Mickiewicza wróć do krzyżackiego zamku, w którym w 1807 roku przez ponad
-  miesiąc mieszkał Napoleon. Dziś działa w nim muzeum. Na koniec zostają dwa kościoły: gotycki św.
-  Dominika Savio i neogotycki ewangelicko-metodystyczny, z punktem widokowym na wieży. O możliwość
-  wejścia na górę zapytaj na miejscu.
+  Z dworca wyjdź na promenadę nad Jeziorem Drwęckim i idź brzegiem, obok mola i przystani statków,
+  aż do śluzy. W sezonie można tu z bliska zobaczyć, jak łodzie wspinają się na Jezioro Pauzeńskie.
+  Ulicą Mickiewicza wróć do krzyżackiego zamku, w którym w 1807 roku przez ponad miesiąc mieszkał
+  Napoleon. Dziś działa w nim muzeum. Na koniec zostają dwa kościoły: gotycki św. Dominika Savio i
+  neogotycki ewangelicko-metodystyczny, z punktem widokowym na wieży. O możliwość wejścia na górę
+  zapytaj na miejscu.
 description_en: >-
   A lake, a lock and a castle in one stroll. We devised the route ourselves and it is not
   waymarked. It takes about an hour if you stay outdoors.
