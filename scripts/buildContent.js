@@ -2,12 +2,12 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { ContentError } from './content/ContentError.js';
 import { buildContent } from './content/writeContent.js';
+import { CONTENT_DIRECTORY } from './paths.js';
 
-const DEFAULT_CONTENT_DIRECTORY = path.join(import.meta.dirname, '../content');
 const COUNTED_COLLECTIONS = ['pois', 'trails', 'cruises', 'quests'];
 
 const { positionals } = parseArgs({ allowPositionals: true });
-const contentDirectory = path.resolve(positionals[0] ?? DEFAULT_CONTENT_DIRECTORY);
+const contentDirectory = path.resolve(positionals[0] ?? CONTENT_DIRECTORY);
 const outputDirectory = path.join(contentDirectory, 'dist');
 
 try {

@@ -3,8 +3,9 @@ import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import sharp from 'sharp';
 import { ICONS } from '../content/illustrations/icons.js';
+import { PROJECT_DIRECTORY } from './paths.js';
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '..', 'assets');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets');
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 

@@ -2,8 +2,8 @@
 import { parseArgs } from 'node:util';
 import { compileContent } from './content/compileContent.js';
 import { buildMediaPack } from './media/mediaPack.js';
-import { CONTENT_DIRECTORY, DIST_DIRECTORY } from './media/paths.js';
 import { formatPackSummary, printProgress } from './media/progress.js';
+import { CONTENT_DIRECTORY, DIST_DIRECTORY } from './paths.js';
 
 try {
   const { values, positionals: keys } = parseArgs({

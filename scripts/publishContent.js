@@ -2,8 +2,8 @@ import { compileContent } from './content/compileContent.js';
 import { buildContent } from './content/writeContent.js';
 import { buildMediaPack } from './media/mediaPack.js';
 import { recordPublication } from './media/metaFile.js';
-import { CONTENT_DIRECTORY, DIST_DIRECTORY } from './media/paths.js';
 import { formatPackSummary, printProgress } from './media/progress.js';
+import { CONTENT_DIRECTORY, DIST_DIRECTORY } from './paths.js';
 
 const directories = { contentDirectory: CONTENT_DIRECTORY, outputDirectory: DIST_DIRECTORY };
 

@@ -12,8 +12,10 @@ import {
 } from '../../src/content/contentSchema.js';
 import { addMediaKeys } from '../media/mediaKeys.js';
 import { ContentError } from './ContentError.js';
-import { createOverview, readGeometry } from './geometry.js';
-import { buildCategories, buildMunicipalities, buildPois } from './pois.js';
+import { readGeometry } from './geometry.js';
+import { buildCategories, buildMunicipalities } from './lists.js';
+import { createOverview } from './overview.js';
+import { buildPois } from './pois.js';
 import { buildQuests } from './quests/buildQuests.js';
 import { buildCruises } from './routes/cruises.js';
 import { buildNarrations } from './routes/narrations.js';

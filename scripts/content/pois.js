@@ -1,19 +1,13 @@
-import { createRequire } from 'node:module';
 import * as v from 'valibot';
-import { categorySchema, municipalitySchema, poiSchema } from '../../src/content/contentSchema.js';
+import { poiSchema } from '../../src/content/contentSchema.js';
 import {
   createRecordSchema,
   createReferenceSchema,
-  createUniqueListSchema,
   omitFields,
   sourceListSchema,
 } from './sourceFields.js';
-import { parseRecord, parseRecords } from './validation.js';
+import { parseRecords } from './validation.js';
 
-const require = createRequire(import.meta.url);
-const ICON_NAMES = Object.keys(
-  require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json'),
-);
 const DERIVED_POI_FIELDS = [
   'id',
   'is_inclined_plane',
@@ -22,23 +16,6 @@ const DERIVED_POI_FIELDS = [
   'photo_keys',
   'media_credits',
 ];
-
-function parseList(record, entries) {
-  const schema = createUniqueListSchema(createRecordSchema(entries), (item) => item?.id);
-  return parseRecord(record, schema) ?? [];
-}
-
-export function buildCategories(record, { ids }) {
-  return parseList(record, {
-    ...categorySchema.entries,
-    icon: createReferenceSchema(ICON_NAMES, 'icon'),
-    artwork: createReferenceSchema(ids.scenes, 'illustration'),
-  });
-}
-
-export function buildMunicipalities(record) {
-  return parseList(record, municipalitySchema.entries);
-}
 
 /** Returns the valid places, without their media keys. */
 export function buildPois(records, { ids, categories, geometry }) {

@@ -91,6 +91,11 @@ test('reports an icon that Ionicons lacks', () => {
   expectIssue(files, 'item 1 > icon', /Did you mean "binoculars"/);
 });
 
+test('reports a category colour that the theme lacks', () => {
+  const files = { 'categories.yaml': [createCategory({ color: 'brown' })] };
+  expectIssue(files, 'item 1 > color', /"brown" is not allowed. Choose from: .*orange/);
+});
+
 test('lists the allowed values of a choice', () => {
   const files = { 'trails/canal.yaml': createTrail({ activity: 'canoe' }) };
   expectIssue(files, 'activity', /Choose from: boat, kayak, bike, walk/);

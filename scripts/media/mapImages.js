@@ -2,9 +2,9 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { CACHE_DIRECTORY } from '../paths.js';
 import { readOrCreate, writeFileAtomically } from './fileCache.js';
 import { drawDigit, drawIcon, drawLabel } from './map/drawMapImages.js';
-import { CACHE_DIRECTORY } from './paths.js';
 import { getRendererVersion } from './rendererVersion.js';
 
 function listPinImages(categories) {

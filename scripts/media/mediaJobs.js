@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { memoize } from 'es-toolkit/function';
+import { LANGUAGES } from '../languages.js';
 import { drawPoiMap } from './map/drawPoiMap.js';
 import { createMapData } from './map/mapData.js';
-import { listStories, listSuppliedMedia } from './mediaKeys.js';
+import { listNarrations, listSuppliedMedia } from './mediaKeys.js';
 import { createSpeechScript, readPronunciations } from './speech/speechScript.js';
-import { LANGUAGES } from './suppliedMedia.js';
 
 const THUMBNAIL_PREFIX = 'thumbnails/';
 const THUMBNAIL_ENCODING = { size: 360, quality: 75 };
@@ -14,7 +14,7 @@ const PHOTO_ENCODING = { size: 1600, quality: 75 };
 /** Lists every key that `content` names, and the thumbnail of each picture, sorted. */
 export function listMediaKeys(content) {
   const pictureKeys = content.pois.flatMap((poi) => poi.photo_keys);
-  const audioKeys = [...content.pois, ...listStories(content)].flatMap((record) =>
+  const audioKeys = [...content.pois, ...listNarrations(content)].flatMap((record) =>
     LANGUAGES.map((language) => record[`audio_${language}`]),
   );
   const thumbnailKeys = pictureKeys.map((key) => THUMBNAIL_PREFIX + key);
@@ -23,12 +23,12 @@ export function listMediaKeys(content) {
 
 function indexNarratedRecords(content) {
   const poisById = new Map(content.pois.map((poi) => [poi.id, poi]));
-  const stories = listStories(content);
-  const duplicate = stories.find((story) => poisById.has(story.id));
+  const narrations = listNarrations(content);
+  const duplicate = narrations.find(({ id }) => poisById.has(id));
   if (duplicate) {
     throw new Error(`content/narrations/${duplicate.id}.yaml: a place has the same id`);
   }
-  return new Map([...poisById, ...stories.map((story) => [story.id, story])]);
+  return new Map([...poisById, ...narrations.map((narration) => [narration.id, narration])]);
 }
 
 /**

@@ -1,20 +1,21 @@
 import { SCENES } from '../../content/illustrations/index.js';
-import { LANGUAGES, listPhotos, listRecordings } from './suppliedMedia.js';
+import { LANGUAGES } from '../languages.js';
+import { listPhotos, listRecordings } from './suppliedMedia.js';
 
 const DIAGRAMS_BY_ID_SUFFIX = { plane: 'inclined-plane', lock: 'lock' };
 
-/** Lists the route stories of every trail and cruise; a story on several routes repeats. */
-export function listStories(content) {
+/** Lists the narrations of every trail and cruise; one that plays on several routes repeats. */
+export function listNarrations(content) {
   return [...content.trails, ...content.cruises].flatMap((route) => route.route_narrations);
 }
 
 /** Lists the real photographs and recordings, checked against the ids in `content`. */
 export function listSuppliedMedia(content, contentDirectory) {
   const poiIds = content.pois.map((poi) => poi.id);
-  const storyIds = listStories(content).map((story) => story.id);
+  const narrationIds = listNarrations(content).map(({ id }) => id);
   return {
     photos: listPhotos(contentDirectory, poiIds),
-    recordings: listRecordings(contentDirectory, [...poiIds, ...storyIds]),
+    recordings: listRecordings(contentDirectory, [...poiIds, ...narrationIds]),
   };
 }
 
@@ -55,14 +56,14 @@ function addPoiKeys(poi, { photos, recordings }) {
 function addRouteKeys(route, { recordings }) {
   return {
     ...route,
-    route_narrations: route.route_narrations.map((story) => ({
-      ...story,
-      ...createAudioFields(story.id, recordings),
+    route_narrations: route.route_narrations.map((narration) => ({
+      ...narration,
+      ...createAudioFields(narration.id, recordings),
     })),
   };
 }
 
-/** Returns `content` with the media keys and credits of its places and route stories. */
+/** Returns `content` with the media keys and credits of its places and route narrations. */
 export function addMediaKeys(content, { contentDirectory }) {
   const suppliedMedia = listSuppliedMedia(content, contentDirectory);
   return {

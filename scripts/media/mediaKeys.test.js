@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ContentError } from '../content/ContentError.js';
 import { addMediaKeys } from './mediaKeys.js';
 import { createContent, createContentDirectory, createPoi } from './testSupport.js';
 
@@ -22,8 +23,8 @@ test('a plane shows its own scene, the diagram and its map', (t) => {
   ]);
 });
 
-test('a route story has a narration in both languages', (t) => {
-  const { trails } = addKeys(t, { stories: [{ id: 'reeds' }] });
+test('a route narration has audio in both languages', (t) => {
+  const { trails } = addKeys(t, { narrations: [{ id: 'reeds' }] });
   assert.deepEqual(trails[0].route_narrations, [
     { id: 'reeds', audio_pl: 'narrations/pl/reeds.mp3', audio_en: 'narrations/en/reeds.mp3' },
   ]);
@@ -90,3 +91,7 @@ for (const [name, [files, expectedMessage]] of Object.entries(ERROR_CASES)) {
     assert.throws(() => addKeys(t, { files }), expectedMessage);
   });
 }
+
+test('a supplied file reports a ContentError, which the build prints without a stack', (t) => {
+  assert.throws(() => addKeys(t, { files: { 'photos/mill.jpg': '' } }), ContentError);
+});

@@ -3,9 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { sumBy } from 'es-toolkit/math';
 import { Piscina } from 'piscina';
+import { CACHE_DIRECTORY, CONTENT_DIRECTORY } from '../paths.js';
 import { calculateMd5, readOrCreate, writeFileAtomically } from './fileCache.js';
 import { createJobFactory, listMediaKeys } from './mediaJobs.js';
-import { CACHE_DIRECTORY, CONTENT_DIRECTORY } from './paths.js';
 import { getRendererVersion } from './rendererVersion.js';
 
 const MAX_PACK_BYTES = 40_000_000;

@@ -84,8 +84,8 @@ test('an unknown key is an error', async (t) => {
   await assert.rejects(createProject(t).build({ keys: ['maps/x.webp'] }), /"maps\/x\.webp"/);
 });
 
-test('a story with the id of a place is an error', async (t) => {
-  const content = createContent({ stories: [{ id: 'mill' }] });
+test('a narration with the id of a place is an error', async (t) => {
+  const content = createContent({ narrations: [{ id: 'mill' }] });
   await assert.rejects(createProject(t).build({ content }), /narrations\/mill\.yaml/);
 });
 

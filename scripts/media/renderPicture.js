@@ -1,21 +1,7 @@
-import { createRequire } from 'node:module';
 import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
 import { DIAGRAMS, SCENES } from '../../content/illustrations/index.js';
-
-const require = createRequire(import.meta.url);
-
-const INTER_STYLES = ['400Regular', '500Medium', '500Medium_Italic', '600SemiBold', '700Bold'];
-
-// System fonts differ between machines, and the output bytes must not.
-const FONT_OPTIONS = {
-  loadSystemFonts: false,
-  defaultFontFamily: 'Inter',
-  fontFiles: [
-    ...INTER_STYLES.map((style) => `@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
-    '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',
-  ].map((specifier) => require.resolve(specifier)),
-};
+import { FONT_OPTIONS } from './fontOptions.js';
 
 // sharp writes no EXIF, XMP or ICC data unless it is asked to.
 function encodeWebp(image, { size, quality }) {

@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { memoize } from 'es-toolkit/function';
+import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from '../paths.js';
 import { calculateMd5 } from './fileCache.js';
-import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from './paths.js';
 
 const PICTURE_RENDERER = {
-  modules: ['renderPicture.js'],
+  modules: ['renderPicture.js', 'fontOptions.js'],
   packages: [
     'sharp',
     '@resvg/resvg-js',
@@ -29,7 +29,7 @@ const RENDERERS = {
   },
   mapImage: {
     ...PICTURE_RENDERER,
-    modules: ['map/renderMapImage.js', '../../src/shared/map/mapStyle.js'],
+    modules: ['map/renderMapImage.js', 'fontOptions.js', '../../src/shared/map/mapStyle.js'],
   },
   svg: PICTURE_RENDERER,
   photo: PICTURE_RENDERER,

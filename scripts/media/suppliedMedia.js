@@ -1,11 +1,16 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-export const LANGUAGES = ['pl', 'en'];
+import { ContentError } from '../content/ContentError.js';
+import { LANGUAGES } from '../languages.js';
+import { PROJECT_DIRECTORY } from '../paths.js';
 
 const PHOTO_EXTENSIONS = ['.jpg', '.jpeg', '.png', '.webp', '.tif', '.tiff'];
 const RECORDING_EXTENSIONS = ['.mp3', '.m4a'];
 const CREDIT_EXTENSION = '.txt';
+
+function createFileError(filePath, message) {
+  return new ContentError([{ file: path.relative(PROJECT_DIRECTORY, filePath), message }]);
+}
 
 function isMediaFileName(fileName) {
   const isCredit = path.extname(fileName).toLowerCase() === CREDIT_EXTENSION;
@@ -24,7 +29,10 @@ function readCredit(filePath) {
   );
   const credit = actualFileName && readFileSync(path.join(directory, actualFileName), 'utf8');
   if (!credit?.trim()) {
-    throw new Error(`${filePath}: missing credit; write it in ${creditFileName} beside the file`);
+    throw createFileError(
+      filePath,
+      `missing credit; write it in ${creditFileName} beside the file`,
+    );
   }
   return credit.trim().replace(/\s+/g, ' ');
 }
@@ -35,10 +43,13 @@ function listCreditedFiles(directory, allowedExtensions) {
     const filePath = path.join(directory, fileName);
     const { name, ext: extension } = path.parse(fileName.toLowerCase());
     if (!allowedExtensions.includes(extension)) {
-      throw new Error(`${filePath}: unsupported type; expected ${allowedExtensions.join(', ')}`);
+      throw createFileError(filePath, `unsupported type; expected ${allowedExtensions.join(', ')}`);
     }
     if (filesByName.has(name)) {
-      throw new Error(`${filePath}: same base name as ${filesByName.get(name).filePath}`);
+      throw createFileError(
+        filePath,
+        `same base name as ${path.basename(filesByName.get(name).filePath)}`,
+      );
     }
     filesByName.set(name, { filePath, name, extension, credit: readCredit(filePath) });
   }
@@ -51,7 +62,7 @@ export function listPhotos(contentDirectory, poiIds) {
     .map(({ filePath, name, credit }) => {
       const poiId = name.replace(/_\d+$/, '');
       if (!poiIds.includes(poiId)) {
-        throw new Error(`${filePath}: unknown place id "${poiId}"`);
+        throw createFileError(filePath, `unknown place id "${poiId}"`);
       }
       const order = Number(name.slice(poiId.length + 1));
       return { key: `photos/${name}.webp`, poiId, order, filePath, credit };
@@ -59,19 +70,19 @@ export function listPhotos(contentDirectory, poiIds) {
     .sort((first, second) => first.order - second.order);
 }
 
-/** Lists content/recordings/<language>/<place or story id>.<extension>. */
+/** Lists content/recordings/<language>/<place or narration id>.<extension>. */
 export function listRecordings(contentDirectory, recordIds) {
   const directory = path.join(contentDirectory, 'recordings');
   const misplacedName = listFileNames(directory).find((name) => !LANGUAGES.includes(name));
   if (misplacedName) {
     const filePath = path.join(directory, misplacedName);
-    throw new Error(`${filePath}: expected a file in the pl or en subdirectory`);
+    throw createFileError(filePath, 'expected a file in the pl or en subdirectory');
   }
   return LANGUAGES.flatMap((language) =>
     listCreditedFiles(path.join(directory, language), RECORDING_EXTENSIONS).map(
       ({ filePath, name, extension, credit }) => {
         if (!recordIds.includes(name)) {
-          throw new Error(`${filePath}: unknown place or story id "${name}"`);
+          throw createFileError(filePath, `unknown place or story id "${name}"`);
         }
         const key = `recordings/${language}/${name}${extension}`;
         return { key, recordId: name, language, filePath, credit };

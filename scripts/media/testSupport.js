@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { CONTENT_DIRECTORY } from './paths.js';
+import { CONTENT_DIRECTORY } from '../paths.js';
 
 export const EMPTY_OVERVIEW = { lakes: [], waterways: [], railways: [], labels: [] };
 
@@ -22,11 +22,11 @@ export function createPoi(fields) {
   };
 }
 
-export function createContent({ pois = [createPoi()], stories = [] } = {}) {
+export function createContent({ pois = [createPoi()], narrations = [] } = {}) {
   return {
     categories: [{ id: 'monument', icon: 'cog', color: 'orange', artwork: 'lock' }],
     pois,
-    trails: [{ id: 'canal', artwork: 'canal', route_narrations: stories }],
+    trails: [{ id: 'canal', artwork: 'canal', route_narrations: narrations }],
     cruises: [],
     quests: [],
   };

@@ -4,23 +4,24 @@ import { findQuestIssues } from './questChecks.js';
 import { createQuestSourceSchema } from './questSourceSchema.js';
 import { findStopIssues } from './stopChecks.js';
 
-const INHERITED_POI_FIELDS = ['lat', 'lon', 'is_approximate', 'artwork'];
+const INHERITED_POI_FIELDS = ['lat', 'lon', 'is_approximate'];
 
-function buildStop({ data, addIssue }, stopIndex, pois) {
+function buildStop({ data, addIssue }, stopIndex, { ids, pois }) {
   const stop = data.stops[stopIndex];
   const poi = pois.find(({ id }) => id === stop.object_id);
   if (!poi) return undefined;
   for (const { fieldPath, message } of findStopIssues(stop, poi)) {
     addIssue(['stops', stopIndex, ...fieldPath], message);
   }
-  return { ...pick(poi, INHERITED_POI_FIELDS), ...stop, order: stopIndex + 1 };
+  const artwork = ids.scenes.includes(poi.id) ? poi.id : poi.artwork;
+  return { ...pick(poi, INHERITED_POI_FIELDS), artwork, ...stop, order: stopIndex + 1 };
 }
 
-function buildQuest(record, { pois, trails }) {
+function buildQuest(record, context) {
   const { id, data, addIssue } = record;
-  const trail = trails.find((candidate) => candidate.id === data.trail_id);
+  const trail = context.trails.find((candidate) => candidate.id === data.trail_id);
   for (const { fieldPath, message } of findQuestIssues(data, trail)) addIssue(fieldPath, message);
-  const stops = data.stops.map((stop, stopIndex) => buildStop(record, stopIndex, pois));
+  const stops = data.stops.map((stop, stopIndex) => buildStop(record, stopIndex, context));
   return stops.includes(undefined) ? undefined : { id, ...data, stops };
 }
 
@@ -28,8 +29,8 @@ function buildQuest(record, { pois, trails }) {
  * Reports the issues of the quest `records`, and returns the quests with their derived fields.
  * A quest that names a place with an invalid file is left out.
  */
-export function buildQuests(records, { ids, pois, trails }) {
-  return parseRecords(records, createQuestSourceSchema(ids))
-    .map((record) => buildQuest(record, { pois, trails }))
+export function buildQuests(records, context) {
+  return parseRecords(records, createQuestSourceSchema(context.ids))
+    .map((record) => buildQuest(record, context))
     .filter(Boolean);
 }

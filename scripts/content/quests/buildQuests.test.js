@@ -2,93 +2,18 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as v from 'valibot';
 import { questSchema } from '../../../src/content/contentSchema.js';
-import { buildQuests } from './buildQuests.js';
-
-const POI_IDS = ['gate', 'tower', 'bridge', 'castle', 'church'];
-const CHOICE_INDEX = 0;
-const ARRIVE_INDEX = 1;
-const NUMBER_INDEX = 2;
-
-function localizeFields(fieldNames) {
-  return Object.fromEntries(
-    fieldNames.flatMap((name) => [
-      [`${name}_pl`, 'Tekst'],
-      [`${name}_en`, 'Text'],
-    ]),
-  );
-}
-
-function createPoi(id) {
-  const position = { lat: 54.16, lon: 19.39, accuracy_m: 30, is_approximate: false };
-  return { id, ...position, ...localizeFields(['description']), key_figures: [], artwork: 'lake' };
-}
-
-function createStop(poiId, task) {
-  const texts = localizeFields(['title', 'story', 'hint', 'lesson']);
-  return { id: `${poiId}-stop`, object_id: poiId, ...texts, points: 10, ...task };
-}
-
-function createChoiceStop(poiId) {
-  const options = { options_pl: ['Tak', 'Nie'], options_en: ['Yes', 'No'], correct_index: 1 };
-  return createStop(poiId, { task_type: 'choice', ...localizeFields(['question']), ...options });
-}
-
-function createStops() {
-  return [
-    createChoiceStop('gate'),
-    createStop('tower', { task_type: 'arrive', place_radius_m: 20 }),
-    createStop('bridge', {
-      task_type: 'number',
-      ...localizeFields(['question']),
-      story_pl: 'Jest 12 łodzi i 3 mosty.',
-      story_en: 'There are 12 boats and 3 bridges.',
-      correct_number: 12,
-    }),
-    createChoiceStop('castle'),
-    createChoiceStop('church'),
-  ];
-}
-
-/** Builds a valid quest with `questFields` overridden, and returns it with the reported issues. */
-function runBuild(questFields = {}, contextFields = {}) {
-  const data = {
-    trail_id: 'walk',
-    ...localizeFields(['title', 'intro', 'ending', 'guide_name', 'badge_name']),
-    est_minutes: 25,
-    artwork: 'lake',
-    guide_artwork: 'guide',
-    badge_artwork: 'badge',
-    stops: createStops(),
-    sources: ['https://example.pl'],
-    ...questFields,
-  };
-  const issues = [];
-  const addIssue = (fieldPath, message) => issues.push(`${fieldPath.join('.')}: ${message}`);
-  const [quest] = buildQuests([{ id: 'quest', data, addIssue }], {
-    ids: { pois: [...POI_IDS, 'mill'], trails: ['walk'], scenes: ['lake', 'guide', 'badge'] },
-    pois: [...POI_IDS, 'mill'].map(createPoi),
-    trails: [{ id: 'walk', object_ids: POI_IDS }],
-    ...contextFields,
-  });
-  return { quest, issues };
-}
-
-/** Builds the quest with fields of the stop at `stopIndex`, and of every place, overridden. */
-function runBuildWithStop(stopIndex, stopFields, poiFields = {}) {
-  const stops = createStops();
-  Object.assign(stops[stopIndex], stopFields);
-  const pois = [...POI_IDS, 'mill'].map((id) => ({ ...createPoi(id), ...poiFields }));
-  return runBuild({ stops }, { pois });
-}
-
-function assertSingleIssue({ issues }, expectedPattern) {
-  assert.equal(issues.length, 1, issues.join('\n'));
-  assert.match(issues[0], expectedPattern);
-}
-
-function assertNoIssues({ issues }) {
-  assert.deepEqual(issues, []);
-}
+import {
+  ARRIVE_INDEX,
+  assertNoIssues,
+  assertSingleIssue,
+  CHOICE_INDEX,
+  createChoiceStop,
+  createStops,
+  NUMBER_INDEX,
+  POI_IDS,
+  runBuild,
+  runBuildWithStop,
+} from './questFixture.js';
 
 describe('derived fields', () => {
   test('a valid source builds into a quest that the app accepts', () => {
@@ -105,6 +30,11 @@ describe('derived fields', () => {
   test("position and artwork default to the place's", () => {
     const { lat, lon, is_approximate, artwork } = runBuild().quest.stops[0];
     assert.deepEqual([lat, lon, is_approximate, artwork], [54.16, 19.39, false, 'lake']);
+  });
+
+  test('artwork defaults to the scene named after the place, if there is one', () => {
+    const ids = { pois: POI_IDS, trails: ['walk'], scenes: ['lake', 'guide', 'badge', 'gate'] };
+    assert.equal(runBuild({}, { ids }).quest.stops[0].artwork, 'gate');
   });
 
   test("a stop's own fields override the place's", () => {

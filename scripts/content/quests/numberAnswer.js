@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { LANGUAGES } from '../../languages.js';
 import { createRecordSchema } from '../sourceFields.js';
 
-const LANGUAGES = ['pl', 'en'];
 const OPERATIONS = {
   add: (first, second) => first + second,
   subtract: (first, second) => first - second,

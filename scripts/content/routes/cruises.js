@@ -7,13 +7,9 @@ import {
   omitFields,
 } from '../sourceFields.js';
 import { parseRecords } from '../validation.js';
-import {
-  createRouteSourceEntries,
-  DERIVED_ROUTE_FIELDS,
-  deriveRouteFields,
-  resolveStop,
-  selectLine,
-} from './routeFields.js';
+import { deriveRouteFields } from './routeFields.js';
+import { resolveStop, selectLine } from './routeReferences.js';
+import { createRouteSourceEntries, DERIVED_ROUTE_FIELDS } from './routeSourceSchema.js';
 import { measureWaypoints } from './waypoints.js';
 
 function createCruiseSourceSchema(context) {

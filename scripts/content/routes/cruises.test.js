@@ -34,12 +34,12 @@ test('omits source-only fields from the built cruise', () => {
   assert.equal('line' in compileCruise(), false);
 });
 
-test('reports a gap between stories above max_narration_gap_km', () => {
+test('reports a gap between narrations above max_narration_gap_km', () => {
   const files = createFiles({ max_narration_gap_km: 4.5 });
   expectIssue(files, 'max_narration_gap_km', /No story from km 0.0 to km 5.0/);
 });
 
-test('counts a narration as a story between two places', () => {
+test('a narration closes the gap between two places', () => {
   const files = createFiles({ max_narration_gap_km: 4.5 });
   assert.deepEqual(listIssues({ ...files, 'narrations/birds.yaml': createNarration() }), []);
 });

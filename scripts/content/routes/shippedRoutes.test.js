@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CONTENT_DIRECTORY } from '../../media/paths.js';
+import { CONTENT_DIRECTORY } from '../../paths.js';
 import { compileContent } from '../compileContent.js';
 
 const MAX_OVERVIEW_BYTES = 45_000;

@@ -4,14 +4,13 @@ import { trailSchema } from '../../../src/content/contentSchema.js';
 import { createRecordSchema, createUniqueListSchema, omitFields } from '../sourceFields.js';
 import { parseRecords } from '../validation.js';
 import { measureLengthKm } from './lineMeasures.js';
+import { deriveRouteFields } from './routeFields.js';
+import { resolveStop, selectLine } from './routeReferences.js';
 import {
   createRouteSourceEntries,
   createStopSchema,
   DERIVED_ROUTE_FIELDS,
-  deriveRouteFields,
-  resolveStop,
-  selectLine,
-} from './routeFields.js';
+} from './routeSourceSchema.js';
 import { joinStops, measureWaypoints } from './waypoints.js';
 
 const SCHEMATIC_ONLY_FIELDS = ['length_km', 'is_loop'];

@@ -1,9 +1,6 @@
-import { createRequire } from 'node:module';
 import { escape } from 'es-toolkit/string';
 import { LABEL_STYLES, MAP_COLORS, MARKER_COLORS } from '../../../src/shared/map/mapStyle.js';
-
-const require = createRequire(import.meta.url);
-const ICON_CODE_POINTS = require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json');
+import { getIconGlyph } from '../../iconFont.js';
 
 const ICON_SIZE = 16;
 const LINE_HEIGHT = 20;
@@ -17,7 +14,7 @@ function drawText(text, { width, height, baseline, attributes }) {
 }
 
 export function drawIcon(icon) {
-  return drawText(String.fromCodePoint(ICON_CODE_POINTS[icon]), {
+  return drawText(getIconGlyph(icon), {
     width: ICON_SIZE,
     height: ICON_SIZE,
     baseline: ICON_SIZE * 0.875,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { compileContent } from '../../content/compileContent.js';
-import { CONTENT_DIRECTORY } from '../paths.js';
+import { CONTENT_DIRECTORY } from '../../paths.js';
 import { drawPoiMap } from './drawPoiMap.js';
 import { createMapData } from './mapData.js';
 import { selectView } from './mapView.js';

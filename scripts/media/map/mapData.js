@@ -1,13 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import polyline from '@mapbox/polyline';
 import { LABEL_STYLES } from '../../../src/shared/map/mapStyle.js';
 import { projectToWorld } from '../../../src/shared/map/projection.js';
 import { getFillColor } from '../../../src/shared/theme/tokens.js';
-
-const require = createRequire(import.meta.url);
-const ICON_CODE_POINTS = require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json');
+import { getIconGlyph } from '../../iconFont.js';
 
 function decodeLine(encodedLine) {
   return polyline.decode(encodedLine).map(([lat, lon]) => projectToWorld({ lat, lon }));
@@ -39,7 +36,7 @@ function createPin(poi, categories) {
     lon: poi.lon,
     isApproximate: poi.is_approximate,
     color: getFillColor(category.color),
-    glyph: String.fromCodePoint(ICON_CODE_POINTS[category.icon]),
+    glyph: getIconGlyph(category.icon),
   };
 }
 
