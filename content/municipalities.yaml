@@ -112,8 +112,8 @@
 - id: tolkmicko
   name: Tolkmicko
   type: urban-rural
-  lat: 54.2839 # Suchacz
-  lon: 19.43862
+  lat: 54.27 # Łęcze
+  lon: 19.46787
 
 - id: zalewo
   name: Zalewo
