@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useUserMutation, useUserQuery } from '../../shared/database/useUserData.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
-import { deleteNote, findNote, listNotes, upsertNote } from '../services/noteRepository.js';
+import {
+  deleteNote,
+  findNote,
+  listNotes,
+  restoreNote,
+  upsertNote,
+} from '../services/noteRepository.js';
 import { useUndoableDelete } from './useUndoableDelete.js';
 
 const KEY = ['notes'];
@@ -33,7 +39,7 @@ export function useDeleteNote(meta) {
   return useUndoableDelete({
     key: KEY,
     deleteRow: deleteNote,
-    insertRow: upsertNote,
+    insertRow: restoreNote,
     message: t('notes.deleted'),
     meta,
   });

@@ -19,6 +19,15 @@ export function upsertNote(database, note) {
   );
 }
 
+/** Inserts a deleted note again, unless its poi has gained a newer one. */
+export function restoreNote(database, note) {
+  return database.runTransaction(async (transaction) => {
+    if (!(await findNote(transaction, note.object_id))) {
+      await upsertNote(transaction, note);
+    }
+  });
+}
+
 export function deleteNote(database, poiId) {
   return database.execute('DELETE FROM notes WHERE object_id = ?', [poiId]);
 }

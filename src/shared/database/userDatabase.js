@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createDatabase, isCorruptionError } from './database.js';
 import { migrateDatabase } from './migrateDatabase.js';
@@ -11,7 +12,8 @@ const FILE_NAME = 'user.db';
  */
 export function createUserDatabase({ sqlite, clock }) {
   const store = createStore(() => ({ isDamaged: false }));
-  let databasePromise = null;
+  const fileMutex = new Mutex();
+  let openedDatabase = null;
 
   async function openDatabase() {
     const database = createDatabase(await sqlite.openDatabase(FILE_NAME));
@@ -25,17 +27,14 @@ export function createUserDatabase({ sqlite, clock }) {
     }
   }
 
-  function getDatabase() {
-    databasePromise ??= openDatabase().catch((error) => {
-      databasePromise = null;
-      throw error;
-    });
-    return databasePromise;
+  async function getDatabase() {
+    openedDatabase ??= await openDatabase();
+    return openedDatabase;
   }
 
   async function runOperation(operation) {
     try {
-      return await operation(await getDatabase());
+      return await operation(await fileMutex.runExclusive(getDatabase));
     } catch (error) {
       if (isCorruptionError(error)) {
         store.setState({ isDamaged: true });
@@ -44,10 +43,11 @@ export function createUserDatabase({ sqlite, clock }) {
     }
   }
 
-  async function closeDatabase() {
-    const [{ value: database }] = await Promise.allSettled([databasePromise]);
-    databasePromise = null;
-    await database?.close();
+  async function archiveFile() {
+    await openedDatabase?.close();
+    openedDatabase = null;
+    await sqlite.renameDatabase(FILE_NAME, `user-damaged-${clock.getTime()}.db`);
+    store.setState({ isDamaged: false });
   }
 
   return {
@@ -57,10 +57,6 @@ export function createUserDatabase({ sqlite, clock }) {
     runTransaction: (task) => runOperation((database) => database.runTransaction(task)),
 
     /** Keeps the damaged file under another name; the next statement creates an empty database. */
-    async archiveDamagedFile() {
-      await closeDatabase();
-      await sqlite.renameDatabase(FILE_NAME, `user-damaged-${clock.getTime()}.db`);
-      store.setState({ isDamaged: false });
-    },
+    archiveDamagedFile: () => fileMutex.runExclusive(archiveFile),
   };
 }
