@@ -3,7 +3,7 @@ const FIXED_FONT_SCALE_SOURCE = 'fontScale: 1,';
 
 /** Runs in the page. Scales each text as a phone does, within the limits of its React props. */
 function scaleTexts(fontScale) {
-  const TEXT_SELECTOR = 'div[dir], h1[dir], h2[dir], h3[dir], input, textarea';
+  const TEXT_SELECTOR = 'div[dir], div[dir] > span, h1[dir], h2[dir], h3[dir], input, textarea';
   const scaledElements = new WeakSet();
 
   function getScale(element) {

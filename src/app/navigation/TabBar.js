@@ -4,6 +4,7 @@ import { useNarrationPlayer } from '../../media/audio/useNarrationPlayer.js';
 import { MediaDownloadBar } from '../../media/pack/MediaDownloadBar.js';
 import { TrackingBar } from '../../routeTracking/components/TrackingBar.js';
 import { useRouteTracking } from '../../routeTracking/hooks/useRouteTracking.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { ToastObstacle } from '../../shared/components/ToastObstacle.js';
 
 /** Bars for whatever is running. Three would fill a small phone, so the download's bar yields. */
@@ -22,7 +23,9 @@ function ActivityBars() {
 export function TabBar(tabBarProps) {
   return (
     <ToastObstacle bottomInset={tabBarProps.insets.bottom}>
-      <ActivityBars />
+      <FontScaleLimit>
+        <ActivityBars />
+      </FontScaleLimit>
       <BottomTabBar {...tabBarProps} />
     </ToastObstacle>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRouteRecord } from '../../content/useContent.js';
 import { OverviewMap } from '../../map/components/OverviewMap.js';
 import { Card } from '../../shared/components/Card.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
@@ -40,10 +41,12 @@ export function MapPreview() {
         style={styles.button}
       >
         <View style={styles.text}>
-          <Text variant="heading">{t('map.title')}</Text>
-          <Text variant="caption" color="muted">
-            {t('map.subtitle')}
-          </Text>
+          <FontScaleLimit>
+            <Text variant="heading">{t('map.title')}</Text>
+            <Text variant="caption" color="muted">
+              {t('map.subtitle')}
+            </Text>
+          </FontScaleLimit>
         </View>
         <View style={styles.expandIcon}>
           <Icon name="expand" size={20} color="onFill" />

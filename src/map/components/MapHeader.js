@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../shared/components/BackButton.js';
 import { FocusedStatusBar } from '../../shared/components/FocusedStatusBar.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { spacing, THEMES } from '../../shared/theme/tokens.js';
 import { ThemeContext, useTheme } from '../../shared/theme/useTheme.js';
@@ -48,10 +49,10 @@ export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLa
         <CategoryChips isFloating={isOverMap} />
         {/* On a small phone these and the sheet together would leave no map. */}
         {isOverMap && !hasSelection && (
-          <>
+          <FontScaleLimit>
             <TilesBanner baseLayer={baseLayer} />
             <TrailToggle />
-          </>
+          </FontScaleLimit>
         )}
       </View>
     </ThemeContext>

@@ -70,7 +70,9 @@ export function AudioCard({ narration }) {
       <View style={styles.controls}>
         <PlayPauseButton narration={narration} variant="primary" size={48} />
         <View style={styles.center}>
-          <Text variant="strong">{t(hasFile ? 'title' : 'readAloud')}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.3}>
+            {t(hasFile ? 'title' : 'readAloud')}
+          </Text>
           {isActive ? <SeekBar /> : <DurationCaption text={narration.text} hasFile={hasFile} />}
         </View>
         <RateButton />

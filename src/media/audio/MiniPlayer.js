@@ -3,6 +3,7 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { ProgressLine } from '../../shared/components/ProgressLine.js';
 import { Text } from '../../shared/components/Text.js';
@@ -10,7 +11,7 @@ import { ToastObstacle } from '../../shared/components/ToastObstacle.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../shared/theme/tokens.js';
+import { radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { Thumbnail } from '../gallery/Thumbnail.js';
 import { PlayPauseButton } from './PlayPauseButton.js';
@@ -56,20 +57,10 @@ function NarrationSummary({ narration }) {
     >
       <Thumbnail pictureKey={narration.coverKey} artwork={narration.artwork} style={styles.cover} />
       <View style={styles.texts}>
-        <Text
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
+        <Text variant="strong" numberOfLines={1} style={styles.title}>
           {narration.title}
         </Text>
-        <Text
-          variant="caption"
-          color="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Text variant="caption" color="muted" numberOfLines={1}>
           {status}
         </Text>
       </View>
@@ -111,7 +102,9 @@ export function MiniPlayerLayout({ children }) {
       </SafeAreaInsetsContext>
       {narration && (
         <ToastObstacle bottomInset={insets.bottom}>
-          <NarrationBar narration={narration} bottomInset={insets.bottom} />
+          <FontScaleLimit>
+            <NarrationBar narration={narration} bottomInset={insets.bottom} />
+          </FontScaleLimit>
         </ToastObstacle>
       )}
     </View>

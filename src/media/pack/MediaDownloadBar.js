@@ -9,7 +9,7 @@ import { Text } from '../../shared/components/Text.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../shared/theme/tokens.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useMediaPackProgress, useMediaPackState } from './useMediaPack.js';
 
@@ -45,7 +45,7 @@ function ProgressCaption() {
   const { t } = useTranslation('mediaPack');
   const { progressText } = useMediaPackProgress();
   return (
-    <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+    <Text variant="caption" color="muted">
       {[t('shortTitle'), progressText].filter(Boolean).join(' · ')}
     </Text>
   );
@@ -70,9 +70,7 @@ export function MediaDownloadBar({ isHidden }) {
         <Touchable onPress={() => navigation.navigate('Settings')} style={styles.summary}>
           <Icon {...icon} />
           <View style={styles.text}>
-            <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {t(`status.${status}`)}
-            </Text>
+            <Text variant="label">{t(`status.${status}`)}</Text>
             <ProgressCaption />
           </View>
         </Touchable>

@@ -31,7 +31,11 @@ export function LeaderboardRow({ attempt, style }) {
       style={[styles.row, style]}
     >
       <View style={[styles.rank, { backgroundColor: medalColor ?? colors.raised }]}>
-        <Text variant="strong" color={medalColor ? THEMES.light.colors.text : 'text'}>
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={1.3}
+          color={medalColor ? THEMES.light.colors.text : 'text'}
+        >
           {rank}
         </Text>
       </View>
@@ -42,7 +46,9 @@ export function LeaderboardRow({ attempt, style }) {
         </Text>
       </View>
       <View style={styles.score}>
-        <Text variant="heading">{score}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.3}>
+          {score}
+        </Text>
         <Text variant="caption" color="muted">
           {t('pointsUnit')}
         </Text>

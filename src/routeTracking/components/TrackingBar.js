@@ -5,20 +5,13 @@ import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../shared/theme/tokens.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useRouteTracking, useTrackingStatus } from '../hooks/useRouteTracking.js';
 import { useNextWaypoint } from '../hooks/useWaypointDistances.js';
 
 function BarText(textProps) {
-  return (
-    <Text
-      color="onFill"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      {...textProps}
-    />
-  );
+  return <Text color="onFill" numberOfLines={1} {...textProps} />;
 }
 
 function ActiveBar({ route, routeKey }) {

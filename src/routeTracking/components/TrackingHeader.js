@@ -8,7 +8,7 @@ import { useConfirmation } from '../../shared/components/ConfirmationProvider.js
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { isFinished } from '../utils/sessionState.js';
 
@@ -49,13 +49,7 @@ export function TrackingHeader({ route }) {
   return (
     <View style={styles.header}>
       <BackButton />
-      <Text
-        role="heading"
-        variant="strong"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="strong" numberOfLines={2} style={styles.title}>
         {localize(route.record, route.titleField)}
       </Text>
       <Button

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
 import { useNarrationPlayer } from '../../media/audio/useNarrationPlayer.js';
 import { Card } from '../../shared/components/Card.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { useKeepAwake } from '../../shared/device/useKeepAwake.js';
 import { spacing } from '../../shared/theme/tokens.js';
@@ -39,7 +40,9 @@ function MapArea({ route }) {
         style={styles.bannerFrame}
         contentContainerStyle={styles.bannerContent}
       >
-        <TrackingBanner route={route} />
+        <FontScaleLimit maxScale={1.5}>
+          <TrackingBanner route={route} />
+        </FontScaleLimit>
       </ScrollView>
     </View>
   );
@@ -82,14 +85,18 @@ export function TrackingView({ route }) {
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
-      <TrackingHeader route={route} />
+      <FontScaleLimit>
+        <TrackingHeader route={route} />
+      </FontScaleLimit>
       <MapArea route={route} />
       <ScrollView
         ref={scrollRef}
         style={styles.details}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.page }]}
       >
-        <ProgressSummary route={route} />
+        <FontScaleLimit maxScale={1.5}>
+          <ProgressSummary route={route} />
+        </FontScaleLimit>
         <CurrentNarration cue={cue} />
         <MissedNarrations route={route} />
         {route.record.level_profile.length > 0 && <LevelCard route={route} />}

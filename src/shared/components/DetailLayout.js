@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
 import { BackButton } from './BackButton.js';
 import { FocusedStatusBar } from './FocusedStatusBar.js';
+import { FontScaleLimit } from './FontScaleLimit.js';
 import { Footer } from './Footer.js';
 import { Text } from './Text.js';
 import { useBottomInset } from './useBottomInset.js';
@@ -71,15 +72,11 @@ export function DetailLayout({
         {!isHeroHidden && <HeroStatusBar isHeroLight={isHeroLight} />}
         <ThemeContext value={isHeroHidden ? removeOverlayColors(theme) : theme}>
           <BackButton variant="overlay" />
-          <Text
-            variant="strong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            aria-hidden
-            style={styles.barTitle}
-          >
-            {isHeroHidden ? title : ''}
-          </Text>
+          <FontScaleLimit>
+            <Text variant="strong" numberOfLines={1} aria-hidden style={styles.barTitle}>
+              {isHeroHidden ? title : ''}
+            </Text>
+          </FontScaleLimit>
           {actions}
         </ThemeContext>
       </View>

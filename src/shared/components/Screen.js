@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/tokens.js';
 import { createThemedStyles } from '../theme/useTheme.js';
+import { FontScaleLimit } from './FontScaleLimit.js';
 import { Footer } from './Footer.js';
 import { useBottomInset } from './useBottomInset.js';
 
@@ -16,7 +17,7 @@ export function Screen({ header, footer, isScrollable = true, scrollProps, child
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: bottomInset }]}>
-        {header}
+        <FontScaleLimit>{header}</FontScaleLimit>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

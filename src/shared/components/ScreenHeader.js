@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
 import { BackButton } from './BackButton.js';
 import { Text } from './Text.js';
 
@@ -7,7 +7,7 @@ import { Text } from './Text.js';
 export function LargeHeader({ eyebrow, title, trailing }) {
   return (
     <View style={styles.largeHeader}>
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant="caption" color="muted">
         {eyebrow}
       </Text>
       <View style={styles.titleRow}>
@@ -27,13 +27,7 @@ export function BackHeader({ title, trailing }) {
       <BackButton />
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.centered}
-          >
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.centered}>
             {title}
           </Text>
         )}

@@ -4,9 +4,6 @@ export const radii = { small: 10, control: 14, card: 16, chip: 20, round: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** Text in a bar that never scrolls away grows less, to leave room for the screen's content. */
-export const MAX_BAR_FONT_SCALE = 1.3;
-
 export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',

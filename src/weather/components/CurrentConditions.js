@@ -42,7 +42,7 @@ export function CurrentConditions({ forecast, isNight, time }) {
           >
             {formatDegrees(current.temperature)}
           </Text>
-          <Text variant="heading" color="onFill">
+          <Text variant="heading" maxFontSizeMultiplier={1.3} color="onFill">
             {describeCondition(current.weatherCode)}
           </Text>
         </View>
