@@ -40,5 +40,5 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  updated: { textAlign: 'center' },
+  updated: { marginTop: -2, textAlign: 'center' },
 });

@@ -26,5 +26,5 @@ export function HomeTile({ icon, hue, title, status, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingVertical: 11, gap: 6 },
+  tile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingVertical: 10, gap: 6 },
 });

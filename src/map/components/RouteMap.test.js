@@ -31,7 +31,7 @@ function renderRouteMap(props, map = createFakeMap({})) {
   );
 }
 
-function getMarkerTitles() {
+function getMarkerNames() {
   return screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
 }
 
@@ -48,12 +48,12 @@ test.each([
 
 test('the end of the route wins a collision of markers', () => {
   renderRouteMap();
-  expect(getMarkerTitles()).toEqual(['Port', 'Plane']);
+  expect(getMarkerNames()).toEqual(['1, Port', '3, Plane']);
 });
 
 test('the active marker wins a collision with the end of the route', () => {
   renderRouteMap({ markers: MARKERS.with(1, { ...MARKERS[1], state: 'active' }) });
-  expect(getMarkerTitles()).toEqual(['Port', 'Obelisk']);
+  expect(getMarkerNames()).toEqual(['1, Port', '2, Obelisk']);
 });
 
 test('a completed part of one point draws no line', () => {
