@@ -35,7 +35,7 @@ const README_SCENARIO = {
     await app.press(t('routeTracking:stop.label'));
     await app.press(t('routeTracking:stop.confirm'));
 
-    await openRecord(app, 'quests', 'buczyniec-quest');
+    await openRecord(app, 'quests', 'elblag-quest');
     await app.capture('quest');
     await app.openTab('Home');
     await app.press(matchPart(t('weather:title')));
