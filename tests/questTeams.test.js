@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, pressControl, typeIntoField } from './support/launchApp.js';
 import { createResult, seedAttempts } from './support/questRecords.js';
 import { BUCZYNIEC_QUEST, createTeam, openTeamSetup } from './support/questSteps.js';
@@ -22,6 +22,17 @@ test('a team is stored with its cleaned name and its number of players', async (
   expect(await userDatabase.query('SELECT name, players FROM teams')).toEqual([
     { name: 'The Otters', players: 5 },
   ]);
+});
+
+test('a double tap on "Create team" moves on to the next step', async () => {
+  await launchTeamSetup();
+  await typeIntoField('Team name', 'Blue');
+  const button = await screen.findByRole('button', { name: 'Create team', disabled: false });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(await screen.findByText('Use location')).toBeOnTheScreen();
 });
 
 test('a name that another team has is rejected beside the field', async () => {

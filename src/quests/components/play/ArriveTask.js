@@ -5,8 +5,8 @@ import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useLocationStatus } from '../../../shared/location/useLocation.js';
 import { ARRIVAL_ANSWERS, calculateHalfPoints } from '../../utils/scoring.js';
 import { canConfirmByLocation } from '../../utils/stopGuidance.js';
+import { GuardedButton } from '../GuardedButton.js';
 import { LocationNotice } from '../LocationNotice.js';
-import { GuardedButton } from './GuardedButton.js';
 import { TaskMessage } from './TaskMessage.js';
 import { TaskPage } from './TaskPage.js';
 

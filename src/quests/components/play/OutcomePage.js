@@ -9,9 +9,9 @@ import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { formatCorrectAnswer, getOutcome } from '../../utils/answerReview.js';
 import { Confetti } from '../Confetti.js';
+import { GuardedButton } from '../GuardedButton.js';
 import { GuideSpeech } from '../GuideSpeech.js';
 import { PopIn } from '../PopIn.js';
-import { GuardedButton } from './GuardedButton.js';
 import { PlayPage } from './PlayPage.js';
 
 const OUTCOME_ICONS = {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button.js';
 import { ListRow } from '../../../shared/components/ListRow.js';
 import { RowGroup } from '../../../shared/components/RowGroup.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useLocationWatch } from '../../../shared/location/useLocation.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
+import { GuardedButton } from '../GuardedButton.js';
 import { GuideSpeech } from '../GuideSpeech.js';
 import { LocationNotice } from '../LocationNotice.js';
 import { SetupPage } from './SetupPage.js';
@@ -27,7 +27,7 @@ export function BriefingStep({ quest, setup }) {
   useLocationWatch();
 
   const footer = (
-    <Button
+    <GuardedButton
       icon="play"
       label={t('briefing.start')}
       isBusy={startMutation.isPending || startMutation.isSuccess}

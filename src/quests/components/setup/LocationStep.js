@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { EmptyState } from '../../../shared/components/EmptyState.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
+import { GuardedButton } from '../GuardedButton.js';
 import { SetupPage } from './SetupPage.js';
 
 /** Asks before the clock starts, because Android's permission dialog would pause the attempt. */
@@ -19,7 +20,7 @@ export function LocationStep({ setup }) {
   const footer = (
     <>
       <Button variant="plain" label={t('location.skip')} onPress={setup.goToNextStep} />
-      <Button
+      <GuardedButton
         label={t('location.allow')}
         isBusy={accessMutation.isPending}
         onPress={() => accessMutation.mutate()}

@@ -6,6 +6,7 @@ import { TextField } from '../../../shared/components/TextField.js';
 import { getSaveErrorKey } from '../../../shared/database/database.js';
 import { useDeleteTeam, useSaveTeam } from '../../hooks/useTeams.js';
 import { findTeamNameError, MAX_TEAM_NAME_LENGTH } from '../../utils/teamRules.js';
+import { GuardedButton } from '../GuardedButton.js';
 import { GuideSpeech } from '../GuideSpeech.js';
 import { PlayerCountField } from './PlayerCountField.js';
 import { SetupPage } from './SetupPage.js';
@@ -75,7 +76,7 @@ export function TeamFormStep({ quest, teams, setup }) {
   }
 
   const footer = (
-    <Button
+    <GuardedButton
       label={t(isNew ? 'team.create' : 'common:save')}
       isBusy={saveMutation.isPending}
       onPress={submitTeam}
