@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentState } from '../content/useContent.js';
 import { useMediaPackCommand } from '../media/pack/useMediaPack.js';
 import { Button } from '../shared/components/Button.js';
+import { FontScaleLimit } from '../shared/components/FontScaleLimit.js';
 import { useNetworkRestriction } from '../shared/device/useDevice.js';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
 import { useSetting } from '../shared/settings/useSetting.js';
@@ -52,17 +53,19 @@ export function WelcomeScreen() {
         <StatusBar style="dark" />
       )}
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-        <Button
-          label={t(hasSelection ? `download.${networkRestriction ?? 'now'}` : 'start')}
-          disabled={!isInstalled}
-          onPress={downloadAndContinue}
-        />
-        <Button
-          variant="plain"
-          label={t('skip')}
-          disabled={!isInstalled}
-          onPress={() => saveIsOnboarded(true)}
-        />
+        <FontScaleLimit maxScale={1.5}>
+          <Button
+            label={t(hasSelection ? `download.${networkRestriction ?? 'now'}` : 'start')}
+            disabled={!isInstalled}
+            onPress={downloadAndContinue}
+          />
+          <Button
+            variant="plain"
+            label={t('skip')}
+            disabled={!isInstalled}
+            onPress={() => saveIsOnboarded(true)}
+          />
+        </FontScaleLimit>
       </View>
     </View>
   );

@@ -46,14 +46,16 @@ export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLa
             />
           )}
         </SearchField>
-        <CategoryChips isFloating={isOverMap} />
-        {/* On a small phone these and the sheet together would leave no map. */}
-        {isOverMap && !hasSelection && (
-          <FontScaleLimit>
-            <TilesBanner baseLayer={baseLayer} />
-            <TrailToggle />
-          </FontScaleLimit>
-        )}
+        <FontScaleLimit>
+          <CategoryChips isFloating={isOverMap} />
+          {/* On a small phone these and the sheet together would leave no map. */}
+          {isOverMap && !hasSelection && (
+            <>
+              <TilesBanner baseLayer={baseLayer} />
+              <TrailToggle />
+            </>
+          )}
+        </FontScaleLimit>
       </View>
     </ThemeContext>
   );

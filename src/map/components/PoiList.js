@@ -24,7 +24,7 @@ function DistanceLabel({ poi, position }) {
   const meters = calculateDistanceMeters(position, poi);
   const roundedDistance = formatKilometers(Math.max(1, Math.round(meters / 1000)));
   return (
-    <Text variant="label" color="accentText">
+    <Text variant="label" color="accentText" maxFontSizeMultiplier={1.3}>
       {poi.is_approximate
         ? t('list.roughDistance', { distance: roundedDistance })
         : formatDistance(meters)}

@@ -26,7 +26,7 @@ export function SearchField({ value, onChangeText, onSubmit, isFloating, leading
         autoComplete="off"
         autoCorrect={false}
         maxLength={80}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

@@ -40,7 +40,9 @@ export function LeaderboardRow({ attempt, style }) {
         </Text>
       </View>
       <View style={styles.text}>
-        <Text variant="strong">{team}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={1.5}>
+          {team}
+        </Text>
         <Text variant="caption" color="muted">
           {details}
         </Text>

@@ -18,7 +18,9 @@ export function Dialog({ title, message, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
+        <View
+          style={[styles.card, { marginTop: top + spacing.sm, marginBottom: bottom + spacing.sm }]}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="heading">
               {title}

@@ -24,7 +24,9 @@ export function MissingForecast({ query }) {
     return (
       <View style={styles.loading}>
         <Spinner size="large" />
-        <Text color="muted">{t('refreshing')}</Text>
+        <Text color="muted" style={styles.message}>
+          {t('refreshing')}
+        </Text>
       </View>
     );
   }
@@ -40,4 +42,5 @@ export function MissingForecast({ query }) {
 
 const styles = StyleSheet.create({
   loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.page },
+  message: { textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimit } from '../../../shared/components/FontScaleLimit.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { spacing } from '../../../shared/theme/tokens.js';
@@ -18,14 +19,16 @@ export function StopSummary({ attempt }) {
       </Text>
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
             {localize(stop, 'title')}
           </Text>
           <Text variant="caption" color="muted">
             {localize(stop, 'hint')}
           </Text>
         </View>
-        <StopDirection stop={stop} />
+        <FontScaleLimit>
+          <StopDirection stop={stop} />
+        </FontScaleLimit>
       </View>
     </View>
   );

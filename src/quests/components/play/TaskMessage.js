@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 export function TaskMessage({ message, color }) {
   useAnnouncement(message);
   return (
-    <Text variant="label" color={color} maxFontSizeMultiplier={1.5} style={styles.message}>
+    <Text variant="label" color={color} style={styles.message}>
       {message}
     </Text>
   );
