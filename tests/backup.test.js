@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readRecords } from '../src/backup/services/backupRepository.js';
 import { createBackupFile } from '../src/backup/utils/backupFile.js';
 import { chooseBackupFile, openSettings, restoreBackupFile } from './support/backupSteps.js';
@@ -100,6 +100,17 @@ test('the result counts what changed', async () => {
 
   await expectRow('favourites', '1 added');
   await expectRow('notes', '1 merged');
+});
+
+test('a double tap restores once, so the result counts the records as added', async () => {
+  const { services } = await launchInSettings();
+  await chooseBackupFile(services, SAMPLE_TEXT);
+  const button = await screen.findByRole('button', { name: /Restore this/, disabled: false });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await expectRow('favourites', '1 added');
 });
 
 test('a screen that was already open shows the restored records', async () => {

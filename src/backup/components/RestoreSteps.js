@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
+import { GuardedButton } from '../../shared/components/GuardedButton.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
@@ -38,7 +39,7 @@ function StepScreen(screenProps) {
 function DoneButton() {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
-  return <Button label={t('done')} onPress={() => navigation.goBack()} />;
+  return <GuardedButton label={t('done')} onPress={() => navigation.goBack()} />;
 }
 
 export function IntroductionStep({ isBusy, onPickFile }) {
@@ -91,7 +92,7 @@ export function PreviewStep({ preview, restoreMutation, isBusy, onPickFile }) {
   const { createdAt, summary } = preview;
   const { mutate, error, isPending } = restoreMutation;
   const restoreButton = (
-    <Button label={t('preview.confirm')} isBusy={isPending} onPress={() => mutate()} />
+    <GuardedButton label={t('preview.confirm')} isBusy={isPending} onPress={() => mutate()} />
   );
   return (
     <StepScreen

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
+import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { useLocationStatus } from '../../../shared/location/useLocation.js';
 import { ARRIVAL_ANSWERS, calculateHalfPoints } from '../../utils/scoring.js';
 import { canConfirmByLocation } from '../../utils/stopGuidance.js';
-import { GuardedButton } from '../GuardedButton.js';
 import { LocationNotice } from '../LocationNotice.js';
 import { TaskMessage } from './TaskMessage.js';
 import { TaskPage } from './TaskPage.js';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../shared/components/Card.js';
+import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
@@ -9,7 +10,6 @@ import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { formatCorrectAnswer, getOutcome } from '../../utils/answerReview.js';
 import { Confetti } from '../Confetti.js';
-import { GuardedButton } from '../GuardedButton.js';
 import { GuideSpeech } from '../GuideSpeech.js';
 import { PopIn } from '../PopIn.js';
 import { PlayPage } from './PlayPage.js';

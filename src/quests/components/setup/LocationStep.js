@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { EmptyState } from '../../../shared/components/EmptyState.js';
+import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
-import { GuardedButton } from '../GuardedButton.js';
 import { SetupPage } from './SetupPage.js';
 
 /** Asks before the clock starts, because Android's permission dialog would pause the attempt. */

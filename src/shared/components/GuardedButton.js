@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../shared/components/Button.js';
+import { Button } from './Button.js';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
