@@ -116,10 +116,11 @@ describe('online', () => {
 
   test('Try again loads the forecast after a first request failed', async () => {
     app.host.setFaults([{ type: 'refuse' }]);
-    app.setConnection('wifi');
     await launchApp(app.services);
     await openWeather();
     await screen.findByText('Forecast needs a connection');
+    app.setConnection('wifi');
+    await waitFor(() => expect(app.host.requests).toHaveLength(1));
     app.host.setFaults([]);
 
     await pressControl('Try again');
