@@ -1,6 +1,7 @@
 # lat and lon select the weather forecast. They are the seat of the municipality or, where the seat
 # is a separate town or outside the region, a village in the municipality. Source: GUGiK PRNG.
 # Along the inclined planes the canal is the border of Pasłęk and Rychliki, so a plane touches both.
+# Buczyniec follows the state register of place names (PRNG), whose settlement there is in Pasłęk.
 - id: elblag
   name: Elbląg
   type: city

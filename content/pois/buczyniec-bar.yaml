@@ -3,7 +3,7 @@ title_en: Buczyniec snack bar
 type_pl: Bar
 type_en: Snack bar
 category_id: food
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.97718
 lon: 19.61932

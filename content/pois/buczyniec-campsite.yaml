@@ -3,7 +3,7 @@ title_en: Buczyniec campsite
 type_pl: Pole namiotowe
 type_en: Campsite
 category_id: campsite
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.981
 lon: 19.61899

@@ -3,7 +3,7 @@ title_en: Buczyniec guard gate
 type_pl: Wrota bezpieczeństwa
 type_en: Guard gate
 category_id: monument
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.97516
 lon: 19.61785

@@ -3,7 +3,7 @@ title_en: Elbląg Canal History Room
 type_pl: Wystawa
 type_en: Exhibition
 category_id: museum
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.97751
 lon: 19.61876

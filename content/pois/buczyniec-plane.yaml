@@ -3,7 +3,7 @@ title_en: Buczyniec inclined plane
 type_pl: Pochylnia
 type_en: Inclined plane
 category_id: monument
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.97926
 lon: 19.61865

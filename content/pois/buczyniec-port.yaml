@@ -3,7 +3,7 @@ title_en: Buczyniec passenger port
 type_pl: Przystań pasażerska
 type_en: Passenger port
 category_id: port
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.977
 lon: 19.6182

@@ -3,7 +3,7 @@ title_en: Georg Jacob Steenke obelisk
 type_pl: Pomnik
 type_en: Memorial
 category_id: monument
-municipality_id: rychliki
+municipality_id: paslek
 locality: Buczyniec
 lat: 53.97753
 lon: 19.61831
