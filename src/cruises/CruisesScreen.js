@@ -12,6 +12,8 @@ import { CruiseCard } from './components/CruiseCard.js';
 import { OperatorCard } from './components/OperatorCard.js';
 import { SeasonBadge } from './components/SeasonBadge.js';
 
+const CARDS_PER_SCREEN = 3;
+
 function CruiseList() {
   const { t } = useTranslation('cruises');
   const { cruises } = useCatalog();
@@ -24,6 +26,7 @@ function CruiseList() {
   }
   return (
     <CardList
+      initialNumToRender={CARDS_PER_SCREEN}
       items={orderedCruises}
       renderCard={(cruise) => (
         <CruiseCard cruise={cruise} port={portsById?.get(cruise.port_object_ids[0])} />

@@ -5,6 +5,7 @@ import { SourceList } from '../../content/SourceList.js';
 import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
 import { hasGeometry } from '../../routeTracking/utils/trackedRoute.js';
 import { Button } from '../../shared/components/Button.js';
+import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
@@ -62,10 +63,12 @@ export function CruiseDetails({ cruise }) {
       </View>
       <Paragraphs text={localize(cruise, 'description')} />
       <WeatherOutlook municipalityIds={cruise.municipality_ids} isOnWater />
-      <CruiseTimetable cruise={cruise} />
-      <CruisePorts cruise={cruise} />
-      <WaypointList waypoints={waypoints} isSchematic={cruise.is_schematic} />
-      <SourceList sources={cruise.sources} />
+      <DeferredContent>
+        <CruiseTimetable cruise={cruise} />
+        <CruisePorts cruise={cruise} />
+        <WaypointList waypoints={waypoints} isSchematic={cruise.is_schematic} />
+        <SourceList sources={cruise.sources} />
+      </DeferredContent>
     </DetailLayout>
   );
 }

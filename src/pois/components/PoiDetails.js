@@ -3,6 +3,7 @@ import { SourceList } from '../../content/SourceList.js';
 import { useCatalog } from '../../content/useContent.js';
 import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
 import { Badge } from '../../shared/components/Badge.js';
+import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
@@ -68,9 +69,11 @@ export function PoiDetails({ poi }) {
       <Paragraphs text={localize(poi, 'description')} />
       <PoiPictures poi={poi} />
       <PoiFacts poi={poi} />
-      <PoiRoutes poiId={poi.id} />
-      <NearbyPois poi={poi} />
-      <SourceList sources={poi.sources} />
+      <DeferredContent>
+        <PoiRoutes poiId={poi.id} />
+        <NearbyPois poi={poi} />
+        <SourceList sources={poi.sources} />
+      </DeferredContent>
     </DetailLayout>
   );
 }

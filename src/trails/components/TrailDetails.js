@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SourceList } from '../../content/SourceList.js';
 import { PlayQuestButton } from '../../quests/components/PlayQuestButton.js';
 import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
+import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
@@ -70,9 +71,11 @@ export function TrailDetails({ trail }) {
       <Paragraphs text={localize(trail, 'description')} />
       <TrailNotices trail={trail} />
       <WeatherOutlook municipalityIds={trail.municipality_ids} isOnWater={trail.type === 'water'} />
-      <WaypointList waypoints={waypoints} isSchematic={trail.is_schematic} />
-      <ExportGpxButton trail={trail} waypoints={waypoints} />
-      <SourceList sources={trail.sources} />
+      <DeferredContent>
+        <WaypointList waypoints={waypoints} isSchematic={trail.is_schematic} />
+        <ExportGpxButton trail={trail} waypoints={waypoints} />
+        <SourceList sources={trail.sources} />
+      </DeferredContent>
     </DetailLayout>
   );
 }
