@@ -46,7 +46,8 @@ export async function runScenario(scenario, { openApp, appOptions, onState }) {
     preparePage,
   });
   try {
-    await page.getByRole('heading').first().waitFor();
+    // Home and the first run have the app's name as their heading; the install screen has not.
+    await page.getByRole('heading', { name: 'Steenke' }).first().waitFor();
     await scenario.run(
       createAppDriver({ page, host, language, onState: (stateName) => onState(page, stateName) }),
     );

@@ -70,9 +70,14 @@ export function createAppDriver({ page, host, language, onState }) {
     fill: (name, text, role = 'textbox') => findControl(page, name, role).fill(text),
     goBack: () => pressControl(page, t('common:back')),
     openTab: (name) => openTab(page, name),
-    restart: () => page.reload(),
     setDatabaseFault: (fault) => setDatabaseFault(page, fault),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+
+    /** A busy SQLite worker would outlive its page, and keep the database files locked. */
+    async restart() {
+      await settle();
+      await page.reload();
+    },
 
     scrollTo: (name, role) =>
       findControl(page, name, role).evaluate((control) =>
