@@ -19,6 +19,11 @@ function selectLinkedAsArray(collectionName) {
   );
 }
 
+const CRUISES_WITH_PORT_SQL = `
+  SELECT json_set(cruises.summary, '$.port_locality', port.summary ->> 'locality') AS summary
+  FROM cruises JOIN pois AS port ON port.id = cruises.summary ->> '$.port_object_ids[0]'
+  ORDER BY cruises.rowid`;
+
 /** Runs a statement whose one row has a JSON value, or NULL, in each column. */
 async function queryJson(database, sql, parameters) {
   const [row] = await database.query(sql, parameters);
@@ -32,7 +37,7 @@ export function readCatalog(database) {
     `SELECT (SELECT record FROM meta) AS meta,
             ${selectAllAsArray('categories')} AS categories,
             ${selectAllAsArray('municipalities')} AS municipalities,
-            ${selectAllAsArray('cruises')} AS cruises`,
+            ${selectAsArray(CRUISES_WITH_PORT_SQL)} AS cruises`,
   );
 }
 

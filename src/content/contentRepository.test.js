@@ -3,7 +3,12 @@ import { createFakeSqlite } from '../../dev/fakes/sqlite.js';
 import { readShippedContent } from '../../tests/support/shippedContent.js';
 import { createDatabase } from '../shared/database/database.js';
 import { calculateDistanceMeters } from '../shared/utils/geo.js';
-import { findRecord, listNearbyPois, listRoutesThroughPoi } from './contentRepository.js';
+import {
+  findRecord,
+  listNearbyPois,
+  listRoutesThroughPoi,
+  readCatalog,
+} from './contentRepository.js';
 import { importContent } from './importContent.js';
 
 const content = readShippedContent();
@@ -42,4 +47,14 @@ test('the first nearby poi is the nearest other poi', async () => {
       expect(calculateDistanceMeters(poi, nearestPoi)).toBeCloseTo(Math.min(...distances), -1);
     }),
   );
+});
+
+test('the catalog gives each cruise the locality of its first port', async () => {
+  const expectedLocalities = content.cruises.map(
+    (cruise) => content.pois.find(({ id }) => id === cruise.port_object_ids[0]).locality,
+  );
+
+  const { cruises } = await readCatalog(database);
+
+  expect(cruises.map((cruise) => cruise.port_locality)).toEqual(expectedLocalities);
 });

@@ -9,7 +9,7 @@ export function useContentState(selector) {
   return useStore(useRuntime().content.store, selector);
 }
 
-/** Returns `{ meta, categories, municipalities, cruises }`; the cruises are summaries. */
+/** Returns `{ meta, categories, municipalities, cruises }`: cruise summaries with `port_locality`. */
 export function useCatalog() {
   return useContentState((state) => state.catalog);
 }

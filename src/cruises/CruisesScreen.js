@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCatalog, usePoiSummaries } from '../content/useContent.js';
+import { useCatalog } from '../content/useContent.js';
 import { CardList } from '../shared/components/CardList.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { Screen } from '../shared/components/Screen.js';
@@ -17,7 +17,6 @@ const CARDS_PER_SCREEN = 3;
 function CruiseList() {
   const { t } = useTranslation('cruises');
   const { cruises } = useCatalog();
-  const portsById = usePoiSummaries(cruises.map((cruise) => cruise.port_object_ids[0])).data;
   const orderedCruises = orderBy(cruises, [(cruise) => cruise.duration_min ?? 0], ['desc']);
   const [mainCruise] = orderedCruises;
 
@@ -28,9 +27,7 @@ function CruiseList() {
     <CardList
       initialNumToRender={CARDS_PER_SCREEN}
       items={orderedCruises}
-      renderCard={(cruise) => (
-        <CruiseCard cruise={cruise} port={portsById?.get(cruise.port_object_ids[0])} />
-      )}
+      renderCard={(cruise) => <CruiseCard cruise={cruise} />}
       ListHeaderComponent={
         <View style={styles.introduction}>
           <Text color="muted">{t('introduction')}</Text>

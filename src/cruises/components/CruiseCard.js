@@ -10,8 +10,8 @@ import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { formatSeason } from '../utils/season.js';
 
-/** `port` is the summary of the poi where passengers board, once it has loaded. */
-export function CruiseCard({ cruise, port }) {
+/** `cruise` comes from the catalog. */
+export function CruiseCard({ cruise }) {
   const { t } = useTranslation('cruises');
   const locale = useLocale();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function CruiseCard({ cruise, port }) {
         <Text variant="heading">{locale.localize(cruise, 'title')}</Text>
         <FactRow
           icon="boat-outline"
-          text={port ? `${t('departsFrom', { locality: port.locality })} · ${tripType}` : tripType}
+          text={`${t('departsFrom', { locality: cruise.port_locality })} · ${tripType}`}
         />
         <FactRow icon="calendar-outline" text={formatSeason(t, cruise, locale)} />
       </View>
