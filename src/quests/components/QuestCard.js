@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
@@ -10,12 +12,20 @@ import { Medallion } from './Medallion.js';
 
 const PORTRAIT_SIZE = 72;
 
-/** `quest` and `trail` are summaries. `best` is the quest's best score row, if it has one. */
-export function QuestCard({ quest, trail, best, onPress }) {
+/**
+ * `quest` and `trail` are summaries. `best` is the quest's best score row, if it has one.
+ * Memoised, because its list stays mounted during play and renders after every answer.
+ */
+export const QuestCard = memo(function QuestCard({ quest, trail, best }) {
   const { t } = useTranslation('quests');
   const { localize, formatDuration } = useLocale();
+  const navigation = useNavigation();
   return (
-    <Card isFlush testID={`quest-${quest.id}`} onPress={onPress}>
+    <Card
+      isFlush
+      testID={`quest-${quest.id}`}
+      onPress={() => navigation.navigate('Quest', { id: quest.id })}
+    >
       <Artwork name={quest.artwork} style={styles.artwork} />
       <View style={styles.portrait}>
         <Medallion name={quest.guide_artwork} size={PORTRAIT_SIZE} />
@@ -37,7 +47,7 @@ export function QuestCard({ quest, trail, best, onPress }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   artwork: { height: 150 },

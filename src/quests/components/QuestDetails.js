@@ -23,6 +23,11 @@ import { OpenAttemptCard } from './OpenAttemptCard.js';
 
 const TOP_RESULT_COUNT = 3;
 
+function OpenAttempts({ questId }) {
+  const attempts = useOpenAttempts().data?.filter(({ quest_id }) => quest_id === questId);
+  return attempts?.map((attempt) => <OpenAttemptCard key={attempt.id} attempt={attempt} />);
+}
+
 function QuestFacts({ quest, isBadgeEarned }) {
   const { t } = useTranslation('quests');
   const { localize } = useLocale();
@@ -81,7 +86,6 @@ export function QuestDetails({ quest }) {
   const { t } = useTranslation('quests');
   const { localize, formatDuration } = useLocale();
   const navigation = useNavigation();
-  const openAttempts = useOpenAttempts().data?.filter(({ quest_id }) => quest_id === quest.id);
   const rankedAttempts = useLeaderboard(quest.id).data;
 
   return (
@@ -109,9 +113,7 @@ export function QuestDetails({ quest }) {
           { value: sumPoints(quest.stops), label: t('detail.points') },
         ]}
       />
-      {openAttempts?.map((attempt) => (
-        <OpenAttemptCard key={attempt.id} attempt={attempt} />
-      ))}
+      <OpenAttempts questId={quest.id} />
       <GuideSpeech quest={quest} text={localize(quest, 'intro')} />
       <QuestFacts quest={quest} isBadgeEarned={rankedAttempts?.length > 0} />
       <TopResults questId={quest.id} attempts={rankedAttempts} />

@@ -24,14 +24,7 @@ export function QuestListItem({ item }) {
     case 'attempt':
       return <OpenAttemptCard attempt={item.attempt} />;
     case 'quest':
-      return (
-        <QuestCard
-          quest={item.quest}
-          trail={item.trail}
-          best={item.best}
-          onPress={() => navigation.navigate('Quest', { id: item.quest.id })}
-        />
-      );
+      return <QuestCard quest={item.quest} trail={item.trail} best={item.best} />;
     default:
       return (
         <Card isFlush>
