@@ -1,25 +1,20 @@
-import { keyBy } from 'es-toolkit/array/keyBy';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePoiSummaries } from '../../content/useContent.js';
 import { CardList } from '../../shared/components/CardList.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
-import { useNotes } from '../hooks/useNotes.js';
 import { SavedRow } from './SavedRow.js';
 
 // The first frame waits for these rows, whose swipe gesture is costly to mount.
 const ROWS_PER_SCREEN = 6;
 
-/** Lists the favourite or note rows of `rowsQuery`, each with its poi and note. */
+/** Lists the favourite or note rows of `rowsQuery`, each with its poi. */
 export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const rows = rowsQuery.data;
   const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
-  const notesQuery = useNotes();
-  const notes = notesQuery.data;
-  const notesByPoiId = useMemo(() => keyBy(notes ?? [], (note) => note.object_id), [notes]);
 
-  const incompleteQuery = [rowsQuery, notesQuery, poisQuery].find((query) => !query.data);
+  const incompleteQuery = [rowsQuery, poisQuery].find((query) => !query.data);
   if (incompleteQuery) {
     return <QueryState query={incompleteQuery} />;
   }
@@ -43,7 +38,6 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
         <SavedRow
           row={row}
           poi={poisQuery.data.get(row.object_id)}
-          note={notesByPoiId[row.object_id]}
           deleteLabel={deleteLabel}
           onDelete={onDelete}
         />

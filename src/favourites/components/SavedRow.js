@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
@@ -14,7 +15,7 @@ import { NoteText } from './NoteText.js';
 import { SwipeToDelete } from './SwipeToDelete.js';
 
 /** A favourite's or note's `row`. `poi` is missing if a content update removed it. */
-export function SavedRow({ row, poi, note, deleteLabel, onDelete }) {
+export const SavedRow = memo(function SavedRow({ row, poi, deleteLabel, onDelete }) {
   const { t } = useTranslation('favourites');
   const { localize } = useLocale();
   const navigation = useNavigation();
@@ -44,21 +45,21 @@ export function SavedRow({ row, poi, note, deleteLabel, onDelete }) {
               onPress={() => onDelete(row)}
             />
           </View>
-          {note && (
+          {Boolean(row.text) && (
             <Touchable
               disabled={isSwiping}
               accessibilityHint={t('notes.edit')}
               onPress={() => navigation.navigate('Note', createNoteParams(subject))}
               style={styles.note}
             >
-              <NoteText text={note.text} numberOfLines={4} />
+              <NoteText text={row.text} numberOfLines={4} />
             </Touchable>
           )}
         </Card>
       )}
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },

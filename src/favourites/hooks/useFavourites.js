@@ -6,18 +6,17 @@ import {
   insertFavourite,
   listFavourites,
 } from '../services/favouriteRepository.js';
+import { FAVOURITES_KEY } from './queryKeys.js';
 import { useUndoableDelete } from './useUndoableDelete.js';
 
-const KEY = ['favourites'];
-
 export function useFavourites() {
-  return useUserQuery(KEY, listFavourites);
+  return useUserQuery(FAVOURITES_KEY, listFavourites);
 }
 
 /** The mutation takes a poi or its summary. */
 export function useAddFavourite() {
   const { clock } = useServices();
-  return useUserMutation(KEY, (database, { id, title_pl, title_en }) =>
+  return useUserMutation(FAVOURITES_KEY, (database, { id, title_pl, title_en }) =>
     insertFavourite(database, { object_id: id, title_pl, title_en, created_at: clock.getTime() }),
   );
 }
@@ -26,7 +25,7 @@ export function useAddFavourite() {
 export function useDeleteFavourite() {
   const { t } = useTranslation('favourites');
   return useUndoableDelete({
-    key: KEY,
+    key: FAVOURITES_KEY,
     deleteRow: deleteFavourite,
     insertRow: insertFavourite,
     message: t('favourites.deleted'),

@@ -8,25 +8,26 @@ import {
   restoreNote,
   upsertNote,
 } from '../services/noteRepository.js';
+import { NOTES_KEY, SAVED_KEY } from './queryKeys.js';
 import { useUndoableDelete } from './useUndoableDelete.js';
 
-const KEY = ['notes'];
-
 export function useNotes() {
-  return useUserQuery(KEY, listNotes);
+  return useUserQuery(NOTES_KEY, listNotes);
 }
 
 /** The query's data is the poi's note, or null if it has none. */
 export function useNote(poiId) {
   // The editor starts from the first data that it receives, so no stale note may stay cached.
-  return useUserQuery([...KEY, poiId], (database) => findNote(database, poiId), { gcTime: 0 });
+  return useUserQuery([...NOTES_KEY, poiId], (database) => findNote(database, poiId), {
+    gcTime: 0,
+  });
 }
 
 /** The mutation takes `{ object_id, title_pl, title_en, text }`. */
 export function useSaveNote(meta) {
   const { clock, createId } = useServices();
   return useUserMutation(
-    KEY,
+    SAVED_KEY,
     (database, note) =>
       upsertNote(database, { ...note, id: createId(), updated_at: clock.getTime() }),
     { meta },
@@ -37,7 +38,7 @@ export function useSaveNote(meta) {
 export function useDeleteNote(meta) {
   const { t } = useTranslation('favourites');
   return useUndoableDelete({
-    key: KEY,
+    key: SAVED_KEY,
     deleteRow: deleteNote,
     insertRow: restoreNote,
     message: t('notes.deleted'),

@@ -1,5 +1,9 @@
+/** Each row has the `text` of its poi's note, or null. */
 export function listFavourites(database) {
-  return database.query('SELECT * FROM favourites ORDER BY created_at DESC, rowid DESC');
+  return database.query(
+    `SELECT favourites.*, notes.text FROM favourites LEFT JOIN notes USING (object_id)
+     ORDER BY created_at DESC, favourites.rowid DESC`,
+  );
 }
 
 /** The titles are stored so that the row stays readable if an update removes the poi. */
