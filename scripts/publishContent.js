@@ -1,17 +1,15 @@
 import { compileContent } from './content/compileContent.js';
+import { recordPublication } from './content/metaFile.js';
 import { buildContent } from './content/writeContent.js';
 import { buildMediaPack } from './media/mediaPack.js';
-import { recordPublication } from './media/metaFile.js';
 import { formatPackSummary, printProgress } from './media/progress.js';
 import { CONTENT_DIRECTORY, DIST_DIRECTORY } from './paths.js';
-
-const directories = { contentDirectory: CONTENT_DIRECTORY, outputDirectory: DIST_DIRECTORY };
 
 try {
   // The pack comes first: content.json states its size, and a failed build must use no version.
   const pack = await buildMediaPack({
-    ...compileContent(directories),
-    ...directories,
+    ...compileContent({ contentDirectory: CONTENT_DIRECTORY }),
+    outputDirectory: DIST_DIRECTORY,
     onProgress: printProgress,
   });
   await recordPublication({
@@ -19,7 +17,10 @@ try {
     publishedAt: new Date(),
     mediaPackBytes: pack.totalBytes,
   });
-  const { meta } = await buildContent(directories);
+  const { meta } = await buildContent({
+    contentDirectory: CONTENT_DIRECTORY,
+    outputDirectory: DIST_DIRECTORY,
+  });
   console.log(`Built content version ${meta.version} with ${formatPackSummary(pack)}.`);
   console.log('Commit content/meta.yaml, and upload content/dist as docs/publishing.md describes.');
 } catch (error) {

@@ -9,6 +9,7 @@ lat: 53.97926
 lon: 19.61865
 accuracy_m: 30
 artwork: inclined-plane
+diagram: inclined-plane
 description_pl: >-
   W Buczyńcu kanał urywa się na polanie wśród buków, a statki ruszają dalej po trawie. Kadłub
   osiada na wózku ukrytym pod wodą, załoga uderza w gong, stalowa lina się napręża i cały statek,

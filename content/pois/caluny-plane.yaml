@@ -9,6 +9,7 @@ lat: 54.04575
 lon: 19.55942
 accuracy_m: 30
 artwork: inclined-plane
+diagram: inclined-plane
 description_pl: >-
   Dla płynących z Elbląga Całuny są pierwszym spotkaniem z pochylnią. Za rufą zostały trzciny
   jeziora Druzno, a przed dziobem woda po prostu się kończy. Dalej są już tylko szyny, trawa i

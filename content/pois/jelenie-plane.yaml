@@ -9,6 +9,7 @@ lat: 54.03397
 lon: 19.58103
 accuracy_m: 30
 artwork: inclined-plane
+diagram: inclined-plane
 description_pl: >-
   Pod względem wysokości pochylnia Jelenie ustępuje tylko Oleśnicy: statek wznosi się tu lub opada o
   prawie 22 metry, na torach długości 433 metrów. W 1860 roku była to najniżej położona z czterech

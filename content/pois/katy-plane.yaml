@@ -9,6 +9,7 @@ lat: 53.99671
 lon: 19.61167
 accuracy_m: 30
 artwork: inclined-plane
+diagram: inclined-plane
 description_pl: >-
   Kąty to druga pochylnia od góry i jedna z czterech, które ruszyły w 1860 roku. Statek pokonuje
   tu blisko 19 metrów wysokości, jadąc około 400 metrów po szynach. Napęd zapewnia koło wodne.

@@ -9,6 +9,7 @@ lat: 53.72335
 lon: 19.99381
 accuracy_m: 30
 artwork: lock
+diagram: lock
 description_pl: >-
   Mała Ruś strzeże przejścia między Jeziorem Pauzeńskim a Szelągiem Wielkim. Powstała w latach
   siedemdziesiątych dziewiętnastego wieku, gdy kanał przedłużano z Ostródy w stronę Starych

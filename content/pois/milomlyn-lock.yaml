@@ -11,6 +11,7 @@ accuracy_m: 30
 opening_text_pl: W sezonie 2023 śluzowano co pół godziny, od 10:00 do 19:00.
 opening_text_en: In the 2023 season the lock worked every half hour, from 10:00 to 19:00.
 artwork: lock
+diagram: lock
 description_pl: >-
   Tutaj wszystko się zaczęło. Właśnie w tym miejscu 28 października 1844 roku wbito pierwszą
   łopatę pod budowę Kanału Elbląskiego. Pięć lat później gotowa była drewniana śluza, którą do

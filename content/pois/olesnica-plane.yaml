@@ -9,6 +9,7 @@ lat: 54.01855
 lon: 19.59934
 accuracy_m: 30
 artwork: inclined-plane
+diagram: inclined-plane
 description_pl: >-
   Oleśnica jest rekordzistką Kanału Elbląskiego. Na żadnej innej pochylni statek nie pokonuje
   naraz takiej wysokości: ponad 24 metrów, czyli mniej więcej tyle, ile mierzy ośmiopiętrowy dom.

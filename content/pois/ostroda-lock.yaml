@@ -10,6 +10,7 @@ lon: 19.95751
 accuracy_m: 30
 address: ul. Mickiewicza, Ostróda
 artwork: lock
+diagram: lock
 description_pl: >-
   Miejska śluza przy ulicy Mickiewicza łączy Jezioro Drwęckie z Pauzeńskim i otwiera drogę na oba
   Szelągi, aż do Starych Jabłonek. Zbudowano ją w latach siedemdziesiątych dziewiętnastego wieku,

@@ -9,6 +9,7 @@ lat: 53.73445
 lon: 19.84865
 accuracy_m: 30
 artwork: lock
+diagram: lock
 description_pl: >-
   Śluza Zielona leży niecałe pięć kilometrów od Miłomłyna, w drodze na Jezioro Drwęckie i do
   Ostródy. Podnosi lub opuszcza łodzie o niespełna półtora metra.

@@ -1,5 +1,6 @@
+import path from 'node:path';
 import * as v from 'valibot';
-import { SCENES } from '../../content/illustrations/index.js';
+import { DIAGRAMS, SCENES } from '../../content/illustrations/index.js';
 import {
   categorySchema,
   CONTENT_SCHEMA_VERSION,
@@ -10,18 +11,19 @@ import {
   questSchema,
   trailSchema,
 } from '../../src/content/contentSchema.js';
-import { addMediaKeys } from '../media/mediaKeys.js';
 import { ContentError } from './ContentError.js';
 import { readGeometry } from './geometry.js';
 import { buildCategories, buildMunicipalities } from './lists.js';
 import { createOverview } from './overview.js';
 import { buildPois } from './pois.js';
+import { buildPronunciations } from './pronunciations.js';
 import { buildQuests } from './quests/buildQuests.js';
 import { buildCruises } from './routes/cruises.js';
 import { buildNarrations } from './routes/narrations.js';
 import { buildTrails } from './routes/trails.js';
 import { createRecordSchema, omitFields } from './sourceFields.js';
 import { createSourceReader } from './sourceReader.js';
+import { readSuppliedMedia } from './suppliedMedia.js';
 import { parseRecord } from './validation.js';
 
 const metaSourceSchema = createRecordSchema(omitFields(contentMetaSchema, ['schema_version']));
@@ -43,6 +45,7 @@ function readSources(reader) {
     meta: reader.readFile('meta'),
     categories: reader.readFile('categories'),
     municipalities: reader.readFile('municipalities'),
+    pronunciations: reader.readFile('pronunciations'),
     pois: reader.readDirectory('pois'),
     narrations: reader.readDirectory('narrations'),
     trails: reader.readDirectory('trails'),
@@ -62,14 +65,17 @@ function listIds(sources) {
     categories: listItemIds(sources.categories),
     municipalities: listItemIds(sources.municipalities),
     pois: sources.pois.map(({ id }) => id),
+    narrations: sources.narrations.map(({ id }) => id),
     trails: sources.trails.map(({ id }) => id),
     scenes: Object.keys(SCENES),
+    diagrams: Object.keys(DIAGRAMS),
   };
 }
 
 /**
  * Reads, validates and derives the content in `contentDirectory`, and writes nothing.
- * Returns `{ content, overview }`, or throws a ContentError that lists every issue.
+ * Returns `{ content, overview, mediaSources }`, or throws a ContentError that lists every issue.
+ * `mediaSources` holds the inputs that only the media pack needs.
  */
 export function compileContent({ contentDirectory }) {
   const issues = [];
@@ -77,12 +83,14 @@ export function compileContent({ contentDirectory }) {
   const sources = readSources(reader);
   const ids = listIds(sources);
   const geometry = readGeometry(reader, ids);
+  const suppliedMedia = readSuppliedMedia(reader, ids);
 
   const meta = parseRecord(sources.meta, metaSourceSchema);
   const categories = buildCategories(sources.categories, { ids });
   const municipalities = buildMunicipalities(sources.municipalities);
-  const pois = buildPois(sources.pois, { ids, categories, geometry });
-  const narrations = buildNarrations(sources.narrations, { ids, geometry });
+  const pronunciations = buildPronunciations(sources.pronunciations);
+  const pois = buildPois(sources.pois, { ids, categories, geometry, suppliedMedia });
+  const narrations = buildNarrations(sources.narrations, { ids, geometry, suppliedMedia });
   const trails = buildTrails(sources.trails, { ids, geometry, pois, narrations });
   const cruises = buildCruises(sources.cruises, { ids, geometry, pois, narrations });
   const quests = buildQuests(sources.quests, { ids, pois, trails });
@@ -97,8 +105,13 @@ export function compileContent({ contentDirectory }) {
     cruises,
     quests,
   };
+  const suppliedFiles = [...suppliedMedia.photos, ...suppliedMedia.recordings];
+  const filePathsByKey = new Map(
+    suppliedFiles.map(({ key, file }) => [key, path.join(contentDirectory, file)]),
+  );
   return {
-    content: v.parse(contentSchema, addMediaKeys(content, { contentDirectory })),
+    content: v.parse(contentSchema, content),
     overview: createOverview(geometry),
+    mediaSources: { filePathsByKey, pronunciations, villages: geometry.villages },
   };
 }

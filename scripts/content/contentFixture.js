@@ -11,8 +11,13 @@ import { ContentError } from './ContentError.js';
 const KM_PER_DEGREE_LATITUDE = 111.195;
 const SOURCES = ['https://example.org'];
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'steenke-content-'));
-after(() => rmSync(temporaryDirectory, { recursive: true }));
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'steenke-content-'));
+after(() => rmSync(rootDirectory, { recursive: true }));
+
+/** Returns an empty directory, which is removed when the test file ends. */
+export function createTemporaryDirectory() {
+  return mkdtempSync(`${rootDirectory}${path.sep}`);
+}
 
 /** Returns the position `northKm` along the fixture canal and `eastKm` beside it. */
 export function createPosition(northKm, eastKm = 0) {
@@ -117,6 +122,7 @@ const DEFAULT_FILES = {
     type: 'rural',
     ...createPosition(0),
   })),
+  'pronunciations.yaml': {},
   'pois/port.yaml': createPoi(),
   'pois/plane.yaml': createPoi(createPosition(5)),
   'pois/castle.yaml': createPoi({ ...createPosition(9, 0.5), municipality_id: 'north' }),
@@ -135,6 +141,7 @@ const DEFAULT_FILES = {
   'geometry/waterways.geojson': formatFeatures(),
   'geometry/railways.geojson': formatFeatures(),
   'geometry/labels.geojson': formatFeatures(),
+  'geometry/villages.geojson': formatFeatures(),
 };
 
 /**
@@ -142,7 +149,7 @@ const DEFAULT_FILES = {
  * Buffer is written unchanged, `null` omits the file, and any other value is written as YAML.
  */
 export function writeFixture(files) {
-  const contentDirectory = path.join(mkdtempSync(`${temporaryDirectory}${path.sep}`), 'content');
+  const contentDirectory = path.join(createTemporaryDirectory(), 'content');
   for (const [file, value] of Object.entries({ ...DEFAULT_FILES, ...files })) {
     if (value === null) continue;
     const filePath = path.join(contentDirectory, file);

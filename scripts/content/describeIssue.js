@@ -47,6 +47,7 @@ const DESCRIBERS_BY_TYPE = {
   number: describeNumber,
   object: describeObject,
   picklist: describeChoice,
+  record: describeObject,
   regex: ({ received }, fieldName) =>
     `${received} has the wrong format. ${FORMAT_RULES[fieldName] ?? ID_RULE}`,
   string: describeString,

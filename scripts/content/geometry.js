@@ -48,6 +48,7 @@ export function readGeometry(reader, ids) {
       geometryType: 'Point',
       properties: { name: v.string(), kind: v.picklist(['city', 'town', 'village', 'lake']) },
     },
+    villages: { geometryType: 'Point', properties: { name: v.string() } },
   };
   return Object.fromEntries(
     Object.entries(layers).map(([name, layer]) => [name, readFeatures(reader, name, layer)]),

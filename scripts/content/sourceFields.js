@@ -3,7 +3,6 @@ import { closest, distance } from 'fastest-levenshtein';
 import * as v from 'valibot';
 import { REGION_BOUNDS } from '../../src/shared/utils/geo.js';
 
-export const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 export const ID_RULE = 'An id has only the letters a-z, digits and single hyphens.';
 
 const MAX_SUGGESTION_EDIT_DISTANCE = 3;
@@ -61,6 +60,10 @@ export function createRecordSchema(entries) {
   );
 }
 
+export function describeBrokenReference(id, ids, noun) {
+  return `Broken reference: there is no ${noun} "${id}".${formatSuggestion(id, ids)}`;
+}
+
 /**
  * A string that is one of `ids`; `noun` names the referenced kind of record in the message.
  * `ids` is undefined when their file is unreadable, and then every string is accepted.
@@ -70,8 +73,7 @@ export function createReferenceSchema(ids, noun) {
     v.string(),
     v.check(
       (id) => ids === undefined || ids.includes(id),
-      ({ input }) =>
-        `Broken reference: there is no ${noun} "${input}".${formatSuggestion(input, ids)}`,
+      ({ input }) => describeBrokenReference(input, ids, noun),
     ),
   );
 }

@@ -30,6 +30,13 @@ const INVALID_POIS = [
   ['"yes" as a boolean', { is_approximate: 'yes' }, 'is_approximate', /true or false/],
   ['a number in place of a text', { phone: 48550000000 }, 'phone', /in quotes/],
   ['a website without a scheme', { website: 'www.example.pl' }, 'website', /full address/],
+  [
+    'an approximate place without an address',
+    { is_approximate: true },
+    'is_approximate',
+    /address/,
+  ],
+  ['an unknown diagram', { diagram: 'weir' }, 'diagram', /Choose from: inclined-plane, lock/],
   ['an empty source list', { sources: [] }, 'sources', /at least one source/],
   ['a text in place of a list', { sources: 'OpenStreetMap' }, 'sources', /Expected a list/],
   [

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { writeAppArtwork } from '../media/artwork.js';
-import { writeFileAtomically } from '../media/fileCache.js';
 import { writeMapImages } from '../media/mapImages.js';
+import { writeFileAtomically } from '../writeFileAtomically.js';
 import { compileContent } from './compileContent.js';
 
 /**

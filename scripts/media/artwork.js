@@ -1,7 +1,8 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { CACHE_DIRECTORY } from '../paths.js';
-import { readOrCreate, writeFileAtomically } from './fileCache.js';
+import { writeFileAtomically } from '../writeFileAtomically.js';
+import { readOrCreate } from './fileCache.js';
 import { getRendererVersion } from './rendererVersion.js';
 
 const ARTWORK_FIELDS = ['artwork', 'guide_artwork', 'badge_artwork'];

@@ -3,7 +3,8 @@ import path from 'node:path';
 import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { CACHE_DIRECTORY } from '../paths.js';
-import { readOrCreate, writeFileAtomically } from './fileCache.js';
+import { writeFileAtomically } from '../writeFileAtomically.js';
+import { readOrCreate } from './fileCache.js';
 import { drawDigit, drawIcon, drawLabel } from './map/drawMapImages.js';
 import { getRendererVersion } from './rendererVersion.js';
 

@@ -3,44 +3,36 @@ import { memoize } from 'es-toolkit/function';
 import { LANGUAGES } from '../languages.js';
 import { drawPoiMap } from './map/drawPoiMap.js';
 import { createMapData } from './map/mapData.js';
-import { listNarrations, listSuppliedMedia } from './mediaKeys.js';
-import { createSpeechScript, readPronunciations } from './speech/speechScript.js';
+import { createSpeechScript } from './speech/speechScript.js';
 
 const THUMBNAIL_PREFIX = 'thumbnails/';
 const THUMBNAIL_ENCODING = { size: 360, quality: 75 };
 const DRAWING_ENCODING = { size: 1200, quality: 85 };
 const PHOTO_ENCODING = { size: 1600, quality: 75 };
 
+/** Lists the places and the narrations of every route; a narration on several routes repeats. */
+function listNarratedRecords({ pois, trails, cruises }) {
+  return [...pois, ...[...trails, ...cruises].flatMap((route) => route.route_narrations)];
+}
+
 /** Lists every key that `content` names, and the thumbnail of each picture, sorted. */
 export function listMediaKeys(content) {
   const pictureKeys = content.pois.flatMap((poi) => poi.photo_keys);
-  const audioKeys = [...content.pois, ...listNarrations(content)].flatMap((record) =>
+  const audioKeys = listNarratedRecords(content).flatMap((record) =>
     LANGUAGES.map((language) => record[`audio_${language}`]),
   );
   const thumbnailKeys = pictureKeys.map((key) => THUMBNAIL_PREFIX + key);
   return [...new Set([...pictureKeys, ...thumbnailKeys, ...audioKeys])].sort();
 }
 
-function indexNarratedRecords(content) {
-  const poisById = new Map(content.pois.map((poi) => [poi.id, poi]));
-  const narrations = listNarrations(content);
-  const duplicate = narrations.find(({ id }) => poisById.has(id));
-  if (duplicate) {
-    throw new Error(`content/narrations/${duplicate.id}.yaml: a place has the same id`);
-  }
-  return new Map([...poisById, ...narrations.map((narration) => [narration.id, narration])]);
-}
-
 /**
  * Returns a function from a key of `listMediaKeys(content)` to its job: the `type` of renderer and
  * all of that renderer's parameters.
  */
-export function createJobFactory({ content, overview, contentDirectory }) {
-  const { photos, recordings } = listSuppliedMedia(content, contentDirectory);
-  const filePaths = new Map([...photos, ...recordings].map((file) => [file.key, file.filePath]));
-  const records = indexNarratedRecords(content);
-  const pronunciations = readPronunciations(contentDirectory);
-  const mapData = createMapData({ content, overview, contentDirectory });
+export function createJobFactory({ content, overview, mediaSources }) {
+  const { filePathsByKey, pronunciations } = mediaSources;
+  const records = new Map(listNarratedRecords(content).map((record) => [record.id, record]));
+  const mapData = createMapData({ content, overview, mediaSources });
 
   function createNarrationJob(id, key) {
     const language = key.split('/')[1];
@@ -54,8 +46,12 @@ export function createJobFactory({ content, overview, contentDirectory }) {
     illustrations: (name) => ({ type: 'illustration', name, ...DRAWING_ENCODING }),
     diagrams: (name) => ({ type: 'illustration', name, isDiagram: true, ...DRAWING_ENCODING }),
     maps: (id) => ({ type: 'svg', svg: drawPoiMap(records.get(id), mapData), ...DRAWING_ENCODING }),
-    photos: (name, key) => ({ type: 'photo', filePath: filePaths.get(key), ...PHOTO_ENCODING }),
-    recordings: (id, key) => ({ type: 'recording', filePath: filePaths.get(key) }),
+    photos: (name, key) => ({
+      type: 'photo',
+      filePath: filePathsByKey.get(key),
+      ...PHOTO_ENCODING,
+    }),
+    recordings: (id, key) => ({ type: 'recording', filePath: filePathsByKey.get(key) }),
     narrations: createNarrationJob,
     thumbnails: (name, key) => ({
       ...createJob(key.slice(THUMBNAIL_PREFIX.length)),

@@ -3,8 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { sumBy } from 'es-toolkit/math';
 import { Piscina } from 'piscina';
-import { CACHE_DIRECTORY, CONTENT_DIRECTORY } from '../paths.js';
-import { calculateMd5, readOrCreate, writeFileAtomically } from './fileCache.js';
+import { CACHE_DIRECTORY } from '../paths.js';
+import { writeFileAtomically } from '../writeFileAtomically.js';
+import { calculateMd5, readOrCreate } from './fileCache.js';
 import { createJobFactory, listMediaKeys } from './mediaJobs.js';
 import { getRendererVersion } from './rendererVersion.js';
 
@@ -69,9 +70,9 @@ async function removeUnusedFiles(mediaDirectory, files) {
 export async function buildMediaPack({
   content,
   overview,
+  mediaSources,
   outputDirectory,
   keys = listMediaKeys(content),
-  contentDirectory = CONTENT_DIRECTORY,
   cacheDirectory = path.join(CACHE_DIRECTORY, 'media'),
   maxBytes = MAX_PACK_BYTES,
   onProgress = () => {},
@@ -87,7 +88,7 @@ export async function buildMediaPack({
     throw new Error(`Unknown media key "${unknownKey}": no record in the content names it`);
   }
 
-  const createJob = createJobFactory({ content, overview, contentDirectory });
+  const createJob = createJobFactory({ content, overview, mediaSources });
   const files = await writeMediaFiles(keys, {
     createJob,
     outputDirectory,

@@ -3,28 +3,30 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { stringify } from 'yaml';
+import { compileContent } from '../content/compileContent.js';
+import { createPoi, formatFeatures, writeFixture } from '../content/contentFixture.js';
 import { calculateMd5 } from './fileCache.js';
-import { addMediaKeys } from './mediaKeys.js';
 import { buildMediaPack } from './mediaPack.js';
-import { createContent, createContentDirectory, createPoi, EMPTY_OVERVIEW } from './testSupport.js';
 
 const RECORDING_KEY = 'recordings/pl/mill.mp3';
 const RECORDING_FILES = { [RECORDING_KEY]: 'audio', 'recordings/pl/mill.txt': 'Jan' };
 
-function createProject(t, files) {
-  const contentDirectory = createContentDirectory(t, files);
+function createProject(files) {
+  const contentDirectory = writeFixture({
+    'pois/mill.yaml': createPoi({ artwork: 'village' }),
+    ...files,
+  });
   const resolvePath = (...segments) => path.join(contentDirectory, ...segments);
-  const build = ({ content = createContent(), ...options } = {}) =>
+  const build = (options) =>
     buildMediaPack({
-      content: addMediaKeys(content, { contentDirectory }),
-      overview: EMPTY_OVERVIEW,
-      contentDirectory,
+      ...compileContent({ contentDirectory }),
       outputDirectory: resolvePath('dist'),
       cacheDirectory: resolvePath('cache'),
       ...options,
     });
-  const buildFile = async (key, options) => {
-    const pack = await build({ keys: [key], ...options });
+  const buildFile = async (key) => {
+    const pack = await build({ keys: [key] });
     return readFileSync(resolvePath('dist', pack.files[0].path));
   };
   return { resolvePath, build, buildFile };
@@ -34,12 +36,18 @@ function createPhoto(background = 'green') {
   return sharp({ create: { width: 40, height: 20, channels: 3, background } }).jpeg();
 }
 
-function createPhotoProject(t, photoBytes) {
-  return createProject(t, { 'photos/mill.jpg': photoBytes, 'photos/mill.txt': 'Anna' });
+function createPhotoProject(photoBytes) {
+  return createProject({ 'photos/mill.jpg': photoBytes, 'photos/mill.txt': 'Anna' });
 }
 
-test('the pack holds each picture, its thumbnail and both narrations', async (t) => {
-  const { files } = await createProject(t).build();
+test('the pack holds each picture, its thumbnail and both narrations', async () => {
+  const project = createProject({
+    'pois/port.yaml': null,
+    'pois/plane.yaml': null,
+    'pois/castle.yaml': null,
+    'geometry/lifts.geojson': formatFeatures(),
+  });
+  const { files } = await project.build();
   assert.deepEqual(
     files.map(({ key }) => key),
     [
@@ -53,8 +61,8 @@ test('the pack holds each picture, its thumbnail and both narrations', async (t)
   );
 });
 
-test('the manifest gives the path, size and hash of a file', async (t) => {
-  const { build, resolvePath } = createProject(t, RECORDING_FILES);
+test('the manifest gives the path, size and hash of a file', async () => {
+  const { build, resolvePath } = createProject(RECORDING_FILES);
   await build({ keys: [RECORDING_KEY] });
   const md5 = calculateMd5('audio');
   assert.deepEqual(JSON.parse(readFileSync(resolvePath('dist/media/manifest.json'))), {
@@ -62,8 +70,8 @@ test('the manifest gives the path, size and hash of a file', async (t) => {
   });
 });
 
-test('a replaced file is removed', async (t) => {
-  const { build, resolvePath } = createProject(t, RECORDING_FILES);
+test('a replaced file is removed', async () => {
+  const { build, resolvePath } = createProject(RECORDING_FILES);
   await build({ keys: [RECORDING_KEY] });
   writeFileSync(resolvePath(RECORDING_KEY), 'retake');
   await build({ keys: [RECORDING_KEY] });
@@ -73,57 +81,58 @@ test('a replaced file is removed', async (t) => {
   ]);
 });
 
-test('a pack over the limit fails and leaves no manifest', async (t) => {
-  const { build, resolvePath } = createProject(t, RECORDING_FILES);
+test('a pack over the limit fails and leaves no manifest', async () => {
+  const { build, resolvePath } = createProject(RECORDING_FILES);
   await build({ keys: [RECORDING_KEY] });
   await assert.rejects(build({ keys: [RECORDING_KEY], maxBytes: 4 }), /5 bytes; the limit is 4/);
   assert.equal(existsSync(resolvePath('dist/media/manifest.json')), false);
 });
 
-test('an unknown key is an error', async (t) => {
-  await assert.rejects(createProject(t).build({ keys: ['maps/x.webp'] }), /"maps\/x\.webp"/);
+test('an unknown key is an error', async () => {
+  await assert.rejects(createProject().build({ keys: ['maps/x.webp'] }), /"maps\/x\.webp"/);
 });
 
-test('a narration with the id of a place is an error', async (t) => {
-  const content = createContent({ narrations: [{ id: 'mill' }] });
-  await assert.rejects(createProject(t).build({ content }), /narrations\/mill\.yaml/);
-});
-
-test('an unchanged file comes from the cache', async (t) => {
-  const { buildFile, resolvePath } = createProject(t);
+test('an unchanged file comes from the cache', async () => {
+  const { buildFile, resolvePath } = createProject();
   await buildFile('thumbnails/maps/mill.webp');
   writeFileSync(resolvePath('cache', readdirSync(resolvePath('cache'))[0]), 'cached');
   assert.equal(String(await buildFile('thumbnails/maps/mill.webp')), 'cached');
 });
 
-test('an edited description is spoken again', async (t) => {
-  const { buildFile } = createProject(t);
+test('an edited description is spoken again', async () => {
+  const { buildFile, resolvePath } = createProject();
   const originalBytes = await buildFile('narrations/en/mill.mp3');
-  const content = createContent({ pois: [createPoi({ description_en: 'Rebuilt.' })] });
-  assert.notDeepEqual(await buildFile('narrations/en/mill.mp3', { content }), originalBytes);
+  writeFileSync(
+    resolvePath('pois/mill.yaml'),
+    stringify(createPoi({ description_en: 'Rebuilt.' })),
+  );
+  assert.notDeepEqual(await buildFile('narrations/en/mill.mp3'), originalBytes);
 });
 
-test('a photograph replaced under the same name is converted again', async (t) => {
-  const { buildFile, resolvePath } = createPhotoProject(t, await createPhoto().toBuffer());
+test('a photograph replaced under the same name is converted again', async () => {
+  const { buildFile, resolvePath } = createPhotoProject(await createPhoto().toBuffer());
   const originalBytes = await buildFile('photos/mill.webp');
   await createPhoto('red').toFile(resolvePath('photos/mill.jpg'));
   assert.notDeepEqual(await buildFile('photos/mill.webp'), originalBytes);
 });
 
-test('a photograph is rotated as its EXIF orientation says', async (t) => {
+test('a photograph is rotated as its EXIF orientation says', async () => {
   const photoBytes = await createPhoto().withMetadata({ orientation: 6 }).toBuffer();
-  const bytes = await createPhotoProject(t, photoBytes).buildFile('photos/mill.webp');
+  const bytes = await createPhotoProject(photoBytes).buildFile('photos/mill.webp');
   const { width, height } = await sharp(bytes).metadata();
   assert.deepEqual({ width, height }, { width: 20, height: 40 });
 });
 
-test('a photograph loses its metadata', async (t) => {
+test('a photograph loses its metadata', async () => {
   const exif = { IFD0: { Artist: 'Anna' } };
   const photoBytes = await createPhoto().withExif(exif).toBuffer();
-  const bytes = await createPhotoProject(t, photoBytes).buildFile('photos/mill.webp');
+  const bytes = await createPhotoProject(photoBytes).buildFile('photos/mill.webp');
   assert.equal((await sharp(bytes).metadata()).exif, undefined);
 });
 
-test('a damaged photograph is an error that names the file', async (t) => {
-  await assert.rejects(createPhotoProject(t, 'not a picture').build(), /photos\/mill\.jpg: /);
+test('a damaged photograph is an error that names the file', async () => {
+  await assert.rejects(
+    createPhotoProject('not a picture').buildFile('photos/mill.webp'),
+    /photos\/mill\.jpg: /,
+  );
 });

@@ -6,15 +6,14 @@ import { findStopIssues } from './stopChecks.js';
 
 const INHERITED_POI_FIELDS = ['lat', 'lon', 'is_approximate'];
 
-function buildStop({ data, addIssue }, stopIndex, { ids, pois }) {
+function buildStop({ data, addIssue }, stopIndex, { pois }) {
   const stop = data.stops[stopIndex];
   const poi = pois.find(({ id }) => id === stop.object_id);
   if (!poi) return undefined;
   for (const { fieldPath, message } of findStopIssues(stop, poi)) {
     addIssue(['stops', stopIndex, ...fieldPath], message);
   }
-  const artwork = ids.scenes.includes(poi.id) ? poi.id : poi.artwork;
-  return { ...pick(poi, INHERITED_POI_FIELDS), artwork, ...stop, order: stopIndex + 1 };
+  return { ...pick(poi, INHERITED_POI_FIELDS), artwork: poi.scene, ...stop, order: stopIndex + 1 };
 }
 
 function buildQuest(record, context) {

@@ -10,7 +10,6 @@ import {
   createChoiceStop,
   createStops,
   NUMBER_INDEX,
-  POI_IDS,
   runBuild,
   runBuildWithStop,
 } from './questFixture.js';
@@ -33,8 +32,8 @@ describe('derived fields', () => {
   });
 
   test('artwork defaults to the scene named after the place, if there is one', () => {
-    const ids = { pois: POI_IDS, trails: ['walk'], scenes: ['lake', 'guide', 'badge', 'gate'] };
-    assert.equal(runBuild({}, { ids }).quest.stops[0].artwork, 'gate');
+    const { quest } = runBuildWithStop(0, {}, { artwork: 'lake', scene: 'gate' });
+    assert.equal(quest.stops[0].artwork, 'gate');
   });
 
   test("a stop's own fields override the place's", () => {

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { buildQuests } from './buildQuests.js';
 
-export const POI_IDS = ['gate', 'tower', 'bridge', 'castle', 'church'];
+const POI_IDS = ['gate', 'tower', 'bridge', 'castle', 'church'];
 export const CHOICE_INDEX = 0;
 export const ARRIVE_INDEX = 1;
 export const NUMBER_INDEX = 2;
@@ -18,7 +18,7 @@ function localizeFields(fieldNames) {
 
 function createPoi(id) {
   const position = { lat: 54.16, lon: 19.39, accuracy_m: 30, is_approximate: false };
-  return { id, ...position, ...localizeFields(['description']), key_figures: [], artwork: 'lake' };
+  return { id, ...position, ...localizeFields(['description']), key_figures: [], scene: 'lake' };
 }
 
 function createStop(poiId, task) {

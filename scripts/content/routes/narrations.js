@@ -2,14 +2,16 @@ import { sortBy, windowed } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import * as v from 'valibot';
 import { trailSchema } from '../../../src/content/contentSchema.js';
+import { addNarrationMediaKeys } from '../mediaKeys.js';
 import { createRecordSchema, omitFields, sourceListSchema } from '../sourceFields.js';
 import { parseRecords } from '../validation.js';
 import { projectPosition } from './lineMeasures.js';
 
 const MAX_OFFSET_METERS = 150;
+const DERIVED_NARRATION_FIELDS = ['id', 'km', 'audio_pl', 'audio_en', 'media_credits'];
 
 const narrationSourceSchema = createRecordSchema({
-  ...omitFields(trailSchema.entries.route_narrations.item, ['id', 'km', 'audio_pl', 'audio_en']),
+  ...omitFields(trailSchema.entries.route_narrations.item, DERIVED_NARRATION_FIELDS),
   lat: v.number(),
   lon: v.number(),
   sources: sourceListSchema,
@@ -20,7 +22,7 @@ function isNearLine({ offsetKm }) {
 }
 
 /** Returns the valid narrations. One that no water route could ever play is an error. */
-export function buildNarrations(records, { ids, geometry }) {
+export function buildNarrations(records, { ids, geometry, suppliedMedia }) {
   const waterLines = geometry.lines
     ?.filter(({ properties }) => properties.type === 'water')
     .map((feature) => feature.geometry.coordinates);
@@ -31,7 +33,7 @@ export function buildNarrations(records, { ids, geometry }) {
     if (waterLines && !waterLines.some((line) => isNearLine(projectPosition(line, data)))) {
       addIssue(['lat'], `The position is more than ${MAX_OFFSET_METERS} m from every water line.`);
     }
-    return { id, ...data };
+    return addNarrationMediaKeys({ id, ...data }, suppliedMedia);
   });
 }
 

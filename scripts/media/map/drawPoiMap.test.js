@@ -6,8 +6,8 @@ import { drawPoiMap } from './drawPoiMap.js';
 import { createMapData } from './mapData.js';
 import { selectView } from './mapView.js';
 
-const { content, overview } = compileContent({ contentDirectory: CONTENT_DIRECTORY });
-const mapData = createMapData({ content, overview, contentDirectory: CONTENT_DIRECTORY });
+const { content, overview, mediaSources } = compileContent({ contentDirectory: CONTENT_DIRECTORY });
+const mapData = createMapData({ content, overview, mediaSources });
 const exactPoi = content.pois.find((poi) => !poi.is_approximate);
 const approximatePoi = content.pois.find((poi) => poi.is_approximate);
 const DASHED_CIRCLE = /<circle[^>]*stroke-dasharray/;

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import polyline from '@mapbox/polyline';
 import { LABEL_STYLES } from '../../../src/shared/map/mapStyle.js';
 import { projectToWorld } from '../../../src/shared/map/projection.js';
@@ -16,12 +14,11 @@ function decodeWaterways(overview, kind) {
     .map(({ line }) => decodeLine(line));
 }
 
-/** Reads the villages that the overview, which must stay small, has no label for. */
-function readMinorVillages(contentDirectory, overview) {
-  const filePath = path.join(contentDirectory, 'geometry/villages.geojson');
+/** Lists the villages that the overview, which must stay small, has no label for. */
+function listMinorVillages(villages, overview) {
   const labelledNames = new Set(overview.labels.map(({ name }) => name));
-  return JSON.parse(readFileSync(filePath, 'utf8'))
-    .features.filter(({ properties }) => !labelledNames.has(properties.name))
+  return villages
+    .filter(({ properties }) => !labelledNames.has(properties.name))
     .map(({ properties, geometry }) => {
       const [lon, lat] = geometry.coordinates;
       return { name: properties.name, kind: 'village', isMinor: true, lat, lon };
@@ -41,7 +38,7 @@ function createPin(poi, categories) {
 }
 
 /** Returns what all maps draw. Lines are in world coordinates; labels are in priority order. */
-export function createMapData({ content, overview, contentDirectory }) {
+export function createMapData({ content, overview, mediaSources }) {
   return {
     lakes: overview.lakes.map(({ rings }) => rings.map(decodeLine)),
     rivers: decodeWaterways(overview, 'river'),
@@ -50,7 +47,7 @@ export function createMapData({ content, overview, contentDirectory }) {
     labels: Object.keys(LABEL_STYLES).flatMap((kind) =>
       overview.labels.filter((label) => label.kind === kind),
     ),
-    minorVillages: readMinorVillages(contentDirectory, overview),
+    minorVillages: listMinorVillages(mediaSources.villages, overview),
     pins: content.pois.map((poi) => createPin(poi, content.categories)),
   };
 }

@@ -1,8 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { maxBy } from 'es-toolkit/array';
-import * as v from 'valibot';
-import { parse } from 'yaml';
 import { collapseWhitespace } from '../../../src/shared/utils/text.js';
 import { expandEnglishText } from './englishText.js';
 import { expandPolishText } from './polishText.js';
@@ -11,22 +7,7 @@ const POLISH_SPELLING = /[ąćęłńóśźż]|cz|sz|rz|dz|(?:[eo]w[aoe]|[csn]k[a
 const POLISH_ENDING = /^(|[aeiuyąę]|i?em|m|e?go|e?mu|ie|ow\p{Ll}+|ów|om|ami|ach)$/u;
 const WORD = /\p{L}+/gu;
 
-const pronunciationsSchema = v.strictObject({
-  respellings: v.record(v.string(), v.string()),
-  polish_respellings: v.record(v.string(), v.string()),
-  polish_words: v.array(v.string()),
-});
-
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
-
-export function readPronunciations(contentDirectory) {
-  const filePath = path.join(contentDirectory, 'pronunciations.yaml');
-  const result = v.safeParse(pronunciationsSchema, parse(readFileSync(filePath, 'utf8')));
-  if (!result.success) {
-    throw new Error(`${filePath}: ${v.summarize(result.issues)}`);
-  }
-  return result.output;
-}
 
 /** Respells the longest listed name that `word` starts with, and keeps its inflectional ending. */
 function respellForPolish(word, pronunciations) {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseDocument } from 'yaml';
-import { writeFileAtomically } from './fileCache.js';
+import { writeFileAtomically } from '../writeFileAtomically.js';
 
 /** Records a publication in content/meta.yaml, and keeps the file's comments. */
 export async function recordPublication({ contentDirectory, publishedAt, mediaPackBytes }) {

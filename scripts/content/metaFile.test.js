@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { writeFixture } from './contentFixture.js';
 import { recordPublication } from './metaFile.js';
-import { createContentDirectory } from './testSupport.js';
 
-test('a publication updates the three fields and keeps comments', async (t) => {
-  const contentDirectory = createContentDirectory(t, {
+test('a publication updates the three fields and keeps comments', async () => {
+  const contentDirectory = writeFixture({
     'meta.yaml': '# Note\nversion: 4\npublished_at: 2026-01-01T00:00:00Z\nmedia_pack_bytes: 1\n',
   });
   const publishedAt = new Date('2027-05-01T08:00:00Z');
