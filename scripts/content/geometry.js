@@ -5,6 +5,10 @@ import { parseRecord } from './validation.js';
 // GeoJSON order is [lon, lat], optionally followed by an altitude. Longitudes here are near 20.
 const position = v.pipe(
   v.tuple([v.number(), v.number()]),
+  v.check(
+    ([, lat]) => Math.abs(lat) <= 90,
+    'Not in degrees. Export the file in WGS 84 (EPSG:4326).',
+  ),
   v.check(([lon, lat]) => lon < lat, 'Latitude and longitude are swapped. Write [lon, lat].'),
 );
 const COORDINATE_SCHEMAS = {
@@ -36,7 +40,10 @@ export function readGeometry(reader, ids) {
       geometryType: 'LineString',
       properties: { id: v.string(), type: v.picklist(['water', 'land']) },
     },
-    lifts: { geometryType: 'LineString', properties: { id: v.string(), rise_m: v.number() } },
+    lifts: {
+      geometryType: 'LineString',
+      properties: { id: createReferenceSchema(ids.pois, 'place'), rise_m: v.number() },
+    },
     municipalities: {
       geometryType: 'Polygon',
       properties: { id: createReferenceSchema(ids.municipalities, 'municipality') },

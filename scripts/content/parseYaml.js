@@ -1,15 +1,17 @@
 import { isMap, isScalar, isSeq, LineCounter, parseDocument, Scalar, visit } from 'yaml';
 import { collapseWhitespace } from '../../src/shared/utils/text.js';
 
-const QUOTE_HINT = 'Put a text in quotes if it contains ": " or starts with a symbol.';
+const QUOTE_HINT = 'Put a text in straight quotes if it contains ": " or starts with a symbol.';
 const INDENT_HINT = 'Check the indentation of this line and the previous one.';
+const COLON_HINT = 'A field name needs ": " after it.';
 const HASH_HINT = '"#" starts a comment. Put the text in quotes, or a space after the "#".';
 const SYNTAX_HINTS = {
   BAD_INDENT: INDENT_HINT,
   BAD_SCALAR_START: QUOTE_HINT,
   BLOCK_AS_IMPLICIT_KEY: `${QUOTE_HINT} ${INDENT_HINT}`,
   DUPLICATE_KEY: 'This field appears twice; remove one.',
-  MULTILINE_IMPLICIT_KEY: `A field name needs ": " after it. ${INDENT_HINT}`,
+  MISSING_CHAR: `${COLON_HINT} A quote or bracket needs its closing one.`,
+  MULTILINE_IMPLICIT_KEY: `${COLON_HINT} ${INDENT_HINT}`,
   MULTIPLE_DOCS: 'Remove the "---" line.',
   TAB_AS_INDENT: 'Indent with spaces.',
   TAG_RESOLVE_FAILED: QUOTE_HINT,
@@ -52,7 +54,21 @@ function isTruncatedText({ type, value, comment }) {
   return type === Scalar.PLAIN && typeof value === 'string' && /^\S/.test(comment ?? '');
 }
 
-function findSyntaxError(document) {
+// A text editor keeps the indentation of a long text on the next line, and a field typed there
+// becomes part of that text. Prose has no underscores; the other names are the optional fields.
+const INDENTED_FIELD_PATTERN = /^ +(\w+_\w+|address|artwork|diagram|line|phone|website):/m;
+
+function findScalarError(scalar, text) {
+  const [startOffset, endOffset] = scalar.range;
+  if (isTruncatedText(scalar)) return { offset: startOffset, message: HASH_HINT };
+  const isBlock = [Scalar.BLOCK_FOLDED, Scalar.BLOCK_LITERAL].includes(scalar.type);
+  const match = isBlock && INDENTED_FIELD_PATTERN.exec(text.slice(startOffset, endOffset));
+  if (!match) return undefined;
+  const message = `"${match[1]}" is read as part of the text above. Reduce its indentation.`;
+  return { offset: startOffset + match.index, message };
+}
+
+function findSyntaxError(document, text) {
   // Later errors are usually consequences of the first.
   const [error] = [...document.errors, ...document.warnings];
   if (error) {
@@ -66,10 +82,10 @@ function findSyntaxError(document) {
       nodeErrors.push({ offset: alias.range[0], message: `Unresolved alias. ${QUOTE_HINT}` });
     },
     Scalar(_key, scalar) {
-      if (isTruncatedText(scalar)) nodeErrors.push({ offset: scalar.range[0], message: HASH_HINT });
+      nodeErrors.push(findScalarError(scalar, text));
     },
   });
-  return nodeErrors[0];
+  return nodeErrors.find(Boolean);
 }
 
 /**
@@ -83,7 +99,7 @@ export function parseYaml(text) {
     .replaceAll('\u00A0', ' ')
     .replace(/[ \t]+$/gm, '');
   const document = parseDocument(trimmedText, { lineCounter, prettyErrors: false });
-  const error = findSyntaxError(document);
+  const error = findSyntaxError(document, trimmedText);
   if (error) {
     const { line } = lineCounter.linePos(error.offset);
     return { syntaxIssue: { line, message: `YAML syntax error. ${error.message}` } };

@@ -43,6 +43,7 @@ const INVALID_FILES = [
   ['two files with one id', { 'pois/port.yml': LOCK_TEXT }, /Duplicate id "port"/],
   ['a repeated field', { 'pois/lock.yaml': `${LOCK_TEXT}lat: 53.9\n` }, /appears twice/],
   ['a text that starts with *', { 'pois/lock.yaml': `${LOCK_TEXT}address: *Wodna\n` }, /quotes/],
+  ['a field without a space', { 'pois/lock.yaml': `${LOCK_TEXT}address:Wodna\n` }, /needs ": "/],
   ['invalid GeoJSON', { 'geometry/lines.geojson': '{' }, /JSON syntax error/],
 ];
 
@@ -54,11 +55,27 @@ for (const [name, files, messagePattern] of INVALID_FILES) {
 
 test('reports the line of a YAML syntax error', () => {
   const text = `# Comment\n\naddress: Port: north\n${LOCK_TEXT}`;
-  const issue = expectIssue({ 'pois/lock.yaml': text }, '', /YAML syntax error.*in quotes/);
+  const issue = expectIssue(
+    { 'pois/lock.yaml': text },
+    '',
+    /YAML syntax error.*in straight quotes/,
+  );
   assert.equal(issue.line, 3);
 });
 
 test('reports an unquoted text that a # would truncate', () => {
   const text = `${LOCK_TEXT}address: Pier #2\n`;
   expectIssue({ 'pois/lock.yaml': text }, '', /starts a comment/);
+});
+
+test('reports the line of a field that its indentation makes part of a long text', () => {
+  const text = `description_en: >-\n  Lock.\n  opening_text_pl: 9–17\n${POI_TEXT}`;
+  const issue = expectIssue({ 'pois/lock.yaml': text }, '', /"opening_text_pl".*indentation/);
+  assert.equal(issue.line, 3);
+});
+
+test('accepts a long text in which a line starts with a word and a colon', () => {
+  const text = `${POI_TEXT}description_en: >-\n  It has two\n  gates: upper and lower.\n`;
+  const lock = compileLock({ 'pois/lock.yaml': text });
+  assert.equal(lock.description_en, 'It has two gates: upper and lower.');
 });

@@ -97,7 +97,10 @@ export async function buildMediaPack({
   });
   const totalBytes = sumBy(files, (file) => file.bytes);
   if (totalBytes > maxBytes) {
-    throw new Error(`The media pack has ${totalBytes} bytes; the limit is ${maxBytes}`);
+    throw new Error(
+      `The media pack has ${totalBytes} bytes; the limit is ${maxBytes}. Use fewer photographs or ` +
+        'smaller recordings, or raise MAX_PACK_BYTES in scripts/media/mediaPack.js.',
+    );
   }
 
   await removeUnusedFiles(mediaDirectory, files);

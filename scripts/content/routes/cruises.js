@@ -12,6 +12,8 @@ import { resolveStop, selectLine } from './routeReferences.js';
 import { createRouteSourceEntries, DERIVED_ROUTE_FIELDS } from './routeSourceSchema.js';
 import { measureWaypoints } from './waypoints.js';
 
+const MILLISECONDS_PER_YEAR = 365 * 24 * 60 * 60 * 1000;
+
 function createCruiseSourceSchema(context) {
   const poiIdsSchema = createUniqueListSchema(createReferenceSchema(context.ids.pois, 'place'));
   return createRecordSchema({
@@ -36,6 +38,11 @@ function checkSeason({ data, addIssue }) {
   }
   if (data.season_to < data.season_from) {
     addIssue(['season_to'], `The season ends before it starts (${data.season_from}).`);
+  }
+  // The app compares only months and days, and labels the season with the year of its start.
+  if (Date.parse(data.season_to) - Date.parse(data.season_from) >= MILLISECONDS_PER_YEAR) {
+    const message = `The season ends a year or more after it starts (${data.season_from}).`;
+    addIssue(['season_to'], `${message} Update the year in both dates.`);
   }
 }
 

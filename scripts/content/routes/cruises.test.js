@@ -55,3 +55,11 @@ test('reports a date that does not exist', () => {
 test('reports a season that ends before it starts', () => {
   expectIssue(createFiles({ season_to: '2023-09-30' }), 'season_to', /ends before it starts/);
 });
+
+test('reports a season of which only the end moved to a new year', () => {
+  expectIssue(createFiles({ season_to: '2025-09-30' }), 'season_to', /a year or more/);
+});
+
+test('accepts a season that runs over the new year', () => {
+  assert.deepEqual(listIssues(createFiles({ season_to: '2025-01-06' })), []);
+});

@@ -3,6 +3,7 @@ import { along } from '@turf/along';
 import { distance } from '@turf/distance';
 import { lineSliceAlong } from '@turf/line-slice-along';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
+import { windowed } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
 function createLineString(line) {
@@ -11,12 +12,15 @@ function createLineString(line) {
 
 /** Returns the km of each vertex of `line`. */
 export function measureVertices(line) {
-  let km = 0;
-  return line.map((vertex, index) => (km += index === 0 ? 0 : distance(line[index - 1], vertex)));
+  const vertexKms = [0];
+  for (const [start, end] of windowed(line, 2)) {
+    vertexKms.push(vertexKms.at(-1) + distance(start, end));
+  }
+  return vertexKms;
 }
 
 export function measureLengthKm(line) {
-  return measureVertices(line).at(-1) ?? 0;
+  return measureVertices(line).at(-1);
 }
 
 /** Returns the part of `line` from `startKm` to `endKm`, reversed when `endKm` is the smaller. */

@@ -2,6 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { uniq } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { createLevelProfile } from './levelProfile.js';
 import { measureLengthKm, sampleLine } from './lineMeasures.js';
 import { attachNarrations, findNarrationGaps } from './narrations.js';
@@ -38,7 +39,7 @@ function roundKm(item) {
 function formatGeometry(line) {
   return line
     .map(([lon, lat]) => [round(lat, COORDINATE_DECIMALS), round(lon, COORDINATE_DECIMALS)])
-    .filter((vertex, index, vertices) => index === 0 || `${vertex}` !== `${vertices[index - 1]}`);
+    .filter((vertex, index, vertices) => !isEqual(vertex, vertices[index - 1]));
 }
 
 /** Returns the derived fields that trails and cruises share. `course.line` may be empty. */

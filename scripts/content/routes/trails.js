@@ -14,6 +14,7 @@ import {
 import { joinStops, measureWaypoints } from './waypoints.js';
 
 const SCHEMATIC_ONLY_FIELDS = ['length_km', 'is_loop'];
+const TYPES_BY_ACTIVITY = { boat: 'water', kayak: 'water', bike: 'land', walk: 'land' };
 
 function createTrailSourceSchema(context) {
   return createRecordSchema({
@@ -27,6 +28,13 @@ function createTrailSourceSchema(context) {
     is_loop: v.optional(v.boolean()),
     is_devised: v.optional(v.boolean(), false),
   });
+}
+
+function checkType({ data, addIssue }) {
+  const expectedType = TYPES_BY_ACTIVITY[data.activity];
+  if (data.type !== expectedType) {
+    addIssue(['type'], `The activity is "${data.activity}". Write type: ${expectedType}.`);
+  }
 }
 
 function createSchematicCourse({ data, addIssue }, stops) {
@@ -52,6 +60,7 @@ function createSurveyedCourse(record, stops, context) {
 
 function buildTrail(record, context) {
   const { id, data } = record;
+  checkType(record);
   const stops = data.stops.map((stop) => resolveStop(stop, context.pois));
   if (stops.includes(undefined)) return undefined;
   const isSchematic = !data.line;

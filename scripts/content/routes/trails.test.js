@@ -76,7 +76,10 @@ test('does not attach a narration beyond the end of the route', () => {
 });
 
 test('does not attach narrations to a land trail', () => {
-  const trail = compileTrail({ type: 'land' }, { 'narrations/birds.yaml': createNarration() });
+  const trail = compileTrail(
+    { type: 'land', activity: 'bike' },
+    { 'narrations/birds.yaml': createNarration() },
+  );
   assert.deepEqual(trail.route_narrations, []);
 });
 
@@ -130,3 +133,7 @@ for (const [name, overrides, field, messagePattern] of INVALID_TRAILS) {
     expectIssue(files, field, messagePattern);
   });
 }
+
+test('reports an activity that contradicts the type', () => {
+  expectIssue(createFiles({ type: 'land', activity: 'kayak' }), 'type', /Write type: water/);
+});
