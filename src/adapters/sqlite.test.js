@@ -1,7 +1,11 @@
 import { mockFileUris } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { sqlite } from './sqlite.js';
 
-jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/data/SQLite' }));
+jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/data/SQLite',
+  openDatabaseAsync: jest.fn(),
+}));
 
 jest.mock('expo-file-system', () => {
   const fileUris = new Set();
@@ -17,6 +21,12 @@ jest.mock('expo-file-system', () => {
     }
   }
   return { File, mockFileUris: fileUris };
+});
+
+test('a connection shares no native handle with that of an earlier Android activity', async () => {
+  await sqlite.openDatabase('user.db');
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('user.db', { useNewConnection: true });
 });
 
 test('a renamed database takes its journal with it', async () => {
