@@ -2,9 +2,6 @@ import { fetchBytes } from '../../shared/utils/http.js';
 
 const RANGE_BYTES = 512 * 1024;
 
-// A body arrives whole, so a transfer counts as inactive when it is slower than this.
-const MIN_BYTES_PER_MS = 4;
-
 /** Downloads `file` from where its partial copy ends, one bounded range at a time. */
 export async function downloadFile(context, file, signal) {
   const { storage } = context;
@@ -34,7 +31,6 @@ async function fetchRange({ fetch, hostUrl, timeoutMs, storage }, file, offset, 
         'Cache-Control': 'no-store',
       },
       timeoutMs,
-      bodyTimeoutMs: timeoutMs + byteCount / MIN_BYTES_PER_MS,
       maxBytes: file.bytes,
       signal,
     });
@@ -51,7 +47,7 @@ function assertWholeFile({ body }, file) {
   }
 }
 
-/** A short body is accepted: Android resolves with the bytes received before a disconnect. */
+/** A short body is accepted, since the next range starts where it ends. */
 function assertRangeStart({ status, headers, body }, file, offset) {
   const contentRange = headers.get('Content-Range') ?? '';
   if (status !== 206 || !contentRange.startsWith(`bytes ${offset}-`) || body.length === 0) {

@@ -89,7 +89,7 @@ test('ends with the new file when it changes on the host between two halves', as
   expect(harness.readMedia(KEY).equals(newBytes)).toBe(true);
 });
 
-test('continues after a truncated body, which Android reports as a success', async () => {
+test('continues after a range that is shorter than requested', async () => {
   await launchWithRangeResponses(
     (body, headers) => new Response(body.subarray(0, 600), { status: 206, headers }),
   );
@@ -115,6 +115,15 @@ test('deletes a file with the wrong hash', async () => {
   await harness.pack.download();
   await harness.waitForStatus('failed');
   expect(await harness.fileSystem.listFiles('media')).toEqual([]);
+});
+
+test('a range that stalls fails after the timeout, whatever its size', async () => {
+  [file] = harness.host.publishMedia({ [KEY]: createBytes(500_000) });
+  await harness.launch({ timeoutMs: 300, retryDelaysMs: [] });
+  setFileFault({ type: 'stall' });
+  await harness.pack.download();
+  await harness.waitForStatus('failed');
+  expect(harness.readMedia(KEY)).toBeNull();
 });
 
 test.each(['drop', 'corrupt', 'html', 'refuse', 'hang', 'stall'])(

@@ -3,7 +3,6 @@ import { mediaKeySchema } from '../../content/contentSchema.js';
 import { fetchJson } from '../../shared/utils/http.js';
 
 const MAX_MANIFEST_BYTES = 10_000_000;
-const MANIFEST_BODY_TIMEOUT_MS = 60_000;
 
 export const manifestFilesSchema = v.pipe(
   v.array(
@@ -23,7 +22,6 @@ export async function fetchManifestFiles({ fetch, hostUrl, timeoutMs }, signal) 
   const manifest = await fetchJson(fetch, `${hostUrl}/media/manifest.json`, {
     headers: { 'Cache-Control': 'no-cache' },
     timeoutMs,
-    bodyTimeoutMs: MANIFEST_BODY_TIMEOUT_MS,
     maxBytes: MAX_MANIFEST_BYTES,
     signal,
   });

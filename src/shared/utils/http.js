@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 const DEFAULT_TIMEOUT_MS = 10_000;
 const DEFAULT_MAX_BYTES = 1_000_000;
 
@@ -17,39 +19,66 @@ class HttpError extends Error {
 
 /** Resolves with the parsed body of a GET request. See `sendRequest` for `options`. */
 export async function fetchJson(fetch, url, options) {
-  const { body } = await sendRequest(fetch, url, (response) => response.text(), options);
+  const decoder = new TextDecoder();
+  let text = '';
+  function appendChunk(chunk) {
+    text += decoder.decode(chunk, { stream: true });
+  }
+  await sendRequest(fetch, url, appendChunk, options);
   try {
-    return JSON.parse(body);
+    return JSON.parse(text);
   } catch (cause) {
     throw new HttpError('invalidJson', `Response body is not JSON: ${url}`, { cause });
   }
 }
 
 /** Resolves with `{ status, headers, body }`, where `body` is a Uint8Array. */
-export function fetchBytes(fetch, url, options) {
-  const readBytes = async (response) => new Uint8Array(await response.arrayBuffer());
-  return sendRequest(fetch, url, readBytes, options);
+export async function fetchBytes(fetch, url, options) {
+  const chunks = [];
+  const { status, headers } = await sendRequest(fetch, url, (chunk) => chunks.push(chunk), options);
+  return { status, headers, body: concatenateChunks(chunks) };
+}
+
+function concatenateChunks(chunks) {
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 /**
- * `timeoutMs` limits the whole exchange, unless `bodyTimeoutMs` gives the body its own limit.
- * Both race the request, because expo/fetch has no timeout and may never settle after an abort.
+ * Passes the body to `onChunk`, and resolves with the response. `timeoutMs` limits the wait for the
+ * headers and for each chunk, or with `isTotalTimeout` the whole exchange. The timer races the
+ * request, because expo/fetch has no timeout and may never settle after an abort.
  */
-function sendRequest(fetch, url, readBody, options = {}) {
-  const { headers, signal, bodyTimeoutMs } = options;
+function sendRequest(fetch, url, onChunk, options = {}) {
+  const { headers, signal, isTotalTimeout } = options;
   const { timeoutMs = DEFAULT_TIMEOUT_MS, maxBytes = DEFAULT_MAX_BYTES } = options;
   const controller = new AbortController();
   const interruption = createInterruption(url);
+
+  async function readBody(reader) {
+    let byteCount = 0;
+    while (!controller.signal.aborted) {
+      if (!isTotalTimeout) interruption.startTimer(timeoutMs);
+      const { done, value: chunk } = await reader.read();
+      if (done) return;
+      byteCount += chunk.length;
+      assertSizeLimit(byteCount, maxBytes, url);
+      onChunk(chunk);
+    }
+  }
 
   async function fetchResponse() {
     if (signal?.aborted) throw createAbortError(url);
     const response = await fetch(url, { headers, signal: controller.signal });
     assertSuccessStatus(response, url);
     assertSizeLimit(Number(response.headers.get('Content-Length')), maxBytes, url);
-    if (bodyTimeoutMs && !controller.signal.aborted) interruption.startTimer(bodyTimeoutMs);
-    const body = await readBody(response);
-    assertSizeLimit(body.length, maxBytes, url);
-    return { status: response.status, headers: response.headers, body };
+    await readBody(response.body.getReader());
+    return response;
   }
 
   interruption.startTimer(timeoutMs);

@@ -12,6 +12,19 @@ beforeEach(async () => {
 
 afterEach(() => host.close());
 
+/** Returns a response with one chunk for each byte of `text`. */
+function createChunkedResponse(text, waitForChunk) {
+  const bytes = [...Buffer.from(text)];
+  const body = new ReadableStream({
+    async pull(controller) {
+      await waitForChunk?.();
+      controller.enqueue(Uint8Array.of(bytes.shift()));
+      if (bytes.length === 0) controller.close();
+    },
+  });
+  return new Response(body);
+}
+
 test('fetchJson parses the body', async () => {
   expect(await fetchJson(fetch, url)).toEqual({ name: 'Śluza' });
 });
@@ -68,9 +81,35 @@ test('times out when fetch ignores the abort signal', async () => {
   await expect(request).rejects.toMatchObject({ code: 'timeout' });
 });
 
-test('bodyTimeoutMs replaces timeoutMs once the headers arrive', async () => {
-  host.setFaults([{ type: 'stall' }]);
-  await expect(fetchJson(fetch, url, { bodyTimeoutMs: 20 })).rejects.toThrow('after 20 ms');
+test('fetchJson decodes a character that is split between two chunks', async () => {
+  const fakeFetch = async () => createChunkedResponse('"Śluza"');
+  expect(await fetchJson(fakeFetch, url)).toBe('Śluza');
+});
+
+describe('a body that arrives one byte every 9 s', () => {
+  const fakeFetch = async () =>
+    createChunkedResponse('[12]', () => new Promise((resolve) => setTimeout(resolve, 9000)));
+
+  async function runRequest(request) {
+    const [[result]] = await Promise.all([
+      Promise.allSettled([request]),
+      jest.advanceTimersByTimeAsync(60_000),
+    ]);
+    return result;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('is read to its end', async () => {
+    const { value } = await runRequest(fetchBytes(fakeFetch, url));
+    expect(Buffer.from(value.body).toString()).toBe('[12]');
+  });
+
+  test('times out with isTotalTimeout', async () => {
+    const { reason } = await runRequest(fetchJson(fakeFetch, url, { isTotalTimeout: true }));
+    expect(reason.code).toBe('timeout');
+  });
 });
 
 test('an abort ends a pending request', async () => {

@@ -36,7 +36,7 @@ function createRequestUrl({ weatherUrl, weatherApiKey }, municipalities) {
 /** Resolves with one `{ municipalityId, fetchedAt, current, days }` per municipality. */
 export async function fetchForecasts({ fetch, config, clock }, municipalities, signal) {
   const url = createRequestUrl(config, municipalities);
-  const body = await fetchJson(fetch, url, { timeoutMs: TIMEOUT_MS, signal });
+  const body = await fetchJson(fetch, url, { timeoutMs: TIMEOUT_MS, isTotalTimeout: true, signal });
   // One coordinate gives an object; several give an array, which only its order identifies.
   const locations = [body].flat();
   if (locations.length !== municipalities.length) {
