@@ -27,24 +27,27 @@ export function createWeatherController({ services, device, content, userDatabas
   const { queryKey } = forecastQuery;
   let session = new AbortController();
   let pendingRefresh = null;
-  let backoff = { startTime: 0, durationMs: 0 };
+  let backoff = { startTime: 0, durationMs: 0, isWifi: false };
   let unsubscribe = null;
 
   function getMunicipalities() {
     return content.store.getState().catalog.municipalities;
   }
 
+  // The quota is per IP address, so a backoff on a shared Wi-Fi does not apply to mobile data.
   // A clock that moves back ends the backoff, which it would otherwise extend without limit.
   function isBackingOff() {
+    const isSameNetworkType = backoff.isWifi === device.store.getState().isWifi;
     const elapsedMs = clock.getTime() - backoff.startTime;
-    return elapsedMs >= 0 && elapsedMs < backoff.durationMs;
+    return isSameNetworkType && elapsedMs >= 0 && elapsedMs < backoff.durationMs;
   }
 
   function handleFailure(error) {
     const failureReason = getFailureReason(error);
     if (failureReason === 'rateLimited') {
       const seconds = error.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS;
-      backoff = { startTime: clock.getTime(), durationMs: seconds * 1000 };
+      const { isWifi } = device.store.getState();
+      backoff = { startTime: clock.getTime(), durationMs: seconds * 1000, isWifi };
     }
     store.setState({ status: 'failed', failureReason });
   }
