@@ -16,11 +16,10 @@ const IDLE_STATE = {
  * poi also has `poiId`, `coverKey` and the `credit` of a real recording.
  *
  * In `store`, `status` is 'idle', 'loading', 'playing' or 'paused', and `source` is 'audio' or
- * 'speech'. While idle, `outcome` tells how the last narration ended: 'finished', 'stopped',
- * 'failed' or 'noVoice'. `onProblem` receives 'failed', 'noVoice' or 'fileFailed'.
+ * 'speech'. `onProblem` receives 'failed', 'noVoice' or 'fileFailed'.
  */
 export function createNarrationPlayer({ audio, speech, mediaPack, onProblem }) {
-  const store = createStore(() => ({ ...IDLE_STATE, rate: 1, outcome: null }));
+  const store = createStore(() => ({ ...IDLE_STATE, rate: 1 }));
   // `{ player }`. An asynchronous step checks that its playback is still this one.
   let playback = null;
 
@@ -29,10 +28,10 @@ export function createNarrationPlayer({ audio, speech, mediaPack, onProblem }) {
     playback = null;
   }
 
-  function endPlayback(outcome) {
+  function endPlayback() {
     if (!playback) return;
     releasePlayback();
-    store.setState({ ...IDLE_STATE, outcome });
+    store.setState(IDLE_STATE);
     // A subscriber may have started the next narration.
     if (!playback) {
       audio.deactivateSession().catch((error) => console.warn('Ending audio failed.', error));
@@ -42,7 +41,7 @@ export function createNarrationPlayer({ audio, speech, mediaPack, onProblem }) {
   function handleFailure(error) {
     console.warn('Playing a narration failed.', error);
     onProblem('failed');
-    endPlayback('failed');
+    endPlayback();
   }
 
   function handleStatus({ isPlaying, positionSeconds, durationSeconds }) {
@@ -52,13 +51,13 @@ export function createNarrationPlayer({ audio, speech, mediaPack, onProblem }) {
   }
 
   function createPlayer(narration, source) {
-    const options = { narration, onStatus: handleStatus, onFinish: () => endPlayback('finished') };
+    const options = { narration, onStatus: handleStatus, onFinish: endPlayback };
     if (source === 'speech') {
       return createSpeechPlayer(speech, { ...options, onError: handleFailure });
     }
     return createFilePlayer(audio, mediaPack, {
       ...options,
-      onDelete: () => endPlayback('stopped'),
+      onDelete: endPlayback,
       onError(error) {
         console.warn(`Playing ${narration.audioKey} failed.`, error);
         onProblem('fileFailed');
@@ -71,14 +70,14 @@ export function createNarrationPlayer({ audio, speech, mediaPack, onProblem }) {
     releasePlayback();
     const ownPlayback = {};
     playback = ownPlayback;
-    store.setState({ ...IDLE_STATE, status: 'loading', narration, source, outcome: null });
+    store.setState({ ...IDLE_STATE, status: 'loading', narration, source });
     try {
       await audio.activateSession();
       const canPlay = source === 'audio' || (await speech.hasVoice(narration.language));
       if (playback !== ownPlayback) return;
       if (!canPlay) {
         onProblem('noVoice');
-        endPlayback('noVoice');
+        endPlayback();
         return;
       }
       const player = createPlayer(narration, source);
@@ -133,6 +132,6 @@ export function createNarrationPlayer({ audio, speech, mediaPack, onProblem }) {
       playback?.player?.setRate(rate);
     },
 
-    stop: () => endPlayback('stopped'),
+    stop: endPlayback,
   };
 }
