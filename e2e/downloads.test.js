@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { waitUntil } from '../tests/support/mediaPackHarness.js';
+import { waitUntil } from '../tests/support/waitUntil.js';
 import { findControl, findText, pressControl } from './support/controls.js';
 import { buildPoiMedia } from './support/poiMedia.js';
 import { setUpPreview } from './support/preview.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTripPositions } from '../dev/trip/tripPositions.js';
-import { getShippedRoute } from '../tests/support/routeTrips.js';
+import { createRoutePositions } from '../dev/simulation/routePositions.js';
+import { getShippedRoute } from '../tests/support/routeFixtures.js';
 import { findControl, findText, openTab, pressControl } from './support/controls.js';
 import { setUpPreview } from './support/preview.js';
 
@@ -30,7 +30,7 @@ function travelThrough(page, positions) {
 
 test('an offline passenger hears every story from Elbląg to Buczyniec', async () => {
   const { page, pageErrors } = await followCruise();
-  const positions = createTripPositions(route.record, { stepMeters: 120, noiseMeters: 8 });
+  const positions = createRoutePositions(route.record, { stepMeters: 120, noiseMeters: 8 });
   const middleIndex = Math.round(positions.length / 2);
 
   await travelThrough(page, positions.slice(0, middleIndex));

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readRecords } from '../src/backup/services/backupRepository.js';
 import { createBackupFile } from '../src/backup/utils/backupFile.js';
-import { chooseBackupFile, openSettings, restoreBackupFile } from './support/backupSteps.js';
-import { launchApp, pressControl } from './support/launchApp.js';
+import { chooseBackupFile, restoreBackupFile } from './support/backupSteps.js';
+import { launchApp, openSettings, pressControl } from './support/launchApp.js';
 import { createTestServices } from './support/testServices.js';
 import {
   buildAttempt,

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from './support/backupSteps.js';
 import { captureWarnings } from './support/captureWarnings.js';
 import {
   expectTextToDisappear,
   launchApp,
+  openSettings,
   openTab,
   pressControl,
   restartApp,
 } from './support/launchApp.js';
+import { BUCZYNIEC_QUEST } from './support/shippedContent.js';
 import { startRuntime } from './support/startRuntime.js';
 import { createTestServices } from './support/testServices.js';
 import {
@@ -16,7 +17,6 @@ import {
   buildSampleRecords,
   dumpTables,
   dumpUserTables,
-  SAMPLE_QUEST,
   storeForecast,
   storeRecords,
 } from './support/userRecords.js';
@@ -99,7 +99,7 @@ test('results that are open in another tab say that the game was deleted', async
   await pressControl(/Best: \d+/);
   await pressControl('Leaderboard');
   await pressControl(/^Rank 1, Blue/);
-  await screen.findByText(SAMPLE_QUEST.ending_en.split('\n')[0]);
+  await screen.findByText(BUCZYNIEC_QUEST.ending_en.split('\n')[0]);
 
   await clearFromSettings();
   await openTab('Quests');

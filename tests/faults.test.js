@@ -6,7 +6,7 @@ import { migrateDatabase } from '../src/shared/database/migrateDatabase.js';
 import { USER_MIGRATIONS } from '../src/shared/database/userMigrations.js';
 import { captureWarnings } from './support/captureWarnings.js';
 import { expectAtomicOperation } from './support/faultInjection.js';
-import { readShippedContent } from './support/shippedContent.js';
+import { readShippedContent, BUCZYNIEC_QUEST } from './support/shippedContent.js';
 import { startRuntime } from './support/startRuntime.js';
 import { createTestServices } from './support/testServices.js';
 import {
@@ -19,7 +19,6 @@ import {
   buildTeam,
   dumpTables,
   dumpUserTables,
-  SAMPLE_QUEST,
   storeForecast,
   storeRecords,
 } from './support/userRecords.js';
@@ -119,7 +118,7 @@ test('a migration that rewrites records is wholly done or wholly undone', async 
 });
 
 test('an answer is wholly done or wholly undone', async () => {
-  const stop = SAMPLE_QUEST.stops[1];
+  const stop = BUCZYNIEC_QUEST.stops[1];
 
   await expectAtomicOperation(
     createAppScenario({

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, pressControl } from './support/launchApp.js';
 import { seedAttempts } from './support/questRecords.js';
-import { BUCZYNIEC_QUEST, completeStop, resumeQuest } from './support/questSteps.js';
+import { completeStop, resumeQuest } from './support/questSteps.js';
+import { BUCZYNIEC_QUEST } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 const [APPROXIMATE_STOP, ARRIVE_STOP] = BUCZYNIEC_QUEST.stops;

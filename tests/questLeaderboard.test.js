@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, openTab, pressControl } from './support/launchApp.js';
 import { createResult, seedAttempts } from './support/questRecords.js';
-import { BUCZYNIEC_QUEST } from './support/questSteps.js';
-import { readShippedContent } from './support/shippedContent.js';
+import { BUCZYNIEC_QUEST, readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 const QUEST_NAME = new RegExp(BUCZYNIEC_QUEST.title_en);

@@ -1,14 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectTextToDisappear, launchApp, pressControl, restartApp } from './support/launchApp.js';
 import { seedAttempts } from './support/questRecords.js';
-import {
-  answerQuestion,
-  BUCZYNIEC_QUEST,
-  completeStop,
-  resumeQuest,
-  startQuest,
-} from './support/questSteps.js';
-import { readShippedContent } from './support/shippedContent.js';
+import { answerQuestion, completeStop, resumeQuest, startQuest } from './support/questSteps.js';
+import { BUCZYNIEC_QUEST, readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 const [CHOICE_STOP, , NUMBER_STOP] = BUCZYNIEC_QUEST.stops;

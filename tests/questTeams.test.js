@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, pressControl, typeIntoField } from './support/launchApp.js';
 import { createResult, seedAttempts } from './support/questRecords.js';
-import { BUCZYNIEC_QUEST, createTeam, openTeamSetup } from './support/questSteps.js';
+import { createTeam, openTeamSetup } from './support/questSteps.js';
+import { BUCZYNIEC_QUEST } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 async function launchTeamSetup(attempts = []) {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { sumBy } from 'es-toolkit/math';
 import { launchApp, pressControl } from './support/launchApp.js';
 import { seedAttempts } from './support/questRecords.js';
-import { BUCZYNIEC_QUEST, completeStop, resumeQuest, startQuest } from './support/questSteps.js';
-import { readShippedContent } from './support/shippedContent.js';
+import { completeStop, resumeQuest, startQuest } from './support/questSteps.js';
+import { BUCZYNIEC_QUEST, readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 const STEPS_PER_STOP = 4;

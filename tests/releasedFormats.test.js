@@ -4,8 +4,8 @@ import { readRecords } from '../src/backup/services/backupRepository.js';
 import { createDatabase } from '../src/shared/database/database.js';
 import { migrateDatabase } from '../src/shared/database/migrateDatabase.js';
 import { USER_MIGRATIONS } from '../src/shared/database/userMigrations.js';
-import { chooseBackupFile, openSettings, restoreBackupFile } from './support/backupSteps.js';
-import { launchApp, pressControl } from './support/launchApp.js';
+import { chooseBackupFile, restoreBackupFile } from './support/backupSteps.js';
+import { launchApp, openSettings, pressControl } from './support/launchApp.js';
 import { createTestServices } from './support/testServices.js';
 
 // Version 1 of the app wrote both fixtures, from one phone. They never change: every later release

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { uniq } from 'es-toolkit/array/uniq';
 import { launchApp, openTab, pressControl } from './support/launchApp.js';
-import { waitUntil } from './support/mediaPackHarness.js';
 import { openPoiWithMedia } from './support/poiMedia.js';
 import { startQuest } from './support/questSteps.js';
 import { startTestHost } from './support/testHost.js';
 import { createTestServices } from './support/testServices.js';
+import { waitUntil } from './support/waitUntil.js';
 
 function readPropsByElement() {
   return new Map(screen.UNSAFE_root.findAll(() => true).map((element) => [element, element.props]));

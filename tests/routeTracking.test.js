@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPositionAtKm } from '../src/routeTracking/utils/routeLine.js';
 import { expectTextToDisappear, launchApp, pressControl, restartApp } from './support/launchApp.js';
+import { getShippedRoute } from './support/routeFixtures.js';
 import {
   CRUISE,
   launchRouteTracking,
   pressFollowOnCruise,
   returnToRouteTracking,
 } from './support/routeTrackingHarness.js';
-import { getShippedRoute } from './support/routeTrips.js';
 import { readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 

@@ -11,7 +11,7 @@ import { THEMES } from '../../src/shared/theme/tokens.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { DEV_POSITIONS } from './devPositions.js';
 import { DownloadControls } from './DownloadControls.js';
-import { TripControls } from './TripControls.js';
+import { SimulationControls } from './SimulationControls.js';
 import { WeatherControls } from './WeatherControls.js';
 
 function NetworkControls() {
@@ -75,7 +75,7 @@ export function DevPanel() {
           <DownloadControls />
           <WeatherControls />
           <LocationControls />
-          <TripControls />
+          <SimulationControls />
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </Dialog>
       )}

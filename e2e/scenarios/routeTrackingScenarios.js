@@ -1,6 +1,6 @@
-import { offsetPosition } from '../../dev/trip/tripPositions.js';
+import { offsetPosition } from '../../dev/simulation/routePositions.js';
 import { getPositionAtKm } from '../../src/routeTracking/utils/routeLine.js';
-import { getShippedRoute } from '../../tests/support/routeTrips.js';
+import { getShippedRoute } from '../../tests/support/routeFixtures.js';
 import { moveTo, openRecord } from './steps.js';
 
 export const CRUISE_ID = 'elblag-buczyniec-cruise';

@@ -1,10 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { BUCZYNIEC_QUEST } from '../../tests/support/shippedContent.js';
 import { findControl, findText, openTab, pressControl } from './controls.js';
 
-const { quests } = JSON.parse(readFileSync('content/dist/content.json', 'utf8'));
-
-/** Its first stop is a 10-point choice, its second a 10-point arrival, its third a number task. */
-export const BUCZYNIEC_QUEST = quests.find(({ id }) => id === 'buczyniec-quest');
+export { BUCZYNIEC_QUEST };
 
 /** Goes from the open team form to the first stop. It allows location, if it is asked for. */
 export async function startWithNewTeam(page, name) {

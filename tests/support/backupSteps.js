@@ -1,10 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressControl } from './launchApp.js';
-
-export async function openSettings() {
-  await openTab('Home');
-  await pressControl('Settings');
-}
+import { pressControl } from './launchApp.js';
 
 /** Goes from Settings to the preview of a file with this text, or to its refusal. */
 export async function chooseBackupFile({ filePicker }, text, overrides) {

@@ -43,6 +43,11 @@ export async function openTab(name) {
   fireEvent.press(await screen.findByTestId(`tab-${name}`));
 }
 
+export async function openSettings() {
+  await openTab('Home');
+  await pressControl('Settings');
+}
+
 export async function typeIntoField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

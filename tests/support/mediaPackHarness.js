@@ -1,24 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem.js';
 import { createMediaPack } from '../../src/media/pack/mediaPack.js';
 import { startTestHost } from './testHost.js';
-
-const WAIT_TIMEOUT_MS = 20_000;
+import { waitUntil } from './waitUntil.js';
 
 /** Returns bytes that differ by `seed` and by offset, so that a misplaced range changes the hash. */
 export function createBytes(length, seed = 0) {
   return Buffer.from(Uint8Array.from({ length }, (_, index) => (index % 251) + seed));
 }
 
-export async function waitUntil(isSatisfied) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await isSatisfied())) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting for: ${isSatisfied}`);
-    await sleep(2);
-  }
-}
-
-/** A media pack on a fake file system and a loopback host. `options` go to `createMediaPack`. */
+/** A media pack on a fake file system and a loopback host. */
 export async function createMediaPackHarness() {
   const host = await startTestHost({ mediaHoldMs: 0 });
   const fileSystem = createFakeFileSystem();
@@ -27,7 +17,10 @@ export async function createMediaPackHarness() {
     host,
     fileSystem,
     pack: null,
-    /** Ends the current pack, as a kill would, and opens a new one on the same files. */
+    /**
+     * Ends the current pack, as a kill would, and opens a new one on the same files. `options` go
+     * to `createMediaPack`.
+     */
     async launch({ networkRestriction = null, ...options } = {}) {
       await harness.pack?.dispose();
       const defaults = { fileSystem, fetch, hostUrl: host.url, retryDelaysMs: [1, 1, 1] };

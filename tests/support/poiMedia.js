@@ -1,10 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, pressControl, restartApp } from './launchApp.js';
-import { readShippedContent } from './shippedContent.js';
+import { findFeaturedPoi, listPoiMediaKeys, readShippedContent } from './shippedContent.js';
 import { startTestHost } from './testHost.js';
 import { createTestServices } from './testServices.js';
-
-const POI_ID = 'buczyniec-plane';
 
 /**
  * Downloads the media of the "Start here" place, restarts offline and opens it. Each file contains
@@ -12,14 +10,8 @@ const POI_ID = 'buczyniec-plane';
  */
 export async function openPoiWithMedia({ poiChanges, missingKeys = [], beforeRestart } = {}) {
   const content = readShippedContent();
-  const poi = Object.assign(
-    content.pois.find(({ id }) => id === POI_ID),
-    poiChanges,
-  );
-  const thumbnailKeys = poi.photo_keys.map((key) => `thumbnails/${key}`);
-  const keys = [...poi.photo_keys, ...thumbnailKeys, poi.audio_en, poi.audio_pl].filter(
-    (key) => !missingKeys.includes(key),
-  );
+  const poi = Object.assign(findFeaturedPoi(content), poiChanges);
+  const keys = listPoiMediaKeys(poi).filter((key) => !missingKeys.includes(key));
   const host = await startTestHost();
   const services = await createTestServices({ hostUrl: host.url, content });
   try {

@@ -2,7 +2,7 @@ import { insertAttempt } from '../../src/quests/services/attemptRepository.js';
 import { insertTeam } from '../../src/quests/services/teamRepository.js';
 import { createAttempt } from '../../src/quests/utils/attemptRules.js';
 import { createUserDatabase } from '../../src/shared/database/userDatabase.js';
-import { BUCZYNIEC_QUEST } from './questSteps.js';
+import { BUCZYNIEC_QUEST } from './shippedContent.js';
 
 /**
  * Stores one team and one attempt for each of `attempts`, before the app launches. Each is

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCorrectAnswer } from '../../src/quests/utils/scoring.js';
 import { openTab, pressControl, typeIntoField } from './launchApp.js';
-import { readShippedContent } from './shippedContent.js';
-
-/** Its first stop is a 10-point choice, its second a 10-point arrival, its third a number task. */
-export const BUCZYNIEC_QUEST = readShippedContent().quests.find(
-  ({ id }) => id === 'buczyniec-quest',
-);
+import { BUCZYNIEC_QUEST } from './shippedContent.js';
 
 export async function openTeamSetup(quest = BUCZYNIEC_QUEST) {
   await openTab('Quests');

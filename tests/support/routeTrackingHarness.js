@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { offsetPosition } from '../../dev/trip/tripPositions.js';
+import { offsetPosition } from '../../dev/simulation/routePositions.js';
 import { getPositionAtKm } from '../../src/routeTracking/utils/routeLine.js';
 import { launchApp, openTab, pressControl } from './launchApp.js';
-import { getShippedRoute } from './routeTrips.js';
+import { getShippedRoute } from './routeFixtures.js';
 import { createTestServices } from './testServices.js';
 
 export const CRUISE = { routeType: 'cruises', routeId: 'elblag-buczyniec-cruise' };

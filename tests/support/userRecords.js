@@ -9,14 +9,11 @@ import {
 } from '../../src/quests/utils/attemptRules.js';
 import { getCorrectAnswer } from '../../src/quests/utils/scoring.js';
 import { saveForecasts } from '../../src/weather/services/forecastRepository.js';
-import { readShippedContent } from './shippedContent.js';
+import { readShippedContent, BUCZYNIEC_QUEST } from './shippedContent.js';
 
 export const RECORD_TIME = Date.parse('2027-06-24T10:00:00Z');
 
-const { pois, quests } = readShippedContent();
-
-/** Its first stop is a choice, its second an arrival, its third a number task. */
-export const SAMPLE_QUEST = quests.find(({ id }) => id === 'buczyniec-quest');
+const { pois } = readShippedContent();
 
 function getPoiFields(poiId) {
   const { title_pl, title_en } = pois.find(({ id }) => id === poiId);
@@ -52,7 +49,7 @@ function playTry(attempt, isCorrect) {
  * applies to an attempt that has not finished.
  */
 export function buildAttempt(id, options = {}) {
-  const { teamId = 'blue', quest = SAMPLE_QUEST, tries = [], lastEvent = 'pause' } = options;
+  const { teamId = 'blue', quest = BUCZYNIEC_QUEST, tries = [], lastEvent = 'pause' } = options;
   const startedAttempt = createAttempt({ id, quest, teamId, time: RECORD_TIME });
   const playedAttempt = tries.reduce(
     (attempt, isCorrect) => (attempt.state === 'finished' ? attempt : playTry(attempt, isCorrect)),
@@ -62,7 +59,7 @@ export function buildAttempt(id, options = {}) {
 }
 
 export function buildFinishedAttempt(id, options) {
-  const quest = options?.quest ?? SAMPLE_QUEST;
+  const quest = options?.quest ?? BUCZYNIEC_QUEST;
   return buildAttempt(id, { tries: quest.stops.map(() => true), ...options });
 }
 

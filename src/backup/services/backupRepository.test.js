@@ -1,3 +1,4 @@
+import { BUCZYNIEC_QUEST } from '../../../tests/support/shippedContent.js';
 import {
   createDatabaseWith,
   exportText,
@@ -9,7 +10,6 @@ import {
   buildFinishedAttempt,
   buildNote,
   buildTeam,
-  SAMPLE_QUEST,
 } from '../../../tests/support/userRecords.js';
 import { readRecords } from './backupRepository.js';
 
@@ -43,12 +43,12 @@ function getStatesById(attempts) {
 }
 
 test('a backup stores each distinct quest snapshot once', async () => {
-  const changedQuest = { ...SAMPLE_QUEST, est_minutes: 99 };
-  const attempts = [SAMPLE_QUEST, changedQuest, SAMPLE_QUEST, changedQuest].map((quest, index) =>
-    buildFinishedAttempt(`attempt-${index}`, { quest }),
+  const changedQuest = { ...BUCZYNIEC_QUEST, est_minutes: 99 };
+  const attempts = [BUCZYNIEC_QUEST, changedQuest, BUCZYNIEC_QUEST, changedQuest].map(
+    (quest, index) => buildFinishedAttempt(`attempt-${index}`, { quest }),
   );
   const text = await exportText(await createDatabaseWith({ teams: [BLUE_TEAM], attempts }));
-  expect(JSON.parse(text).quests).toEqual([SAMPLE_QUEST, changedQuest]);
+  expect(JSON.parse(text).quests).toEqual([BUCZYNIEC_QUEST, changedQuest]);
 });
 
 test('favourites of both phones are kept, each once', async () => {

@@ -1,8 +1,5 @@
-import {
-  createBytes,
-  createMediaPackHarness,
-  waitUntil,
-} from '../../../tests/support/mediaPackHarness.js';
+import { createBytes, createMediaPackHarness } from '../../../tests/support/mediaPackHarness.js';
+import { waitUntil } from '../../../tests/support/waitUntil.js';
 import { createMediaPack } from './mediaPack.js';
 
 const KEYS = Array.from({ length: 10 }, (_, index) => `illustrations/${index}.webp`);

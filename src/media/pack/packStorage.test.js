@@ -1,4 +1,5 @@
-import { createMediaPackHarness, waitUntil } from '../../../tests/support/mediaPackHarness.js';
+import { createMediaPackHarness } from '../../../tests/support/mediaPackHarness.js';
+import { waitUntil } from '../../../tests/support/waitUntil.js';
 import { getFileName } from './manifest.js';
 
 const MEDIA = { 'maps/kept.webp': 'kept', 'maps/changed.webp': 'old', 'maps/removed.webp': 'gone' };

@@ -1,11 +1,15 @@
-import { addNoise, createTripPositions, sampleLine } from '../../../dev/trip/tripPositions.js';
+import {
+  addNoise,
+  createRoutePositions,
+  sampleLine,
+} from '../../../dev/simulation/routePositions.js';
 import {
   createFixtureRoute,
   createPosition,
-  createTrip,
   getShippedRoute,
-} from '../../../tests/support/routeTrips.js';
+} from '../../../tests/support/routeFixtures.js';
 import { readShippedContent } from '../../../tests/support/shippedContent.js';
+import { createTrackerSimulation } from '../../../tests/support/trackerSimulation.js';
 import { findCue, listMissedCues } from './narrationQueue.js';
 import { summarizeProgress } from './routeProgress.js';
 import { hasGeometry } from './trackedRoute.js';
@@ -52,7 +56,9 @@ test.each(SHIPPED_TRIPS)(
     const stepMeters = route.line.lengthKm < 5 ? 1.3 : 20;
     const options = { isReversed, stepMeters, noiseMeters: 8, seed: 2027 };
 
-    const simulation = createTrip(route).travel(createTripPositions(route.record, options));
+    const simulation = createTrackerSimulation(route).travel(
+      createRoutePositions(route.record, options),
+    );
 
     const startedKms = simulation.startedIds.map((cueId) => findCue(route, cueId).km);
     expect(startedKms).toEqual(listExpectedKms(route, isReversed));
@@ -67,8 +73,8 @@ test.each([false, true])(
     const route = getShippedRoute('elblag-buczyniec');
     const options = { isReversed, stepMeters: 2.2, noiseMeters: 8 };
 
-    const simulation = createTrip(route, { narrationSeconds: 75 });
-    simulation.travel(createTripPositions(route.record, options));
+    const simulation = createTrackerSimulation(route, { narrationSeconds: 75 });
+    simulation.travel(createRoutePositions(route.record, options));
 
     expect(simulation.startedIds).toHaveLength(route.cues.length);
   },
@@ -77,27 +83,32 @@ test.each([false, true])(
 test('a narration starts before the boat reaches its poi', () => {
   const route = createRoute([2]);
 
-  expect(createTrip(route).travel(createLeg(route, 0, 1.7)).startedIds).toEqual(['2']);
+  expect(createTrackerSimulation(route).travel(createLeg(route, 0, 1.7)).startedIds).toEqual(['2']);
 });
 
 test('a moored boat hears only what is at the pier', () => {
   const route = createRoute([0, 0.3]);
 
-  expect(createTrip(route).travel(createLeg(route, 0, 0.02)).startedIds).toEqual(['0']);
+  expect(createTrackerSimulation(route).travel(createLeg(route, 0, 0.02)).startedIds).toEqual([
+    '0',
+  ]);
 });
 
 test('jitter at the edge of the approach never repeats a narration', () => {
   const route = createRoute([2]);
   const waiting = addNoise(Array(600).fill(createPosition(1650)), { noiseMeters: 15 });
 
-  const simulation = createTrip(route).travel([...createLeg(route, 0, 1.65), ...waiting]);
+  const simulation = createTrackerSimulation(route).travel([
+    ...createLeg(route, 0, 1.65),
+    ...waiting,
+  ]);
 
   expect(simulation.startedIds).toEqual(['2']);
 });
 
 test('narrations passed during a gap are offered, not played', () => {
   const route = createRoute([1, 2, 3.8]);
-  const simulation = createTrip(route).travel(createLeg(route, 0, 0.3));
+  const simulation = createTrackerSimulation(route).travel(createLeg(route, 0, 0.3));
 
   simulation.skipMinutes(20).travel(createLeg(route, 3, 3.1));
 
@@ -108,13 +119,17 @@ test('narrations passed during a gap are offered, not played', () => {
 test('narrations before the point of joining are not offered', () => {
   const route = createRoute([1]);
 
-  expect(listMissedIds(route, createTrip(route).travel(createLeg(route, 2, 3)))).toEqual([]);
+  expect(
+    listMissedIds(route, createTrackerSimulation(route).travel(createLeg(route, 2, 3))),
+  ).toEqual([]);
 });
 
 test('a queued narration that falls far behind is offered, not played', () => {
   const route = createRoute([1, 1.01, 1.02]);
 
-  const simulation = createTrip(route, { narrationSeconds: 300 }).travel(createLeg(route, 0, 3));
+  const simulation = createTrackerSimulation(route, { narrationSeconds: 300 }).travel(
+    createLeg(route, 0, 3),
+  );
 
   expect(simulation.startedIds).toEqual(['1', '1.01']);
   expect(listMissedIds(route, simulation)).toEqual(['1.02']);
@@ -122,7 +137,7 @@ test('a queued narration that falls far behind is offered, not played', () => {
 
 test('a narration missed on the way out plays on the way back', () => {
   const route = createRoute([2], { is_round_trip: true });
-  const simulation = createTrip(route).travel(createLeg(route, 0, 1));
+  const simulation = createTrackerSimulation(route).travel(createLeg(route, 0, 1));
 
   simulation.skipMinutes(30).travel(createLeg(route, 4, 2));
 
@@ -131,7 +146,7 @@ test('a narration missed on the way out plays on the way back', () => {
 
 test('on a schematic trail, a narration waits while the road is far from its poi', () => {
   const route = createRoute([2], { type: 'land', activity: 'walk', is_schematic: true });
-  const simulation = createTrip(route).travel([createPosition(2000, 500)]);
+  const simulation = createTrackerSimulation(route).travel([createPosition(2000, 500)]);
   expect(simulation.startedIds).toEqual([]);
 
   simulation.travel([createPosition(2000, 100)]);

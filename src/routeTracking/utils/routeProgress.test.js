@@ -1,5 +1,6 @@
-import { offsetPosition, sampleLine } from '../../../dev/trip/tripPositions.js';
-import { createTrip, getShippedRoute } from '../../../tests/support/routeTrips.js';
+import { offsetPosition, sampleLine } from '../../../dev/simulation/routePositions.js';
+import { getShippedRoute } from '../../../tests/support/routeFixtures.js';
+import { createTrackerSimulation } from '../../../tests/support/trackerSimulation.js';
 import {
   findNextPlane,
   listUpcomingWaypoints,
@@ -15,7 +16,7 @@ function getKm(route, id) {
 
 function travelBetween(route, fromKm, toKm) {
   const positions = sampleLine(route.line, { fromKm, toKm, stepMeters: 20 });
-  return createTrip(route).travel([...positions, positions.at(-1)]).tracker.progress;
+  return createTrackerSimulation(route).travel([...positions, positions.at(-1)]).tracker.progress;
 }
 
 test('the next plane is measured along the route, past the pois before it', () => {

@@ -1,9 +1,6 @@
-import { addNoise, sampleLine } from '../../../dev/trip/tripPositions.js';
-import {
-  createFixtureRoute,
-  createPosition,
-  createTrip,
-} from '../../../tests/support/routeTrips.js';
+import { addNoise, sampleLine } from '../../../dev/simulation/routePositions.js';
+import { createFixtureRoute, createPosition } from '../../../tests/support/routeFixtures.js';
+import { createTrackerSimulation } from '../../../tests/support/trackerSimulation.js';
 import { measureProgress } from './tracker.js';
 
 // prettier-ignore
@@ -27,7 +24,7 @@ function createLeg(route, fromKm, toKm) {
 
 function travelLegs(route, ...kms) {
   const positions = kms.slice(1).flatMap((toKm, index) => createLeg(route, kms[index], toKm));
-  return createTrip(route).travel(positions);
+  return createTrackerSimulation(route).travel(positions);
 }
 
 function expectProgress(route, simulation, { doneKm, leftKm }) {
@@ -42,13 +39,13 @@ function listTrailStatuses(route, offsetsMeters, accuracyMeters = 8) {
     ...createPosition(500, offset),
     accuracyMeters,
   }));
-  const { history } = createTrip(route).travel(positions);
+  const { history } = createTrackerSimulation(route).travel(positions);
   return history.map((tracker) => tracker.trailStatus);
 }
 
 describe('direction', () => {
   test('a session that starts at the far end is reversed from its first fix', () => {
-    const simulation = createTrip(walk).travel([createPosition(4000)]);
+    const simulation = createTrackerSimulation(walk).travel([createPosition(4000)]);
 
     expectProgress(walk, simulation, { doneKm: 0, leftKm: 4 });
   });
@@ -114,7 +111,7 @@ describe('loop', () => {
   test('jitter at the seam does not finish the loop', () => {
     const waiting = addNoise(Array(600).fill(createPosition(0)), { noiseMeters: 8 });
 
-    expectProgress(loop, createTrip(loop).travel(waiting), { doneKm: 0, leftKm: 4 });
+    expectProgress(loop, createTrackerSimulation(loop).travel(waiting), { doneKm: 0, leftKm: 4 });
   });
 
   test('a gap of more than half a lap counts as forward travel', () => {
@@ -145,7 +142,7 @@ describe('matching', () => {
 
   test('a boat 300 m beside a lake line is tracked to the finish', () => {
     const positions = Array.from({ length: 401 }, (_, index) => createPosition(index * 10, 300));
-    const simulation = createTrip(cruise).travel(positions);
+    const simulation = createTrackerSimulation(cruise).travel(positions);
 
     expect(simulation.history.some((tracker) => tracker.isFar)).toBe(false);
     expect(simulation.tracker.progress.isFinished).toBe(true);
@@ -153,13 +150,13 @@ describe('matching', () => {
 
   test('the road of a schematic trail may lie 500 m from its line', () => {
     const route = createFixtureRoute(VERTICES.straight, { is_schematic: true });
-    const simulation = createTrip(route).travel([createPosition(1000, 500)]);
+    const simulation = createTrackerSimulation(route).travel([createPosition(1000, 500)]);
 
     expectProgress(route, simulation, { doneKm: 1, leftKm: 3 });
   });
 
   test('a fix far from the route starts no progress', () => {
-    const { tracker } = createTrip(cruise).travel([createPosition(0, 5000)]);
+    const { tracker } = createTrackerSimulation(cruise).travel([createPosition(0, 5000)]);
 
     expect(tracker).toMatchObject({ isFar: true, progress: null });
   });

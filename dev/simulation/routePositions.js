@@ -44,13 +44,13 @@ export function sampleLine(line, { fromKm, toKm, stepMeters }) {
   );
 }
 
-/** Returns the fixes of a whole trip over a trail or cruise, which ends with a short standstill. */
-export function createTripPositions(record, { isReversed, stepMeters, noiseMeters, seed }) {
+/** Returns the positions along a whole trail or cruise. The last repeats, to confirm the finish. */
+export function createRoutePositions(record, { isReversed, stepMeters, noiseMeters, seed }) {
   const line = createLine(record.geometry);
-  const oneWay = sampleLine(line, { fromKm: 0, toKm: line.lengthKm, stepMeters });
-  const reversed = [...oneWay].reverse();
-  const positions = isReversed ? reversed : oneWay;
+  const forwardLeg = sampleLine(line, { fromKm: 0, toKm: line.lengthKm, stepMeters });
+  const reverseLeg = [...forwardLeg].reverse();
+  const firstLeg = isReversed ? reverseLeg : forwardLeg;
   const hasReturnLeg = record.is_round_trip && !line.isLoop && !isReversed;
-  const trip = hasReturnLeg ? [...positions, ...reversed] : positions;
-  return addNoise([...trip, trip.at(-1), trip.at(-1)], { noiseMeters, seed });
+  const positions = hasReturnLeg ? [...firstLeg, ...reverseLeg] : firstLeg;
+  return addNoise([...positions, positions.at(-1), positions.at(-1)], { noiseMeters, seed });
 }

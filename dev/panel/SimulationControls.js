@@ -5,7 +5,7 @@ import { useRouteTracking } from '../../src/routeTracking/hooks/useRouteTracking
 import { hasGeometry } from '../../src/routeTracking/utils/trackedRoute.js';
 import { Button } from '../../src/shared/components/Button.js';
 import { useServices } from '../../src/shared/runtime/useRuntime.js';
-import { tripSimulator } from '../trip/tripSimulator.js';
+import { positionSimulator } from '../simulation/positionSimulator.js';
 import { ChoiceRow } from './ChoiceRow.js';
 
 const FOLLOWED_ROUTE = 'the followed route';
@@ -23,11 +23,11 @@ function NumberChoiceRow({ choices, value, onChange, title }) {
 
 function RouteChoiceRow({ routeIds }) {
   const [isOpen, setIsOpen] = useState(false);
-  const value = useStore(tripSimulator.store, (state) => state.routeId ?? FOLLOWED_ROUTE);
+  const value = useStore(positionSimulator.store, (state) => state.routeId ?? FOLLOWED_ROUTE);
 
   function chooseRoute(choice) {
-    tripSimulator.pauseTrip();
-    tripSimulator.store.setState({
+    positionSimulator.pause();
+    positionSimulator.store.setState({
       routeId: choice === FOLLOWED_ROUTE ? null : choice,
       fraction: 0,
     });
@@ -45,18 +45,18 @@ function RouteChoiceRow({ routeIds }) {
 }
 
 /** Travels along any trail or cruise, by default the one that is being followed. */
-export function TripControls() {
+export function SimulationControls() {
   const { location } = useServices();
-  const trip = useStore(tripSimulator.store);
+  const simulation = useStore(positionSimulator.store);
   const { data: trails = [] } = useSummaries('trails');
   const cruises = useCatalog()?.cruises ?? [];
-  const routeId = useRouteTracking((state) => trip.routeId ?? state.routeKey?.routeId);
+  const routeId = useRouteTracking((state) => simulation.routeId ?? state.routeKey?.routeId);
   const routeType = trails.some((trail) => trail.id === routeId) ? 'trails' : 'cruises';
   const { data: record } = useRecord(routeType, routeId);
 
-  function changeTrip(fields) {
-    tripSimulator.store.setState(fields);
-    if (trip.isRunning && record) tripSimulator.resumeTrip(record, location);
+  function changeSimulation(fields) {
+    positionSimulator.store.setState(fields);
+    if (simulation.isRunning && record) positionSimulator.resume(record, location);
   }
 
   return (
@@ -65,33 +65,35 @@ export function TripControls() {
       <ChoiceRow
         title="Direction"
         choices={['forward', 'reverse']}
-        value={trip.isReversed ? 'reverse' : 'forward'}
-        onChange={(choice) => changeTrip({ isReversed: choice === 'reverse', fraction: 0 })}
+        value={simulation.isReversed ? 'reverse' : 'forward'}
+        onChange={(choice) => changeSimulation({ isReversed: choice === 'reverse', fraction: 0 })}
       />
       <NumberChoiceRow
         title="Speed, km/h"
         choices={[5, 15, 50, 200, 600]}
-        value={trip.speedKmh}
-        onChange={(speedKmh) => changeTrip({ speedKmh })}
+        value={simulation.speedKmh}
+        onChange={(speedKmh) => changeSimulation({ speedKmh })}
       />
       <NumberChoiceRow
         title="GPS noise, m"
         choices={[0, 8, 25]}
-        value={trip.noiseMeters}
-        onChange={(noiseMeters) => changeTrip({ noiseMeters })}
+        value={simulation.noiseMeters}
+        onChange={(noiseMeters) => changeSimulation({ noiseMeters })}
       />
       <NumberChoiceRow
-        title={`Jump to, % (now ${Math.round(trip.fraction * 100)})`}
+        title={`Jump to, % (now ${Math.round(simulation.fraction * 100)})`}
         choices={[0, 30, 60, 90]}
-        onChange={(percent) => changeTrip({ fraction: percent / 100 })}
+        onChange={(percent) => changeSimulation({ fraction: percent / 100 })}
       />
       <Button
         variant="secondary"
-        icon={trip.isRunning ? 'pause' : 'play'}
-        label={trip.isRunning ? 'Pause travel' : 'Travel'}
+        icon={simulation.isRunning ? 'pause' : 'play'}
+        label={simulation.isRunning ? 'Pause travel' : 'Travel'}
         disabled={!record || !hasGeometry(record)}
         onPress={() =>
-          trip.isRunning ? tripSimulator.pauseTrip() : tripSimulator.resumeTrip(record, location)
+          simulation.isRunning
+            ? positionSimulator.pause()
+            : positionSimulator.resume(record, location)
         }
       />
     </>

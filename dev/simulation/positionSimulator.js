@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { createTripPositions } from './tripPositions.js';
+import { createRoutePositions } from './routePositions.js';
 
 const FIX_INTERVAL_MS = 1000;
 
 /** Moves the fake location along a route. It runs on while the developer panel is closed. */
-function createTripSimulator() {
+function createPositionSimulator() {
   const store = createStore(() => ({
     routeId: null,
     isReversed: false,
@@ -15,35 +15,35 @@ function createTripSimulator() {
   }));
   let timer = null;
 
-  function pauseTrip() {
+  function pause() {
     clearInterval(timer);
     store.setState({ isRunning: false });
   }
 
   return {
     store,
-    pauseTrip,
+    pause,
 
-    /** Travels on from `fraction` of the trip. The dev services emit the position every second. */
-    resumeTrip(record, fakeLocation) {
-      pauseTrip();
+    /** Continues from `fraction` of the route. The dev services emit the position every second. */
+    resume(record, fakeLocation) {
+      pause();
       const { isReversed, speedKmh, noiseMeters, fraction } = store.getState();
       const stepMeters = (speedKmh / 3600) * FIX_INTERVAL_MS;
-      const positions = createTripPositions(record, { isReversed, stepMeters, noiseMeters });
+      const positions = createRoutePositions(record, { isReversed, stepMeters, noiseMeters });
       let index = fraction < 1 ? Math.floor(fraction * positions.length) : 0;
 
-      function advanceTrip() {
+      function advancePosition() {
         fakeLocation.store.setState({ position: positions[index] });
         index += 1;
         store.setState({ fraction: index / positions.length });
-        if (index === positions.length) pauseTrip();
+        if (index === positions.length) pause();
       }
 
       store.setState({ isRunning: true });
-      timer = setInterval(advanceTrip, FIX_INTERVAL_MS);
-      advanceTrip();
+      timer = setInterval(advancePosition, FIX_INTERVAL_MS);
+      advancePosition();
     },
   };
 }
 
-export const tripSimulator = createTripSimulator();
+export const positionSimulator = createPositionSimulator();
