@@ -1,8 +1,17 @@
+import { mapValues } from 'es-toolkit/object';
+import { readShippedContent } from '../../tests/support/shippedContent.js';
 import { matchPart } from '../support/appDriver.js';
 import { DISK_FULL_MESSAGE, openFeaturedPoi } from './steps.js';
 
 const RECORD_QUERY = { fileName: 'content.db', sqlPart: 'SELECT record FROM pois' };
 const LIST_QUERY = { fileName: 'content.db', sqlPart: 'AS summaries' };
+const CATALOG_QUERY = { fileName: 'content.db', sqlPart: 'AS cruises' };
+
+function createCatalogRowWithoutCruises() {
+  const { meta, categories, municipalities } = readShippedContent();
+  const catalog = { meta, categories, municipalities, cruises: [] };
+  return mapValues(catalog, (value) => JSON.stringify(value));
+}
 
 /** The dev entry installs the content again when this digest does not match it. */
 async function reinstallContent(app, fault) {
@@ -86,6 +95,11 @@ export const LAUNCH_SCENARIOS = [
           await app.capture(`${tabName.toLowerCase()}, ${stateName}`);
         }
       }
+
+      await app.setDatabaseFault({ ...CATALOG_QUERY, rows: [createCatalogRowWithoutCruises()] });
+      await app.restart();
+      await app.openTab('Cruises');
+      await app.capture('cruises, empty');
     },
   },
 ];

@@ -27,18 +27,21 @@ export function DamagedDataDialog() {
       title={t('damagedData.title')}
       message={t('damagedData.message')}
       onDismiss={() => setIsDismissed(true)}
-    >
-      {archiveMutation.isError && <Notice tone="danger" message={t('damagedData.failed')} />}
-      <Button
-        label={t('damagedData.startAgain')}
-        isBusy={archiveMutation.isPending}
-        onPress={() => archiveMutation.mutate()}
-      />
-      <Button
-        variant="secondary"
-        label={t('damagedData.later')}
-        onPress={() => setIsDismissed(true)}
-      />
-    </Dialog>
+      actions={
+        <>
+          {archiveMutation.isError && <Notice tone="danger" message={t('damagedData.failed')} />}
+          <Button
+            label={t('damagedData.startAgain')}
+            isBusy={archiveMutation.isPending}
+            onPress={() => archiveMutation.mutate()}
+          />
+          <Button
+            variant="secondary"
+            label={t('damagedData.later')}
+            onPress={() => setIsDismissed(true)}
+          />
+        </>
+      }
+    />
   );
 }

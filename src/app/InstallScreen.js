@@ -39,7 +39,12 @@ export function InstallScreen() {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexGrow: 1, justifyContent: 'center', gap: spacing.page, padding: spacing.xl },
-  artwork: { aspectRatio: 4 / 3, marginBottom: spacing.sm, borderRadius: radii.chip },
+  progress: { flexGrow: 1, justifyContent: 'center', gap: spacing.page },
+  artwork: {
+    aspectRatio: 4 / 3,
+    margin: spacing.xl,
+    marginBottom: spacing.sm,
+    borderRadius: radii.chip,
+  },
   title: { textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import { CardList } from '../shared/components/CardList.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { Screen } from '../shared/components/Screen.js';
 import { LargeHeader } from '../shared/components/ScreenHeader.js';
+import { ScrollContent } from '../shared/components/ScrollContent.js';
 import { Text } from '../shared/components/Text.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { CruiseCard } from './components/CruiseCard.js';
@@ -21,7 +22,11 @@ function CruiseList() {
   const [mainCruise] = orderedCruises;
 
   if (!mainCruise) {
-    return <EmptyState icon="boat-outline" title={t('empty.title')} message={t('empty.message')} />;
+    return (
+      <ScrollContent>
+        <EmptyState icon="boat-outline" title={t('empty.title')} message={t('empty.message')} />
+      </ScrollContent>
+    );
   }
   return (
     <CardList

@@ -7,6 +7,7 @@ import { Notice } from '../shared/components/Notice.js';
 import { QueryState } from '../shared/components/QueryState.js';
 import { Screen } from '../shared/components/Screen.js';
 import { LargeHeader } from '../shared/components/ScreenHeader.js';
+import { ScrollContent } from '../shared/components/ScrollContent.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { BadgeCollection } from './components/BadgeCollection.js';
 import { QuestListItem } from './components/QuestListItem.js';
@@ -22,11 +23,13 @@ function QuestList({ quests, trails }) {
 
   if (items.length === 0) {
     return (
-      <EmptyState
-        icon="flag-outline"
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon="flag-outline"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
+      </ScrollContent>
     );
   }
   const header = userQueries.some((query) => query.isError) ? (
@@ -58,7 +61,10 @@ export function QuestsScreen() {
   const trailsQuery = useSummaries('trails');
   const pendingQuery = [questsQuery, trailsQuery].find((query) => !query.data);
   return (
-    <Screen isScrollable={false} header={<LargeHeader eyebrow={t('tagline')} title={t('title')} />}>
+    <Screen
+      isScrollable={Boolean(pendingQuery)}
+      header={<LargeHeader eyebrow={t('tagline')} title={t('title')} />}
+    >
       {pendingQuery ? (
         <QueryState query={pendingQuery} />
       ) : (

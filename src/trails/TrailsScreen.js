@@ -24,7 +24,10 @@ export function TrailsScreen() {
   const trails = trailsQuery.data && selectTrails(trailsQuery.data, { type, direction });
 
   return (
-    <Screen isScrollable={false} header={<LargeHeader eyebrow={t('tagline')} title={t('title')} />}>
+    <Screen
+      isScrollable={!trails}
+      header={<LargeHeader eyebrow={t('tagline')} title={t('title')} />}
+    >
       {trails ? (
         <CardList
           items={trails}

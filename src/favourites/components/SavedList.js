@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { usePoiSummaries } from '../../content/useContent.js';
 import { CardList } from '../../shared/components/CardList.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
+import { ScrollContent } from '../../shared/components/ScrollContent.js';
 import { SavedRow } from './SavedRow.js';
 
 // The first frame waits for these rows, whose swipe gesture is costly to mount.
@@ -15,14 +15,11 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
 
   const incompleteQuery = [rowsQuery, poisQuery].find((query) => !query.data);
-  if (incompleteQuery) {
-    return <QueryState query={incompleteQuery} />;
-  }
-  if (rows.length === 0) {
+  if (incompleteQuery || rows.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.empty}>
-        <EmptyState {...emptyState} />
-      </ScrollView>
+      <ScrollContent>
+        {incompleteQuery ? <QueryState query={incompleteQuery} /> : <EmptyState {...emptyState} />}
+      </ScrollContent>
     );
   }
   // A row that was just added has no poi in the previous result, but is not unavailable.
@@ -45,7 +42,3 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-});

@@ -58,8 +58,14 @@ export function MapPreview() {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { height: 220, borderRadius: radii.chip },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
-  text: { flex: 1, padding: 14 },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  // The route ends in the right half.
+  text: { maxWidth: '62%', padding: 14 },
   expandIcon: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -5,6 +5,7 @@ import { Artwork } from '../../content/Artwork.js';
 import { Card } from '../../shared/components/Card.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
+import { useIsNarrowLayout } from '../../shared/components/useIsNarrowLayout.js';
 import { spacing } from '../../shared/theme/tokens.js';
 
 const FEATURED_POI_ID = 'buczyniec-plane';
@@ -12,13 +13,14 @@ const FEATURED_POI_ID = 'buczyniec-plane';
 export function StartHereCard() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card
       isFlush
       onPress={() => navigation.navigate('Poi', { id: FEATURED_POI_ID })}
       style={styles.card}
     >
-      <Artwork name="inclined-plane" style={styles.artwork} />
+      {!isNarrow && <Artwork name="inclined-plane" style={styles.artwork} />}
       <View style={styles.text}>
         <Text variant="label" color="accentText">
           {t('startHere.eyebrow')}

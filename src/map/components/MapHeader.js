@@ -5,6 +5,7 @@ import { BackButton } from '../../shared/components/BackButton.js';
 import { FocusedStatusBar } from '../../shared/components/FocusedStatusBar.js';
 import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { useIsNarrowLayout } from '../../shared/components/useIsNarrowLayout.js';
 import { spacing, THEMES } from '../../shared/theme/tokens.js';
 import { ThemeContext, useTheme } from '../../shared/theme/useTheme.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
@@ -13,6 +14,24 @@ import { SearchField } from './SearchField.js';
 import { TilesBanner } from './TilesBanner.js';
 import { TrailToggle } from './TrailToggle.js';
 
+/** On a small phone all of these and the sheet together would leave no map. */
+function MapControls({ baseLayer, isOverMap }) {
+  const hasSelection = useMapState((state) => state.selection !== null);
+  const isNarrow = useIsNarrowLayout();
+  if (hasSelection && isNarrow) return null;
+  return (
+    <FontScaleLimit>
+      <CategoryChips isFloating={isOverMap} />
+      {isOverMap && !hasSelection && (
+        <>
+          <TilesBanner baseLayer={baseLayer} />
+          <TrailToggle />
+        </>
+      )}
+    </FontScaleLimit>
+  );
+}
+
 /** The controls above the map or the list. Over the map, which is always light, they are light. */
 export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLayout }) {
   const { t } = useTranslation('map');
@@ -20,7 +39,6 @@ export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLa
   const { top } = useSafeAreaInsets();
   const { setQuery, showView } = useMapActions();
   const query = useMapState((state) => state.query);
-  const hasSelection = useMapState((state) => state.selection !== null);
 
   function toggleView() {
     Keyboard.dismiss();
@@ -46,16 +64,7 @@ export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLa
             />
           )}
         </SearchField>
-        <FontScaleLimit>
-          <CategoryChips isFloating={isOverMap} />
-          {/* On a small phone these and the sheet together would leave no map. */}
-          {isOverMap && !hasSelection && (
-            <>
-              <TilesBanner baseLayer={baseLayer} />
-              <TrailToggle />
-            </>
-          )}
-        </FontScaleLimit>
+        <MapControls baseLayer={baseLayer} isOverMap={isOverMap} />
       </View>
     </ThemeContext>
   );

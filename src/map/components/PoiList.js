@@ -149,6 +149,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.gap,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.xs,
   },

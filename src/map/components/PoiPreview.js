@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
 import { ListenButton } from '../../pois/components/ListenButton.js';
 import { PoiThumbnail } from '../../pois/components/PoiThumbnail.js';
@@ -8,13 +8,11 @@ import { useCategoryTextColor } from '../../pois/hooks/useCategoryTextColor.js';
 import { Button } from '../../shared/components/Button.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
+import { useIsNarrowLayout } from '../../shared/components/useIsNarrowLayout.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { useFocusedFix } from '../hooks/useFocusedFix.js';
-
-// Above this system text scale the title needs the thumbnail's room.
-const MAX_FONT_SCALE_FOR_THUMBNAIL = 1.3;
 
 function PositionCaption({ poi }) {
   const { t } = useTranslation('map');
@@ -35,12 +33,12 @@ export function PoiPreview({ poi, onClose }) {
   const { t } = useTranslation('map');
   const { localize } = useLocale();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const categoryColor = useCategoryTextColor(poi.category_id);
   return (
     <>
       <View style={styles.summary}>
-        {fontScale <= MAX_FONT_SCALE_FOR_THUMBNAIL && <PoiThumbnail poi={poi} size={80} />}
+        {!isNarrow && <PoiThumbnail poi={poi} size={80} />}
         <View style={styles.text}>
           <Text variant="caption" color={categoryColor}>
             {localize(poi, 'type')}

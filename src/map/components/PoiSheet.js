@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
@@ -70,11 +71,13 @@ export function PoiSheet({ pois, selectedPoi, onHeightChange }) {
     >
       <BottomSheetScrollView>
         <View testID="poi-sheet" aria-live="polite" onLayout={reportHeight} style={styles.content}>
-          {selectedPoi ? (
-            <PoiPreview poi={selectedPoi} onClose={goBack} />
-          ) : (
-            <PoiGroup pois={pois} />
-          )}
+          <FontScaleLimit maxScale={1.5}>
+            {selectedPoi ? (
+              <PoiPreview poi={selectedPoi} onClose={goBack} />
+            ) : (
+              <PoiGroup pois={pois} />
+            )}
+          </FontScaleLimit>
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

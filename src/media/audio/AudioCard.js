@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../shared/components/Card.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
@@ -70,10 +71,10 @@ export function AudioCard({ narration }) {
       <View style={styles.controls}>
         <PlayPauseButton narration={narration} variant="primary" size={48} />
         <View style={styles.center}>
-          <Text variant="strong" maxFontSizeMultiplier={1.3}>
-            {t(hasFile ? 'title' : 'readAloud')}
-          </Text>
-          {isActive ? <SeekBar /> : <DurationCaption text={narration.text} hasFile={hasFile} />}
+          <FontScaleLimit>
+            <Text variant="strong">{t(hasFile ? 'title' : 'readAloud')}</Text>
+            {isActive ? <SeekBar /> : <DurationCaption text={narration.text} hasFile={hasFile} />}
+          </FontScaleLimit>
         </View>
         <RateButton />
       </View>

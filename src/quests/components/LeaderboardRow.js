@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
@@ -30,31 +31,30 @@ export function LeaderboardRow({ attempt, style }) {
       onPress={() => navigation.push('QuestResults', { attemptId: id })}
       style={[styles.row, style]}
     >
-      <View style={[styles.rank, { backgroundColor: medalColor ?? colors.raised }]}>
-        <Text
-          variant="strong"
-          maxFontSizeMultiplier={1.3}
-          color={medalColor ? THEMES.light.colors.text : 'text'}
-        >
-          {rank}
-        </Text>
-      </View>
-      <View style={styles.text}>
-        <Text variant="strong" maxFontSizeMultiplier={1.5}>
-          {team}
-        </Text>
-        <Text variant="caption" color="muted">
-          {details}
-        </Text>
-      </View>
-      <View style={styles.score}>
-        <Text variant="heading" maxFontSizeMultiplier={1.3}>
-          {score}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t('pointsUnit')}
-        </Text>
-      </View>
+      <FontScaleLimit>
+        {' '}
+        <View style={[styles.rank, { backgroundColor: medalColor ?? colors.raised }]}>
+          <Text
+            variant="strong"
+
+            color={medalColor ? THEMES.light.colors.text : 'text'}
+          >
+            {rank}
+          </Text>
+        </View>
+        <View style={styles.text}>
+          <Text variant="strong">{team}</Text>
+          <Text variant="caption" color="muted">
+            {details}
+          </Text>
+        </View>
+        <View style={styles.score}>
+          <Text variant="heading">{score}</Text>
+          <Text variant="caption" color="muted">
+            {t('pointsUnit')}
+          </Text>
+        </View>
+      </FontScaleLimit>{' '}
     </Touchable>
   );
 }

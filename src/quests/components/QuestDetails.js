@@ -8,6 +8,7 @@ import { Badge } from '../../shared/components/Badge.js';
 import { Button } from '../../shared/components/Button.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
+import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
@@ -93,7 +94,9 @@ export function QuestDetails({ quest }) {
       hero={
         <>
           <Artwork name={quest.artwork} style={StyleSheet.absoluteFill} />
-          <Badge tone="overlay" label={t('detail.illustration')} style={styles.credit} />
+          <FontScaleLimit>
+            <Badge tone="overlay" label={t('detail.illustration')} style={styles.credit} />
+          </FontScaleLimit>
         </>
       }
       eyebrow={t('detail.eyebrow')}

@@ -34,18 +34,21 @@ export function ConfirmationProvider({ children }) {
           title={request.title}
           message={request.message}
           onDismiss={() => settleRequest(false)}
-        >
-          <Button
-            variant={request.isDestructive ? 'danger' : 'primary'}
-            label={request.confirmLabel}
-            onPress={() => settleRequest(true)}
-          />
-          <Button
-            variant="secondary"
-            label={request.cancelLabel ?? t('cancel')}
-            onPress={() => settleRequest(false)}
-          />
-        </Dialog>
+          actions={
+            <>
+              <Button
+                variant={request.isDestructive ? 'danger' : 'primary'}
+                label={request.confirmLabel}
+                onPress={() => settleRequest(true)}
+              />
+              <Button
+                variant="secondary"
+                label={request.cancelLabel ?? t('cancel')}
+                onPress={() => settleRequest(false)}
+              />
+            </>
+          }
+        />
       )}
     </ConfirmationContext>
   );

@@ -62,8 +62,9 @@ export function DetailLayout({
   const heroHeight = Math.min(MAX_HERO_HEIGHT, useWindowDimensions().height * HERO_HEIGHT_FRACTION);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
 
-  function handleScroll({ nativeEvent }) {
-    setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight - BAR_HEIGHT);
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // A page that another has covered can report no height, and an offset of 0.
+    if (layoutMeasurement.height > 0) setIsHeroHidden(contentOffset.y > heroHeight - BAR_HEIGHT);
   }
 
   return (

@@ -30,7 +30,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
   },
   halo: {
     width: 88,
@@ -41,6 +42,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.round,
     backgroundColor: colors.accentSurface,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 320, textAlign: 'center' },
   action: { marginTop: spacing.gap, paddingHorizontal: spacing.lg },
 }));

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from './Button.js';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Ignores the rest of a double tap that began on it, or on the button that it replaces. */
-export function GuardedButton({ onPress, ...buttonProps }) {
+export function GuardedButton({ onPress, style, ...buttonProps }) {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
@@ -18,5 +19,17 @@ export function GuardedButton({ onPress, ...buttonProps }) {
     onPress();
   }
 
-  return <Button disabled={!isEnabled} onPress={handlePress} {...buttonProps} />;
+  return (
+    <Button
+      disabled={!isEnabled}
+      onPress={handlePress}
+      style={[styles.undimmed, style]}
+      {...buttonProps}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // Dimming for so short an interval would look like a flicker.
+  undimmed: { opacity: 1 },
+});

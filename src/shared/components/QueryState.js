@@ -26,14 +26,7 @@ export function QueryState({ query }) {
       />
     );
   }
-  return (
-    <Spinner
-      size="large"
-
-      label={t('loading')}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner size="large" label={t('loading')} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../theme/tokens.js';
 import { createThemedStyles } from '../theme/useTheme.js';
 import { FontScaleLimit } from './FontScaleLimit.js';
 import { Footer } from './Footer.js';
+import { ScrollContent } from './ScrollContent.js';
 import { useBottomInset } from './useBottomInset.js';
 
 /**
@@ -18,17 +18,7 @@ export function Screen({ header, footer, isScrollable = true, scrollProps, child
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: bottomInset }]}>
         <FontScaleLimit>{header}</FontScaleLimit>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            {...scrollProps}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {isScrollable ? <ScrollContent {...scrollProps}>{children}</ScrollContent> : children}
         {footer && <Footer>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
@@ -37,10 +27,4 @@ export function Screen({ header, footer, isScrollable = true, scrollProps, child
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
-    gap: spacing.gap,
-    padding: spacing.page,
-    paddingTop: spacing.xs,
-  },
 }));

@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import { radii, shadows, spacing, THEMES } from '../theme/tokens.js';
 import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
 import { Button } from './Button.js';
+import { FontScaleLimit } from './FontScaleLimit.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { useToastClearance } from './ToastObstacle.js';
@@ -24,6 +25,8 @@ export function showToast({ message, tone = 'success', action }) {
 
 function ToastCard({ message, tone, action }) {
   const styles = useStyles();
+  // The library reads `bottomOffset` only when a toast appears, while bars come and go beneath it.
+  const clearance = useToastClearance();
 
   function handleActionPress() {
     Toast.hide();
@@ -31,7 +34,7 @@ function ToastCard({ message, tone, action }) {
   }
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { marginBottom: clearance }]}>
       <Icon name={TONES[tone].icon} color={TONES[tone].foreground} />
       <Text variant="strong" style={styles.message}>
         {message}
@@ -48,15 +51,16 @@ const TOAST_TYPES = { notice: ({ props, isVisible }) => isVisible && <ToastCard 
 export function ToastHost() {
   const { isDark } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const clearance = useToastClearance();
   return (
     <ThemeContext value={isDark ? THEMES.light : THEMES.dark}>
-      <Toast
-        type="notice"
-        config={TOAST_TYPES}
-        position="bottom"
-        bottomOffset={bottom + clearance + spacing.gap}
-      />
+      <FontScaleLimit>
+        <Toast
+          type="notice"
+          config={TOAST_TYPES}
+          position="bottom"
+          bottomOffset={bottom + spacing.gap}
+        />
+      </FontScaleLimit>
     </ThemeContext>
   );
 }

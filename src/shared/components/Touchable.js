@@ -9,9 +9,9 @@ export function Touchable({ role = 'button', disabled, style, ...pressableProps 
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -5,6 +5,7 @@ import { Artwork } from '../../content/Artwork.js';
 import { Card } from '../../shared/components/Card.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
+import { useIsNarrowLayout } from '../../shared/components/useIsNarrowLayout.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { ACTIVITY_ICONS } from '../utils/trailList.js';
@@ -13,6 +14,7 @@ export function TrailCard({ trail }) {
   const { t } = useTranslation('trails');
   const { localize, formatKilometers } = useLocale();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const color = trail.type === 'water' ? 'accentText' : 'success';
   return (
     <Card
@@ -20,7 +22,7 @@ export function TrailCard({ trail }) {
       onPress={() => navigation.navigate('Trail', { id: trail.id })}
       style={styles.card}
     >
-      <Artwork name={trail.artwork} style={styles.artwork} />
+      {!isNarrow && <Artwork name={trail.artwork} style={styles.artwork} />}
       <View style={styles.text}>
         <View style={styles.eyebrow}>
           <Icon name={ACTIVITY_ICONS[trail.activity]} size={15} color={color} />

@@ -30,8 +30,9 @@ export function Attribution() {
 const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginVertical: -spacing.sm,
   },
   link: { flexShrink: 1, justifyContent: 'center' },

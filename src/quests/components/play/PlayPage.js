@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Footer } from '../../../shared/components/Footer.js';
 import { Notice } from '../../../shared/components/Notice.js';
+import { ScrollContent } from '../../../shared/components/ScrollContent.js';
 import { isDiskFullError } from '../../../shared/database/database.js';
-import { spacing } from '../../../shared/theme/tokens.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useQuestSession } from '../../hooks/useQuestSession.js';
 
@@ -21,13 +20,7 @@ function SaveFailureNotice({ submitError }) {
 export function PlayPage({ footer, submitError, children, ...scrollProps }) {
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        {...scrollProps}
-      >
-        {children}
-      </ScrollView>
+      <ScrollContent {...scrollProps}>{children}</ScrollContent>
       <Footer>
         <SaveFailureNotice submitError={submitError} />
         {footer}
@@ -35,13 +28,3 @@ export function PlayPage({ footer, submitError, children, ...scrollProps }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.gap,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.gap,
-  },
-});

@@ -87,6 +87,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
 }));

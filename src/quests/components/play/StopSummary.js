@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FontScaleLimit } from '../../../shared/components/FontScaleLimit.js';
 import { Text } from '../../../shared/components/Text.js';
+import { useIsNarrowLayout } from '../../../shared/components/useIsNarrowLayout.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { StopDirection } from './StopDirection.js';
@@ -12,6 +13,12 @@ export function StopSummary({ attempt }) {
   const { localize } = useLocale();
   const { current_stop: stopIndex, stop_count: total } = attempt;
   const stop = attempt.quest.stops[stopIndex];
+  const isNarrow = useIsNarrowLayout();
+  const hint = (
+    <Text variant="caption" color="muted">
+      {localize(stop, 'hint')}
+    </Text>
+  );
   return (
     <View style={styles.summary}>
       <Text variant="caption" color="muted" numberOfLines={1}>
@@ -22,14 +29,13 @@ export function StopSummary({ attempt }) {
           <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
             {localize(stop, 'title')}
           </Text>
-          <Text variant="caption" color="muted">
-            {localize(stop, 'hint')}
-          </Text>
+          {!isNarrow && hint}
         </View>
         <FontScaleLimit>
           <StopDirection stop={stop} />
         </FontScaleLimit>
       </View>
+      {isNarrow && hint}
     </View>
   );
 }
