@@ -2,7 +2,7 @@ title_pl: Przez dwie śluzy z Ostródy do Miłomłyna
 title_en: Two locks, Ostróda to Miłomłyn
 description_pl: >-
   Rejs nazywany przez przewoźnika szlakiem Kanału Elbląskiego pokazuje jego najstarszą część. Statek
-  przecina Jezioro Drwęckie, skręca w wąski kanał i pokonuje dwie śluzy: Zieloną i miłomłyńską. Ta
+  przecina Jezioro Drwęckie, skręca w wąski kanał i pokonuje śluzy Zielona i Miłomłyn. Ta
   druga podnosi go o 2,8 metra, najwięcej na całym kanale. Stoi w miejscu, gdzie w 1844 roku zaczęła
   się budowa.
 

@@ -11,7 +11,7 @@ description_pl: >-
 description_en: >-
   Six rides over the grass and no return transport to arrange. The ship descends the Buczyniec,
   Kąty and Oleśnica planes, turns round and climbs back the same way. You see each plane twice,
-  from above and from below, with time to study the cables, the wheels and the second carriage
+  from above and from below, with time to study the ropes, the wheels and the second carriage
   coming the other way.
 
   The cruise takes three hours and ends where it began, which suits anyone who comes by car. Visit

@@ -13,8 +13,8 @@ text_pl: >-
   odległości. Małe miasteczko jest więc dla wodniaków środkiem świata.
 text_en: >-
   If this is a canal, why does it so often look like a lake? Because its builders dug only where
-  they had to. Long, narrow lakes such as Ilińsk and Ruda Woda were ready-made stretches of road.
-  They only needed threading together like beads.
+  they had to. Long, narrow lakes such as Ilińsk and Ruda Woda were ready-made stretches of the
+  route. They only needed threading together like beads.
 
   On a map the whole thing resembles a tree. The Ducki Canal leads to Lake Bartężek, the Iława
   Canal to Jeziorak, the Ostróda Canal to Szeląg, and the Dobrzycki Canal to Ewingi. Together they

@@ -15,7 +15,7 @@ text_pl: >-
 text_en: >-
   In 1837 Georg Jacob Steenke, an engineer from Königsberg, was given a task that sounded like a
   joke. He was to link Elbląg with lakes lying almost a hundred metres higher. He began by
-  measuring the country, lake by lake.
+  surveying the area, lake by lake.
 
   Digging was already under way when he crossed the ocean to study the Morris Canal in America,
   where boats climbed hills on rails. Steenke borrowed the idea and improved it, and in 1860 his

@@ -12,7 +12,7 @@ text_pl: >-
   wysokiego. Gdyby tam stanął, morze sięgałoby mu akurat do czubka głowy.
 text_en: >-
   The water under this deck stands at roughly the level of the Baltic. Many of the fields around
-  here lie lower. This is Żuławy, a country where a boat can sail higher than a tractor drives.
+  here lie lower. This is Żuławy, a region where a boat can sail higher than a tractor drives.
 
   The land is largely the work of people. Since the thirteenth century they have been raising
   dykes and draining the marshes around Lake Druzno, and the job is never finished. At nearby

@@ -14,8 +14,8 @@ text_pl: >-
 text_en: >-
   The canal was built for cargo, but sightseers turned up almost at once. Who would not want to
   see a boat in a meadow? Steenke, the engineer, understood that well. In August 1863 he organised
-  an outing to the planes himself, and even published a booklet for visitors from Königsberg. On
-  that single day, four hundred and forty-eight people took the trip.
+  an outing to the planes himself, and even published a booklet for visitors from Königsberg. In a
+  single day, four hundred and forty-eight people took the trip.
 
   So the canal’s builder was also its tour guide. The idea caught on: in 2019 the main operator’s
   boats carried eighty-five thousand passengers. The clothes and the hats have changed, but the

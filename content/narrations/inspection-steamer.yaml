@@ -8,8 +8,8 @@ text_pl: >-
 
   Parowce nosiły wtedy zwykle koła łopatkowe po bokach. Taki statek utknąłby jednak w pierwszej
   tutejszej śluzie, dlatego ten dostał koło z tyłu. Miał szesnaście metrów długości i pięć osób
-  załogi, holował i woził inspektorów. Wiele lat później pływał na nim młody mechanik, Adolf
-  Tetzlaff. Poznał szlak tak dobrze, że w końcu kupił własną łódź i zaczął wozić turystów.
+  załogi, służył za holownik i woził inspektorów. Wiele lat później pływał na nim młody mechanik,
+  Adolf Tetzlaff. Poznał szlak tak dobrze, że w końcu kupił własną łódź i zaczął wozić turystów.
 text_en: >-
   A canal needs looking after, so its managers had a steamer of their own. She was built in Elbląg
   in 1881, the year the canal’s creator turned eighty, and was named Steenke in his honour.

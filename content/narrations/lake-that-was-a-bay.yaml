@@ -16,7 +16,7 @@ text_en: >-
   ships sailed in straight from the sea. Then, year after year, the rivers brought silt until the
   bay was cut off. Reeds, and people with spades, did the rest.
 
-  The lake is still growing over, and it is so shallow that naturalists sometimes call it a
+  The lake is still filling with reeds, and it is so shallow that naturalists sometimes call it a
   pond-lake. Even its size depends on the weather, as the wind drives water in and out. That is
   why a boat cannot wander here. It keeps to a dredged channel: an invisible canal, hidden in the
   middle of the lake.

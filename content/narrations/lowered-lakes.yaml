@@ -8,7 +8,7 @@ text_pl: >-
   spuścił część wody.
 
   Ruda Woda opadła o ponad półtora metra, Ilińsk i Bartężek niemal tyle samo. Najwięcej straciły
-  Piniewo i Sambród, którym płyniecie, bo przeszło pięć metrów. Jeziora wyraźnie się skurczyły, a
+  Piniewo i Sambród, którym płyniecie: przeszło pięć metrów. Jeziora wyraźnie się skurczyły, a
   kawał dawnego dna stał się lądem. Spójrzcie teraz w górę, mniej więcej na wysokość dachu
   piętrowego domu. Przed budową kanału tam była powierzchnia wody, a w miejscu waszych głów pływały
   ryby.

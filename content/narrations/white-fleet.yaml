@@ -12,7 +12,7 @@ text_pl: >-
   światowej Tetzlaff pomógł jeszcze przywrócić żeglugę na zniszczonym kanale. Każdy statek
   wycieczkowy na tym jeziorze płynie dziś jego śladem.
 text_en: >-
-  Adolf Tetzlaff was the son of a fishery master from Lake Jeziorak, and a metalworker by trade.
+  Adolf Tetzlaff was the son of a master fisherman from Lake Jeziorak, and a metalworker by trade.
   In 1912 he bought a wooden motor boat called Seerose, the Water Lily, and began running trips
   from Ostróda. She had a cabin, a galley and a toilet, and could reach ten kilometres an hour.
 

@@ -24,7 +24,7 @@ description_en: >-
   who settled in Elbląg in 1238. Its thirteenth-century chancel has come through every fire and
   war, and old epitaphs and tombstones remain in the walls and floor.
 
-  Exhibitions continue on a glass gallery, added in 2011. In the courtyard stand abstract
+  Exhibitions continue on a glass mezzanine, added in 2011. In the courtyard stand abstract
   sculptures from the biennales that the city first held in 1965.
 sources:
   - portel.pl, art. 127442

@@ -22,7 +22,7 @@ description_pl: >-
   dwustu robotników, a cztery lata później szlak był już żeglowny.
 
   Od tamtej pory jezioro dzieli się na część północną i południową. Nad bezpieczeństwem czuwają
-  wrota Ligowo i Zagadka. Gdyby nasyp kiedyś puścił, ich zamknięcie zatrzyma wody Jezioraka.
+  wrota Ligowo i Zagadka. Gdyby nasyp kiedyś puścił, ich zamknięcie zatrzymałoby wody Jezioraka.
 description_en: >-
   Near Karnity you sail above a lake. On both sides of the canal there is open water, about two
   metres lower than the water you are floating on. No other waterway in Poland does this.

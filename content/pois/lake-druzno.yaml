@@ -13,7 +13,7 @@ address: Żółwiniec, gmina Markusy
 artwork: wetland
 description_pl: >-
   Na jeziorze Druzno trudno powiedzieć, gdzie kończy się woda, a zaczyna ląd. Akwen ma średnio
-  niewiele ponad metr głębokości i powoli zarasta, więc statki płyną przez nie wyznaczonym torem,
+  niewiele ponad metr głębokości i powoli zarasta, więc statki płyną przez niego wyznaczonym torem,
   pośród trzcin i mokradeł. Przy silnym północnym wietrze rzeka Elbląg potrafi zawrócić i wtłoczyć
   tu wodę z Zalewu Wiślanego.
 
@@ -27,8 +27,8 @@ description_pl: >-
   Żółwińcu. Lornetka bardzo się przyda.
 description_en: >-
   On Druzno it is hard to say where the water ends and the land begins. The lake is little more
-  than a metre deep on average and is slowly growing over, so boats keep to a channel among the
-  reeds and marshes. In a strong north wind the Elbląg river can run backwards, pushing in water
+  than a metre deep on average and is slowly becoming overgrown, so boats keep to a channel among
+  the reeds and marshes. In a strong north wind the Elbląg river can run backwards, pushing in water
   from the Vistula Lagoon.
 
   This is a kingdom of birds. About 210 species have been counted, among them the white-tailed

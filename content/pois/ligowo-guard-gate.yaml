@@ -12,11 +12,11 @@ is_approximate: true
 address: Ligi, gmina Miłomłyn
 description_pl: >-
   Te drewniane wrota na odnodze iławskiej mija się przed nasypem karnickim, płynąc od strony
-  Miłomłyna. Zwykle są otwarte. Zamknięte chronią kanał przed utratą wody, gdyby pękła grobla na
+  Miłomłyna. Zwykle są otwarte. Zamknięte uchroniłyby kanał przed utratą wody, gdyby pękła grobla na
   Jeziorze Karnickim lub na jeziorze Dauby.
 description_en: >-
   Coming from Miłomłyn on the Iława branch, you pass this timber gate before the Karnity
-  embankment. It normally stands open. Closed, it keeps the canal from draining away should the
+  embankment. It normally stands open. Closed, it would keep the canal from draining away should the
   banks across Lake Karnickie or Lake Dauby be breached.
 key_figures:
   - label_pl: Szerokość

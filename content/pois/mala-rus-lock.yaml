@@ -16,7 +16,7 @@ description_pl: >-
   Jabłonek.
 
   Ma ceglaną komorę i drewniane, dwuskrzydłowe wrota. Łodzie wznoszą się tu lub opadają średnio o
-  metr i 30 centymetrów. Miejsca jest niewiele: nieco ponad 29 metrów długości i niewiele więcej
+  metr i 30 centymetrów. Miejsca jest mało: nieco ponad 29 metrów długości i niewiele więcej
   niż trzy metry szerokości.
 description_en: >-
   Mała Ruś guards the passage between Lake Pauzeńskie and Szeląg Wielki. It was built between 1872

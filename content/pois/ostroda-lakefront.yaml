@@ -15,8 +15,8 @@ description_pl: >-
   Promenada i molo nad Jeziorem Drwęckim to salon Ostródy. Można stąd patrzeć na żaglówki i statki
   wycieczkowe, a także na narciarzy wodnych, którzy mają na jeziorze własny wyciąg.
 description_en: >-
-  The promenade and pier on Lake Drwęckie are where Ostróda comes to stroll. Watch the sailing
-  boats and cruise boats, or the water-skiers, who have their own cableway on the lake.
+  The promenade and pier on Lake Drwęckie are where Ostróda comes to stroll. Watch the yachts and
+  pleasure boats, or the water-skiers, who have their own cableway on the lake.
 sources:
   - trolleygirl.de/tipps-fuer-den-urlaub-in-masuren-und-ermland/
   - doczz.pl, art. 90846

@@ -26,7 +26,7 @@ description_en: >-
   which lies 40 centimetres lower still. The blue cycle trail round Lake Druzno comes through
   Raczki.
 key_figures:
-  - label_pl: Poniżej morza
+  - label_pl: Depresja
     label_en: Below sea level
     value_pl: 1,8 m
     value_en: 1.8 m

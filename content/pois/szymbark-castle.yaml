@@ -11,7 +11,7 @@ accuracy_m: 100
 description_pl: >-
   Dziesięć kilometrów od Iławy, nad jeziorem, stoi ceglana warownia jak z baśni. Kamienny most
   prowadzi do bramy, a niemal kompletny obwód murów, najeżony wieżami i basztami, zamyka prostokąt
-  o bokach 75 na 92 metry.
+  o wymiarach 75 na 92 metry.
 
   Choć wygląda na krzyżacki, zamek należał do kapituły pomezańskiej i był rezydencją jej
   prepozyta. Napis nad wjazdem głosił, że bramę wzniesiono w 1386 roku, za czasów brata Henryka ze

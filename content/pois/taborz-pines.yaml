@@ -18,7 +18,7 @@ description_pl: >-
   Z parkingu w Taborzu prowadzi przez las pętla długości niespełna półtora kilometra, z
   czternastoma tablicami przyrodniczymi.
 description_en: >-
-  Straight as candles and about 40 metres tall, the pines of Tabórz made ideal masts for sailing
+  Straight as arrows and about 40 metres tall, the pines of Tabórz made ideal masts for sailing
   ships. Getting them to the Baltic was one of the reasons for building the Elbląg Canal.
 
   The old trees have stood for some 250 years, and since 1957 a reserve of 95 hectares has

@@ -97,14 +97,14 @@ stops:
 
   - id: missing-friars
     object_id: elblag-galeria-el
-    title_pl: Gdzie się podziali mnisi?
+    title_pl: Gdzie się podziali zakonnicy?
     title_en: Where did the friars go?
     hint_pl: Idźcie na ulicę Kuśnierską, do dawnego kościoła dominikanów.
     hint_en: Go to Kuśnierska Street and find the old Dominican church.
     story_pl: >-
       Na bramie był tylko gołąb. Zapytajmy dominikanów, oni wszystko zapisują! Zaglądam do ich
-      kościoła i przecieram oczy. Ani jednego mnicha! Ludzie chodzą powoli, stają przed obrazami i
-      rzeźbami, przechylają głowy i mówią „hmm”. Postawiłem na chwilę koszyk, a jakiś pan zapytał,
+      kościoła i przecieram oczy. Ani jednego zakonnika! Ludzie chodzą powoli, stają przed obrazami
+      i rzeźbami, przechylają głowy i mówią „hmm”. Postawiłem na chwilę koszyk, a jakiś pan zapytał,
       kto jest autorem tego dzieła.
     story_en: >-
       Nothing up there but a pigeon. Let’s ask the Dominican friars: they write everything down! I
@@ -222,7 +222,7 @@ stops:
     story_pl: >-
       Mam ostatni pomysł: wejdę na wieżę katedry i zapytam całe miasto naraz! Tylko te schody…
       Gdybym wchodził na jeden stopień dziennie i zaczął w Nowy Rok, na taras dotarłbym dokładnie w
-      sylwestra. I to w zwykłym roku, nie przestępnym. Nie, tyle bułki nie wytrzymają. Biegnę!
+      sylwestra. I to w zwykłym roku, nie przestępnym. Nie, bułki tyle nie wytrzymają. Biegnę!
     story_en: >-
       One last idea: I’ll climb the cathedral tower and ask the whole town at once! But oh, those
       stairs. If I took one step a day, starting on New Year’s Day, I would reach the terrace exactly

@@ -77,8 +77,8 @@ stops:
     hint_en: Once you are out on the wide lake, look towards the eastern shore.
     story_pl: >-
       Na tamtym brzegu wikingowie mieli port Truso. Oni niczego się nie bali! Babcia wygrzebała tam
-      dla mnie kamyk na odwagę, taki sam, jakimi handlowali. Jest złoty jak miód, dziwnie lekki, a
-      dawno, dawno temu był lepką żywicą. Noszę go pod skrzydłem. Na razie nie działa.
+      dla mnie kamyk na odwagę, taki jak te, którymi handlowali. Jest złoty jak miód, dziwnie lekki,
+      a dawno, dawno temu był lepką żywicą. Noszę go pod skrzydłem. Na razie nie działa.
     story_en: >-
       On that shore the Vikings had a port called Truso. They weren’t scared of anything! Granny dug
       up a pebble there to make me brave, just like the ones they traded. It is golden as honey,
@@ -108,7 +108,7 @@ stops:
     hint_en: On Lake Druzno, watch for birds above the reeds.
     story_pl: >-
       Tu się wyklułem! I stąd odleciało moje stado, w kluczu, czyli w kształcie litery V. Na czele 1
-      żuraw, moja mama. W jednym ramieniu 6 żurawi, a w drugim tylko 5, bo zostawili miejsce dla
+      żuraw, moja mama. W jednym ramieniu 6 żurawi, a w drugim tylko 5, bo zostawiły miejsce dla
       mnie. Ciągle je trzymają. Nie, nie płaczę. To kropla z jeziora.
     story_en: >-
       I hatched here! And this is where my flock took off, in the shape of a V. There was 1 crane at
@@ -136,7 +136,7 @@ stops:
     story_pl: >-
       Mewa powiedziała mi coś okropnego. Podobno kanał się kończy, dalej jest trawa, a kapitan wcale
       nie zawraca! Chowam głowę pod skrzydło i ściskam bursztyn. Wy patrzcie za mnie. Dajcie znać,
-      gdy dotrzemy do pochylni Całuny. Podobno jest najniższa, w sam raz dla początkujących.
+      gdy dotrzemy do pochylni Całuny. Mówią, że jest najniższa, w sam raz dla początkujących.
     story_en: >-
       A gull has told me something awful. The canal stops, there is nothing but grass, and the captain
       doesn’t turn back! I am putting my head under my wing, next to my amber. You do the looking.

@@ -221,7 +221,7 @@ stops:
     story_en: >-
       Aunts walk fast, and I only catch up under the tower. I hold out the ticket and say, “Lock!” Oh
       dear. But Marie laughs! “I’ll come, Captain, if you can count. Your boat covers 10 kilometres in
-      an hour. How far shall we sail in 3 hours?” Help, crew! This is the sum of my life!
+      an hour. How far shall we sail in 3 hours?” Help, crew! This is the biggest sum of my life!
     task_type: number
     points: 20
     question_pl: Ile kilometrów przepłynie Seerose?
@@ -229,8 +229,8 @@ stops:
     correct_number: 30
     calculation: { operation: multiply, operands: [10, 3] }
     lesson_pl: >-
-      Seerose pływała 10 kilometrów na godzinę, tyle co spokojny biegacz. Ten kościół był wtedy prawie
-      nowy: ukończono go w 1909 roku, a na jego wieży jest punkt widokowy.
+      Seerose rozwijała 10 kilometrów na godzinę, tyle co spokojny biegacz. Ten kościół był wtedy
+      prawie nowy: ukończono go w 1909 roku, a na jego wieży jest punkt widokowy.
     lesson_en: >-
       The Seerose did 10 kilometres an hour, the pace of a jogger. This church was almost new then:
       it was finished in 1909, and there is a viewpoint in its tower.

@@ -4,8 +4,8 @@ name_pl: Spacer przy pochylni Buczyniec
 name_en: A walk beside the Buczyniec plane
 description_pl: >-
   Z pokładu pochylnia jest przygodą, a z brzegu maszyną, którą można zrozumieć. Ten spacer
-  ułożyliśmy sami i nie jest oznakowany. Zajmuje niecałą godzinę, więc zmieści się przed rejsem
-  albo po nim.
+  ułożyliśmy sami, dlatego nie jest oznakowany. Zajmuje niecałą godzinę, więc zmieści się przed
+  rejsem albo po nim.
 
   Zacznij od wrót bezpieczeństwa, które w razie awarii odcinają wodę z jezior. Miń przystań, zajrzyj
   do Izby Historii i stań przy obelisku Steenkego z 1872 roku. Potem zejdź ku dolnemu stanowisku,
@@ -18,10 +18,10 @@ description_en: >-
   it fits before or after a cruise.
 
   Start at the guard gate, which holds back the lakes in an emergency. Pass the landing stage,
-  look into the History Room and stop at Steenke’s obelisk of 1872. Then walk down towards the
-  lower station, more than twenty metres below. If you hear a gong, wait a moment: the carriages
-  are about to move. Keep to the visitors’ paths and never step onto the tracks or among the
-  cables, even where the map’s line runs right beside them. Hold children by the hand.
+  look into the History Room and stop at Steenke’s obelisk of 1872. Then walk down towards the foot
+  of the plane, more than twenty metres below. If you hear a gong, wait a moment: the carriages are
+  about to move. Keep to the visitors’ paths and never step onto the tracks or among the ropes,
+  even where the map’s line runs right beside them. Hold children by the hand.
 artwork: steenke-obelisk
 is_devised: true
 # The positions keep the line east of the canal and off the tracks, on the History Room's side.

@@ -14,7 +14,7 @@ description_pl: >-
   lornetkę i zapas wody, a przed wyjazdem sprawdź wiatr, bo na otwartych polach nie ma się gdzie
   przed nim schować.
 description_en: >-
-  A loop as flat as a table, and in places below sea level. The blue trail leaves the southern
+  A loop as flat as a pancake, and in places below sea level. The blue trail leaves the southern
   edge of Elbląg for the Żuławy polders, among dykes, ditches and houses built on artificial
   mounds. The first stop is the depression at Raczki Elbląskie. The lake itself hides behind
   reeds, so do climb the tower at Żółwiniec for a view of the water, the Elbląg Upland and the

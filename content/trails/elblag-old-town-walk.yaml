@@ -13,15 +13,15 @@ description_pl: >-
   kamienice). Kto ma jeszcze siłę, może pokonać 365 stopni na taras jej wieży. Na zwiedzanie wnętrz
   dolicz osobny czas. Przystań statków leży przy samej trasie.
 description_en: >-
-  Hanseatic Elbląg in an unhurried hour. We devised this loop ourselves, partly following the
-  town’s Baker’s Boy Path, which is marked by shovels in the paving.
+  Hanseatic Elbląg in an unhurried hour. We devised this loop ourselves, partly following the city’s
+  Baker’s Boy Path, which is marked by shovels in the paving.
 
-  Start by the Market Gate, at the statue of the boy who, legend says, saved the town in 1521. The
+  Start by the Market Gate, at the statue of the boy who, legend says, saved the city in 1521. The
   former Dominican church now houses Galeria EL. From there go down to the river and follow the quay
   between the drawbridges to the museum, which shows finds from Viking Truso. Return past the Gothic
-  Holy Spirit hospital and along the narrow Church Path to the cathedral (if its gate is locked, go
-  round the block). If you have energy left, 365 steps lead to the terrace on its tower. Allow extra
-  time for going inside. The passenger port is right on the route.
+  Holy Spirit hospital and along the narrow Church Path to the cathedral (if the path’s gate is
+  locked, go round the block). If you have energy left, 365 steps lead to the terrace on its tower.
+  Allow extra time for going inside. The passenger port is right on the route.
 artwork: elblag-market-gate
 is_devised: true
 is_loop: true

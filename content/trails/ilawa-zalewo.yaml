@@ -8,20 +8,20 @@ description_pl: >-
   rozlewa się szeroko między wyspami. Na zachodnim brzegu leżą letniskowe Siemiany z ekomariną,
   dobre miejsce na nocleg.
 
-  Na północnym krańcu zaczyna się Kanał Dobrzycki, przekopany w XIV wieku i najstarszy żeglowny
-  kanał w kraju. Prowadzi na jezioro Ewingi i do Zalewa, gdzie czekają gotycki kościół, wieża
-  widokowa i przystań imienia Steenkego. Na trasie nie ma śluz, jest za to most w Dobrzykach, więc
-  żeglarze muszą pamiętać o maszcie. Przed wypłynięciem sprawdź prognozę wiatru.
+  Na północnym krańcu zaczyna się Kanał Dobrzycki, najstarszy żeglowny kanał w kraju, przekopany w
+  XIV wieku. Prowadzi na jezioro Ewingi i do Zalewa, gdzie czekają gotycki kościół, wieża widokowa i
+  przystań imienia Steenkego. Na trasie nie ma śluz, jest za to most w Dobrzykach, więc żeglarze
+  muszą pamiętać o maszcie. Przed wypłynięciem sprawdź prognozę wiatru.
 description_en: >-
   Poland’s longest lake from end to end, south to north. You leave the marinas of Iława, pass
   Wielka Żuława island and follow a long, narrow reach to Makowo. Beyond it Jeziorak spreads wide
   among islands. The summer village of Siemiany, on the west shore, has a marina and makes a good
   overnight stop.
 
-  At the northern tip begins the Dobrzycki Canal, dug in the 14th century and the oldest navigable
-  canal in the country. It leads to Lake Ewingi and Zalewo, with its Gothic church, observation
-  tower and a marina named after Steenke. There are no locks, but there is a bridge at Dobrzyki,
-  so sailors must mind their masts. Check the wind forecast before you cast off.
+  At the northern tip begins the Dobrzycki Canal, the oldest navigable canal in the country, dug in
+  the 14th century. It leads to Lake Ewingi and Zalewo, with its Gothic church, observation tower
+  and a marina named after Steenke. There are no locks, but there is a bridge at Dobrzyki, so
+  sailors must mind their masts. Check the wind forecast before you cast off.
 artwork: lake-jeziorak
 line:
   id: ilawa-zalewo

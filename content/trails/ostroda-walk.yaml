@@ -3,8 +3,8 @@ activity: walk
 name_pl: Spacer po Ostródzie
 name_en: Ostróda lakefront and castle walk
 description_pl: >-
-  Jezioro, śluza i zamek w czasie jednego spaceru. Trasę ułożyliśmy sami i nie jest oznakowana.
-  Bez zwiedzania wnętrz zajmuje około godziny.
+  Jezioro, śluza i zamek w czasie jednego spaceru. Trasę ułożyliśmy sami, dlatego nie jest
+  oznakowana. Bez zwiedzania wnętrz zajmuje około godziny.
 
   Z dworca wyjdź na promenadę nad Jeziorem Drwęckim i idź brzegiem, obok mola i przystani statków,
   aż do śluzy. W sezonie można tu z bliska zobaczyć, jak łodzie wspinają się na Jezioro Pauzeńskie.
@@ -18,7 +18,7 @@ description_en: >-
 
   From the station, join the promenade on Lake Drwęckie and follow the shore past the pier and the
   passenger port to the lock. In season you can watch boats climb to Lake Pauzeńskie from close
-  by. Return along ulica Mickiewicza to the Teutonic castle, where Napoleon lived for more than a
+  by. Return along Mickiewicza Street to the Teutonic castle, where Napoleon lived for more than a
   month in 1807. It now houses the town museum. Two churches finish the walk: Gothic St Dominic
   Savio and the neo-Gothic Methodist church, which has a viewpoint in its tower. Ask there whether
   you can go up.
