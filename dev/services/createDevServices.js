@@ -21,9 +21,9 @@ import { browserSharing } from '../fakes/sharingBrowser.js';
 import { createFakeSpeech } from '../fakes/speech.js';
 import { DEV_POSITIONS } from '../panel/devPositions.js';
 import { DEV_SERVER_PORT } from '../server/port.js';
+import { FIX_INTERVAL_MS } from '../simulation/positionSimulator.js';
+import { waitForDatabaseFileLocks } from './databaseFileLocks.js';
 import { createDevBundledContent } from './devBundledContent.js';
-
-const FIX_INTERVAL_MS = 1000;
 
 const { clock, keyValueStorage } = systemServices;
 
@@ -60,6 +60,9 @@ async function createBrowserServices() {
 }
 
 export async function createDevServices() {
+  const isBrowser = Platform.OS === 'web';
+  if (isBrowser) await waitForDatabaseFileLocks();
+
   const network = createFakeNetwork();
   const location = createFakeLocation(clock, { position: DEV_POSITIONS.Buczyniec });
   await persistStore(network.store, 'dev.network');
@@ -79,6 +82,6 @@ export async function createDevServices() {
     // The native pager cannot be imported in a browser, and one entry serves both.
     PagerView: FakePagerView,
     sqlite,
-    ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices()),
+    ...(isBrowser ? await createBrowserServices() : createPhoneServices()),
   };
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createRoutePositions } from './routePositions.js';
 
-const FIX_INTERVAL_MS = 1000;
+export const FIX_INTERVAL_MS = 1000;
 
 /** Moves the fake location along a route. It runs on while the developer panel is closed. */
 function createPositionSimulator() {
