@@ -8,6 +8,7 @@ import { Dialog } from '../../src/shared/components/Dialog.js';
 import { Icon } from '../../src/shared/components/Icon.js';
 import { useRuntime, useServices } from '../../src/shared/runtime/useRuntime.js';
 import { THEMES } from '../../src/shared/theme/tokens.js';
+import { positionSimulator } from '../simulation/positionSimulator.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { DEV_POSITIONS } from './devPositions.js';
 import { DownloadControls } from './DownloadControls.js';
@@ -36,6 +37,11 @@ function LocationControls() {
     location.refreshAccess();
   }
 
+  function changePosition(name) {
+    positionSimulator.pause();
+    services.location.setPosition(DEV_POSITIONS[name]);
+  }
+
   return (
     <>
       <ChoiceRow
@@ -48,7 +54,7 @@ function LocationControls() {
         title="Position"
         choices={Object.keys(DEV_POSITIONS)}
         value={findKey(DEV_POSITIONS, (candidate) => isEqual(candidate, position))}
-        onChange={(name) => services.location.setPosition(DEV_POSITIONS[name])}
+        onChange={changePosition}
       />
     </>
   );

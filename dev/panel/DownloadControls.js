@@ -1,7 +1,9 @@
+import { findKey } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { create } from 'zustand';
-import { showToast } from '../../src/shared/components/ToastHost.js';
 import { useServices } from '../../src/shared/runtime/useRuntime.js';
 import { ChoiceRow } from './ChoiceRow.js';
+import { useHostSettings } from './useHostSettings.js';
 
 const FAULTS_BY_CHOICE = {
   none: [],
@@ -19,30 +21,18 @@ const FAULTS_BY_CHOICE = {
 
 const LOW_FREE_BYTES = 1_000_000;
 
-// The panel's content unmounts when it closes, while the server and the fake keep their state.
-const useChoices = create(() => ({ fault: 'none', storage: 'ample' }));
+// The panel's content unmounts when it closes, while the fake file system keeps its state.
+const useStorageChoice = create(() => ({ choice: 'normal' }));
 
 /** Faults of the local host, which serves content, media and the forecast, and of the fake disk. */
 export function DownloadControls() {
-  const { config, fileSystem } = useServices();
-  const { fault, storage } = useChoices();
-
-  async function changeFault(choice) {
-    try {
-      await fetch(`${config.contentHostUrl}/faults`, {
-        method: 'PUT',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(FAULTS_BY_CHOICE[choice]),
-      });
-      useChoices.setState({ fault: choice });
-    } catch {
-      showToast({ message: `No server at ${config.contentHostUrl}.`, tone: 'danger' });
-    }
-  }
+  const { fileSystem } = useServices();
+  const { faults, putSetting } = useHostSettings();
+  const storageChoice = useStorageChoice((state) => state.choice);
 
   function changeStorage(choice) {
     fileSystem.setFreeBytes(choice === 'low' ? LOW_FREE_BYTES : undefined);
-    useChoices.setState({ storage: choice });
+    useStorageChoice.setState({ choice });
   }
 
   return (
@@ -50,14 +40,14 @@ export function DownloadControls() {
       <ChoiceRow
         title="Server fault"
         choices={Object.keys(FAULTS_BY_CHOICE)}
-        value={fault}
-        onChange={changeFault}
+        value={findKey(FAULTS_BY_CHOICE, (candidate) => isEqual(candidate, faults))}
+        onChange={(choice) => putSetting('/faults', FAULTS_BY_CHOICE[choice])}
       />
       {fileSystem.setFreeBytes && (
         <ChoiceRow
           title="Free storage"
-          choices={['ample', 'low']}
-          value={storage}
+          choices={['normal', 'low']}
+          value={storageChoice}
           onChange={changeStorage}
         />
       )}

@@ -1,4 +1,4 @@
-const HOTSPOT_PAGE = '<!doctype html><title>Hotel Wi-Fi</title><h1>Sign in to continue</h1>';
+const CAPTIVE_PORTAL_PAGE = '<!doctype html><title>Hotel Wi-Fi</title><h1>Sign in to continue</h1>';
 
 /** Each fault is an Express middleware with the fault's own fields as a fourth parameter. */
 const FAULT_HANDLERS = {
@@ -28,7 +28,7 @@ const FAULT_HANDLERS = {
     response.status(status).json({ error: true, reason: 'Injected fault' });
   },
   html(_request, response) {
-    response.type('html').send(HOTSPOT_PAGE);
+    response.type('html').send(CAPTIVE_PORTAL_PAGE);
   },
 };
 
@@ -38,10 +38,14 @@ const FAULT_HANDLERS = {
  * A request meets only the first fault in the list that has not ended.
  */
 export function createFaultInjector() {
-  let faults = [];
+  let configuredFaults = [];
+  // The same faults with their defaults, and with counts that decrease.
+  let activeFaults = [];
 
   function takeFault(path) {
-    const fault = faults.find(({ pathPrefix, count }) => path.startsWith(pathPrefix) && count > 0);
+    const fault = activeFaults.find(
+      ({ pathPrefix, count }) => path.startsWith(pathPrefix) && count > 0,
+    );
     if (!fault) return undefined;
     if (fault.skipCount > 0) {
       fault.skipCount -= 1;
@@ -52,10 +56,12 @@ export function createFaultInjector() {
   }
 
   return {
+    getFaults: () => configuredFaults,
     setFaults(nextFaults) {
       const unknownFault = nextFaults.find(({ type }) => !Object.hasOwn(FAULT_HANDLERS, type));
       if (unknownFault) throw new Error(`Unknown fault type: ${unknownFault.type}`);
-      faults = nextFaults.map((fault) => ({
+      configuredFaults = nextFaults;
+      activeFaults = nextFaults.map((fault) => ({
         pathPrefix: '/',
         skipCount: 0,
         count: Infinity,

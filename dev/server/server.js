@@ -21,12 +21,15 @@ export async function startServer({
   mediaHoldMs = 5000,
   getTime = Date.now,
 }) {
-  const { setFaults, injectFault } = createFaultInjector();
-  const { setWeatherScenario, sendForecast } = createWeatherFake(getTime);
+  const { getFaults, setFaults, injectFault } = createFaultInjector();
+  const { getWeatherScenario, setWeatherScenario, sendForecast } = createWeatherFake(getTime);
   const requests = [];
   const app = express();
 
   app.use(cors({ exposedHeaders: ['Content-Range', 'Date', 'Retry-After'] }));
+  app.get('/settings', (_request, response) => {
+    response.json({ faults: getFaults(), weatherScenario: getWeatherScenario() });
+  });
   app.put('/faults', express.json(), (request, response) => {
     try {
       setFaults(request.body);
@@ -48,7 +51,7 @@ export async function startServer({
   // Faults apply to every route below this line.
   app.use(injectFault);
   app.get('/v1/forecast', sendForecast);
-  app.use('/media', createMediaBuildGate(directory, mediaHoldMs));
+  app.use('/media', createMediaBuildMiddleware(directory, mediaHoldMs));
   app.use(express.static(directory));
   // Express's own error handler would print a stack trace for every status 416.
   app.use((error, _request, response, next) =>
@@ -74,7 +77,7 @@ export async function startServer({
  * Holds requests until the media build has written its manifest. After `holdMs`, which is below
  * the app's timeout, it answers with Retry-After, which the app does not count as a failure.
  */
-function createMediaBuildGate(directory, holdMs) {
+function createMediaBuildMiddleware(directory, holdMs) {
   const manifestPath = path.join(directory, 'media', 'manifest.json');
   return async (_request, response, next) => {
     for (let heldMs = 0; !existsSync(manifestPath); heldMs += MANIFEST_POLL_INTERVAL_MS) {

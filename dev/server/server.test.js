@@ -1,4 +1,5 @@
 import { startTestHost } from '../../tests/support/testHost.js';
+import { waitUntil } from '../../tests/support/waitUntil.js';
 
 let host;
 
@@ -33,7 +34,8 @@ test('lets a page of another origin read Content-Range', async () => {
 
 test('holds a media request until the manifest exists', async () => {
   const pendingResponse = fetch(`${host.url}/media/manifest.json`);
-  setTimeout(() => host.publishMedia({}), 20);
+  await waitUntil(() => host.requests.length === 1);
+  host.publishMedia({});
   expect(await (await pendingResponse).json()).toEqual({ files: [] });
 });
 
@@ -74,4 +76,15 @@ test('the control endpoint sets faults', async () => {
 
 test('the control endpoint rejects an unknown fault type', async () => {
   expect((await putFaults([{ type: 'unknown' }])).status).toBe(400);
+});
+
+test('reports its settings as they were set, also while every other request fails', async () => {
+  const faults = [{ type: 'refuse', count: 5 }];
+  host.setFaults(faults);
+  host.setWeatherScenario('winter');
+  await fetchDigits();
+
+  const response = await fetch(`${host.url}/settings`);
+
+  expect(await response.json()).toEqual({ faults, weatherScenario: 'winter' });
 });

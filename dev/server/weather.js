@@ -99,14 +99,16 @@ function findRequestError({ latitude, longitude, current, daily }) {
 
 /** A fake of Open-Meteo's forecast endpoint, dated from `getTime()`. The weather is synthetic. */
 export function createWeatherFake(getTime) {
-  let getTemplates = WEATHER_SCENARIOS.mixed;
+  let scenarioName = 'mixed';
 
   return {
+    getWeatherScenario: () => scenarioName,
+
     setWeatherScenario(name) {
       if (!Object.hasOwn(WEATHER_SCENARIOS, name)) {
         throw new Error(`Unknown weather scenario: ${name}`);
       }
-      getTemplates = WEATHER_SCENARIOS[name];
+      scenarioName = name;
     },
 
     sendForecast(request, response) {
@@ -125,7 +127,7 @@ export function createWeatherFake(getTime) {
           ...lists,
           latitude: locationLatitude,
           longitude: Number(lists.longitude[index]),
-          templates: getTemplates(locationLatitude),
+          templates: WEATHER_SCENARIOS[scenarioName](locationLatitude),
           time: getTime(),
         }),
         ...(index > 0 && { location_id: index }),
