@@ -4,7 +4,7 @@ import { after, before, describe, test } from 'node:test';
 import { buildHostDirectory, runScenario } from './scenarios/runScenario.js';
 import { SCENARIOS } from './scenarios/scenarios.js';
 import { auditPage } from './support/accessibilityAudit.js';
-import { setUpPreview } from './support/preview.js';
+import { startPreview } from './support/preview.js';
 
 // One run covers both themes and both languages by alternating them between scenarios.
 const APPEARANCES = [
@@ -13,26 +13,32 @@ const APPEARANCES = [
 ];
 
 describe('every state is accessible and logs no error', { concurrency: 3 }, () => {
-  const openApp = setUpPreview();
   let hostDirectory;
-  before(() => {
+  let preview;
+  before(async () => {
     hostDirectory = buildHostDirectory();
+    preview = await startPreview();
   });
-  after(() => rmSync(hostDirectory, { recursive: true }));
+  after(async () => {
+    await preview.close();
+    rmSync(hostDirectory, { recursive: true });
+  });
 
   SCENARIOS.forEach((scenario, index) => {
     test(scenario.name, async () => {
-      const faults = [];
+      const violations = [];
 
       const errors = await runScenario(scenario, {
-        openApp,
+        openApp: preview.openApp,
         appOptions: { ...APPEARANCES[index % APPEARANCES.length], hostDirectory },
         async onState(page, stateName) {
-          faults.push(...(await auditPage(page)).map((fault) => `${stateName}: ${fault}`));
+          violations.push(
+            ...(await auditPage(page)).map((violation) => `${stateName}: ${violation}`),
+          );
         },
       });
 
-      assert.deepEqual([...faults, ...errors], []);
+      assert.deepEqual([...violations, ...errors], []);
     });
   });
 });

@@ -1,19 +1,24 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
+import {
+  findFeaturedPoi,
+  listPoiMediaKeys,
+  readShippedContent,
+} from '../tests/support/shippedContent.js';
 import { waitUntil } from '../tests/support/waitUntil.js';
 import { findControl, findText, pressControl } from './support/controls.js';
-import { buildPoiMedia } from './support/poiMedia.js';
+import { setUpPoiMedia } from './support/poiMedia.js';
 import { setUpPreview } from './support/preview.js';
+import { callFake } from './support/serviceOverrides.js';
 
-const hostDirectory = mkdtempSync(path.join(tmpdir(), 'steenke-host-'));
-
-before(() => buildPoiMedia(hostDirectory));
-after(() => rmSync(hostDirectory, { recursive: true }));
+const FILE_COUNT = listPoiMediaKeys(findFeaturedPoi(readShippedContent())).length;
 
 const openApp = setUpPreview();
+const hostDirectory = setUpPoiMedia();
+
+function countRequestedFiles(host) {
+  return new Set(host.requests.filter(({ range }) => range).map(({ path }) => path)).size;
+}
 
 /** Runs in the page. */
 function hasDownloadedPicture() {
@@ -21,8 +26,8 @@ function hasDownloadedPicture() {
   return images.some((image) => image.naturalWidth > 0);
 }
 
-test('an install over a connection that drops twice is all there offline', async () => {
-  const { page, host, pageErrors } = await openApp({
+test('media from a connection that drops twice is complete after an offline restart', async () => {
+  const { page, host } = await openApp({
     hostDirectory,
     connection: 'wifi',
     isOnboarded: false,
@@ -32,7 +37,7 @@ test('an install over a connection that drops twice is all there offline', async
   await pressControl(page, 'Settings');
   await findText(page, 'Ready for offline').waitFor();
 
-  await page.evaluate(() => globalThis.devServices.network.setConnection('offline'));
+  await callFake(page, 'network', 'setConnection', 'offline');
   host.setFaults([{ type: 'hang' }]);
   await page.reload();
   await pressControl(page, 'Settings');
@@ -42,17 +47,21 @@ test('an install over a connection that drops twice is all there offline', async
   await page.waitForFunction(hasDownloadedPicture);
   await pressControl(page, 'Play audio guide');
   await findText(page, /^0:0[1-9]$/).waitFor();
-  assert.deepEqual(pageErrors, []);
 });
 
-test('a download resumes after the app is killed', async () => {
+test('after a reload, a download resumes without the files that it had completed', async () => {
   const { page, host } = await openApp({ hostDirectory, connection: 'wifi' });
+  // The manifest and five files arrive.
   host.setFaults([{ type: 'hang', pathPrefix: '/media/', skipCount: 6 }]);
   await pressControl(page, 'Settings');
   await pressControl(page, 'Download media');
-  await waitUntil(() => host.requests.filter(({ range }) => range).length > 5);
+  await waitUntil(() => countRequestedFiles(host) === FILE_COUNT);
   host.setFaults([]);
+  host.requests.length = 0;
+
   await page.reload();
   await pressControl(page, 'Settings');
+
   await findControl(page, 'Re-download media').waitFor();
+  assert.ok(countRequestedFiles(host) < FILE_COUNT);
 });

@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { maxBy } from 'es-toolkit/array';
+import { difference, maxBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { readShippedContent } from '../tests/support/shippedContent.js';
+import { waitUntil } from '../tests/support/waitUntil.js';
 import { findControl, findText, openTab, pressControl } from './support/controls.js';
+import { emulateFontScale } from './support/fontScale.js';
+import { dragMouse, pinchOut } from './support/gestures.js';
 import { setUpPreview, VIEWPORTS } from './support/preview.js';
 
-const { pois } = JSON.parse(readFileSync('content/dist/content.json', 'utf8'));
+const { pois } = readShippedContent();
+const MONUMENT_TITLES = pois
+  .filter((poi) => poi.category_id === 'monument')
+  .map((poi) => poi.title_en);
 const MAP_POINT = { x: 200, y: 520 };
 
 const openApp = setUpPreview();
@@ -29,65 +35,36 @@ async function waitForStableBox(page, locator) {
   return box;
 }
 
-async function measureCanalHeight(page) {
-  const canal = page.getByTestId('map-overview').locator('svg path').last();
-  return (await waitForStableBox(page, canal)).height;
-}
-
-/** Resolves with the factor by which `performGesture` enlarges a map that has no pins. */
-async function measureZoomFactor(performGesture, options) {
-  const { page } = await openMap(options);
-  await page.getByRole('searchbox').fill('no such place');
-  await pressControl(page, 'Show map');
-  const initialHeight = await measureCanalHeight(page);
-  await performGesture(page);
-  return (await measureCanalHeight(page)) / initialHeight;
-}
-
-async function pinchOut(page) {
-  const session = await page.context().newCDPSession(page);
-  const sendTouches = (type, offsets) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: offsets.map((offset, id) => ({ id, x: MAP_POINT.x + offset, y: MAP_POINT.y })),
-    });
-  await sendTouches('touchStart', [-30, 30]);
-  for (let offset = 35; offset <= 130; offset += 5) {
-    await sendTouches('touchMove', [-offset, offset]);
-  }
-  await sendTouches('touchEnd', []);
-}
-
-/** Runs in the page, which has no system text size. */
-function doubleTextSize(textElements) {
-  for (const element of textElements.filter(({ ariaHidden }) => !ariaHidden)) {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    element.style.fontSize = `calc(2 * ${fontSize})`;
-    element.style.lineHeight = `calc(2 * ${lineHeight})`;
-  }
-}
-
-test('acceptance 1: offline, the monument chip leaves only monuments', async () => {
-  const monuments = pois.filter((poi) => poi.category_id === 'monument');
-  const countMonuments = (label) =>
-    Number(label.match(/^Group of (\d+)/)?.[1] ?? monuments.some((poi) => poi.title_en === label));
-  const { page, pageErrors } = await openMap();
-
-  await pressControl(page, 'Monuments', 'checkbox');
-
-  const pinLabels = await page
+/** Resolves with the titles of the single pins, and the number of places in pins and clusters. */
+async function readPins(page) {
+  const labels = await page
     .getByTestId('map-overview')
     .getByRole('button')
     .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
-  assert.ok(pinLabels.every(countMonuments));
-  assert.equal(sumBy(pinLabels, countMonuments), monuments.length);
+  const [clusterLabels, titles] = partition(labels, (label) => label.startsWith('Group of'));
+  const clusteredCount = sumBy(clusterLabels, (label) => Number(label.match(/\d+/)[0]));
+  return { titles, poiCount: titles.length + clusteredCount };
+}
 
+test('acceptance 1: offline, the monument chip leaves only monuments on the map', async () => {
+  const { page } = await openMap();
   await findText(page, 'Map tiles not downloaded').waitFor();
+
+  await pressControl(page, 'Monuments', 'checkbox');
+
+  await waitUntil(async () => (await readPins(page)).poiCount === MONUMENT_TITLES.length);
+  assert.deepEqual(difference((await readPins(page)).titles, MONUMENT_TITLES), []);
+});
+
+test('acceptance 1: offline, the list has the monuments, and a row opens its place', async () => {
+  const { page } = await openMap();
+  await pressControl(page, 'Monuments', 'checkbox');
+
   await pressControl(page, 'List');
-  await findText(page, `${monuments.length} places`).waitFor();
+  await findText(page, `${MONUMENT_TITLES.length} places`).waitFor();
   await page.getByTestId('result-buczyniec-plane').click();
+
   await findControl(page, 'Show on map').waitFor();
-  assert.deepEqual(pageErrors, []);
 });
 
 test('"Show on map" opens the sheet of the place, and "Back" returns to it', async () => {
@@ -105,46 +82,52 @@ test('a drag that starts on a pin pans the map and opens nothing', async () => {
   const { page } = await openMap();
   const pin = findControl(page, 'Kamieniec Palace');
   const start = await waitForStableBox(page, pin);
+  const from = { x: start.x + start.width / 2, y: start.y + start.height / 2 };
 
-  await pin.hover();
-  await page.mouse.down();
-  await page.mouse.move(start.x + 122, start.y + 22, { steps: 10 });
-  await page.waitForTimeout(200);
-  await page.mouse.up();
+  await dragMouse(page, { from, to: { x: from.x + 100, y: from.y }, holdMs: 200 });
 
   assert.ok((await waitForStableBox(page, pin)).x > start.x + 70);
   assert.equal(await page.getByTestId('poi-sheet').count(), 0);
 });
 
-test('the wheel zooms', async () => {
-  const factor = await measureZoomFactor(async (page) => {
-    await page.mouse.move(MAP_POINT.x, MAP_POINT.y);
-    await page.mouse.wheel(0, -240);
+const ZOOM_GESTURES = [
+  {
+    name: 'the wheel',
+    async performGesture(page) {
+      await page.mouse.move(MAP_POINT.x, MAP_POINT.y);
+      await page.mouse.wheel(0, -240);
+    },
+  },
+  { name: 'a double tap', performGesture: (page) => page.mouse.dblclick(MAP_POINT.x, MAP_POINT.y) },
+  { name: 'a pinch', hasTouch: true, performGesture: (page) => pinchOut(page, MAP_POINT) },
+];
+
+for (const { name, hasTouch, performGesture } of ZOOM_GESTURES) {
+  test(`${name} zooms in`, async () => {
+    const { page } = await openMap({ contextOptions: { hasTouch } });
+    // A search without results removes the pins, which a gesture could otherwise press.
+    await page.getByRole('searchbox').fill('no such place');
+    await pressControl(page, 'Show map');
+    const canal = page.getByTestId('map-overview').locator('svg path').last();
+    const initialBox = await waitForStableBox(page, canal);
+
+    await performGesture(page);
+
+    await waitUntil(async () => (await canal.boundingBox()).height > 1.5 * initialBox.height);
   });
-  assert.ok(factor > 1.5, `zoom factor is ${factor}`);
-});
-
-test('a double tap zooms', async () => {
-  const factor = await measureZoomFactor((page) => page.mouse.dblclick(MAP_POINT.x, MAP_POINT.y));
-  assert.ok(factor > 1.5, `zoom factor is ${factor}`);
-});
-
-test('a pinch zooms', async () => {
-  const factor = await measureZoomFactor(pinchOut, { contextOptions: { hasTouch: true } });
-  assert.ok(factor > 1.5, `zoom factor is ${factor}`);
-});
+}
 
 test('at width 320 and 200% text the longest Polish title wraps above a reachable button', async () => {
   const poi = maxBy(pois, ({ title_pl: title }) => title.length);
-  const { page } = await openMap({ language: 'pl', viewport: VIEWPORTS.small });
+  const { page } = await openMap({
+    language: 'pl',
+    viewport: VIEWPORTS.small,
+    preparePage: (newPage) => emulateFontScale(newPage, 2),
+  });
   await page.getByRole('searchbox').fill(poi.title_pl);
   await page.getByTestId(`result-${poi.id}`).click();
-  const sheet = page.getByTestId('poi-sheet');
-  await sheet.waitFor();
 
-  await sheet.locator('[dir]').evaluateAll(doubleTextSize);
-
-  const title = await waitForStableBox(page, sheet.getByRole('heading'));
+  const title = await waitForStableBox(page, page.getByTestId('poi-sheet').getByRole('heading'));
   assert.ok(title.height > 48 && title.x + title.width <= 320);
   await pressControl(page, 'Szczegóły');
   await findControl(page, 'Pokaż na mapie').waitFor();

@@ -23,7 +23,7 @@ async function findAxeViolations(disabledRuleIds) {
 }
 
 /** Runs in the page. Every `Pressable` has a tab index, as do a modal's empty focus guards. */
-function findControlFaults(minSize) {
+function findControlViolations(minSize) {
   const controls = [
     ...document.querySelectorAll('[tabindex="0"]:not(:empty), button, input, textarea'),
   ].filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'));
@@ -40,13 +40,13 @@ function findControlFaults(minSize) {
   });
 }
 
-/** Resolves with a description of each accessibility fault in the page's current state. */
+/** Resolves with a description of each accessibility violation in the page's current state. */
 export async function auditPage(page) {
   if (!(await page.evaluate(() => 'axe' in globalThis))) {
     await page.addScriptTag({ content: axe.source });
   }
   return [
     ...(await page.evaluate(findAxeViolations, Object.keys(DISABLED_AXE_RULES))),
-    ...(await page.evaluate(findControlFaults, MIN_TOUCH_SIZE)),
+    ...(await page.evaluate(findControlViolations, MIN_TOUCH_SIZE)),
   ];
 }

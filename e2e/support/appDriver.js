@@ -1,12 +1,12 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import { findControl, openTab, pressControl } from './controls.js';
-import { setDatabaseFault } from './serviceOverrides.js';
+import { callFake, setDatabaseFault } from './serviceOverrides.js';
 import { createTranslator } from './translations.js';
 
 const MAX_SCROLL_PAGE_COUNT = 5;
 
-/** Runs in the page. Resolves once nothing has happened for `quietMs`, or after `timeoutMs`. */
-async function waitUntilIdle({ quietMs, timeoutMs }) {
+/** Runs in the page. Resolves once nothing has happened for `idleMs`, or after `timeoutMs`. */
+async function waitUntilIdle({ idleMs, timeoutMs }) {
   const deadline = performance.now() + timeoutMs;
   let activityTime = performance.now();
 
@@ -20,7 +20,7 @@ async function waitUntilIdle({ quietMs, timeoutMs }) {
 
   const observer = new MutationObserver(recordActivity);
   observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-  while (performance.now() < Math.min(deadline, activityTime + quietMs)) {
+  while (performance.now() < Math.min(deadline, activityTime + idleMs)) {
     await new Promise(requestAnimationFrame);
     if (globalThis.pendingSqliteCount > 0 || document.getAnimations().some(isTransition)) {
       recordActivity();
@@ -51,12 +51,12 @@ export function matchPart(text) {
 export function createAppDriver({ page, host, language, onState }) {
   const t = createTranslator(language);
 
-  function settle() {
-    return page.evaluate(waitUntilIdle, { quietMs: 200, timeoutMs: 4000 });
+  function waitForIdlePage() {
+    return page.evaluate(waitUntilIdle, { idleMs: 200, timeoutMs: 4000 });
   }
 
   async function capture(stateName) {
-    await settle();
+    await waitForIdlePage();
     await onState(stateName);
   }
 
@@ -70,12 +70,13 @@ export function createAppDriver({ page, host, language, onState }) {
     fill: (name, text, role = 'textbox') => findControl(page, name, role).fill(text),
     goBack: () => pressControl(page, t('common:back')),
     openTab: (name) => openTab(page, name),
+    callFake: (...call) => callFake(page, ...call),
     setDatabaseFault: (fault) => setDatabaseFault(page, fault),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
 
-    /** A busy SQLite worker would outlive its page, and keep the database files locked. */
+    /** Waits first, so that the restart loses no write. */
     async restart() {
-      await settle();
+      await waitForIdlePage();
       await page.reload();
     },
 
@@ -86,20 +87,12 @@ export function createAppDriver({ page, host, language, onState }) {
 
     /** Scrolls a virtualised list until it has drawn the control. */
     async scrollListTo(name) {
-      await settle();
+      await waitForIdlePage();
       await page.evaluate(scrollByPages, -100);
       do {
-        await settle();
+        await waitForIdlePage();
       } while (!(await findControl(page, name).count()) && (await page.evaluate(scrollByPages, 2)));
     },
-
-    /** Calls a fake's method, for example `callFake('network', 'setConnection', 'wifi')`. */
-    callFake: (...call) =>
-      page.evaluate(
-        ([name, methodName, ...parameters]) =>
-          globalThis.devServices[name][methodName](...parameters),
-        call,
-      ),
 
     /** Captures a long screen page by page, and returns to its top. */
     async captureScrolling(stateName, pageCount = MAX_SCROLL_PAGE_COUNT) {

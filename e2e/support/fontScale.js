@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 // react-native-web hard-codes this value in `Dimensions`, and ignores the font scaling props.
 const FIXED_FONT_SCALE_SOURCE = 'fontScale: 1,';
 
@@ -37,6 +39,7 @@ export async function emulateFontScale(page, fontScale) {
   await page.route('**/_expo/static/js/web/index-*.js', async (route) => {
     const response = await route.fetch();
     const source = await response.text();
+    assert.ok(source.includes(FIXED_FONT_SCALE_SOURCE), 'The bundle has no fixed font scale.');
     const body = source.replaceAll(FIXED_FONT_SCALE_SOURCE, `fontScale: ${fontScale},`);
     await route.fulfill({ response, body });
   });

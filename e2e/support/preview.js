@@ -1,5 +1,6 @@
+import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { after, before } from 'node:test';
+import { after, afterEach, before } from 'node:test';
 import { chromium } from 'playwright-core';
 import { startServer } from '../../dev/server/server.js';
 
@@ -87,12 +88,28 @@ export async function startPreview() {
   return { openApp, close };
 }
 
-/** Starts the preview for the calling test file, and returns its `openApp`. */
+/**
+ * Starts the preview for the calling test file, whose tests must run one at a time, and returns its
+ * `openApp`. The end of a test closes its pages, and an uncaught error in one of them fails it.
+ */
 export function setUpPreview() {
+  const openedApps = [];
   let preview;
+
   before(async () => {
     preview = await startPreview();
   });
+  afterEach(async () => {
+    const apps = openedApps.splice(0);
+    const pageErrors = apps.flatMap((app) => app.pageErrors);
+    await Promise.all(apps.map(({ page }) => page.close()));
+    assert.deepEqual(pageErrors, []);
+  });
   after(() => preview.close());
-  return (options) => preview.openApp(options);
+
+  return async function openApp(options) {
+    const app = await preview.openApp(options);
+    openedApps.push(app);
+    return app;
+  };
 }

@@ -59,3 +59,11 @@ export function setDatabaseFault(page, fault) {
     [DATABASE_FAULT_KEY, fault],
   );
 }
+
+/** Calls a fake's method, for example `callFake(page, 'network', 'setConnection', 'wifi')`. */
+export function callFake(page, ...call) {
+  return page.evaluate(
+    ([name, methodName, ...parameters]) => globalThis.devServices[name][methodName](...parameters),
+    call,
+  );
+}
