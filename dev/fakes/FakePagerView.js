@@ -27,7 +27,7 @@ export function FakePagerView({ onIndexChange, style, children }) {
     const nextIndex = clamp(index + step, 0, pages.length - 1);
     setIndex(nextIndex);
     setDragOffset(null);
-    onIndexChange(nextIndex);
+    if (nextIndex !== index) onIndexChange(nextIndex);
   }
 
   const transform = [{ translateX: `${-100 * index}%` }, { translateX: dragOffset ?? 0 }];
@@ -41,7 +41,7 @@ export function FakePagerView({ onIndexChange, style, children }) {
       onResponderTerminate={() => setDragOffset(null)}
       style={[styles.viewport, style]}
     >
-      <View style={[styles.track, dragOffset === null && styles.settling, { transform }]}>
+      <View style={[styles.track, dragOffset === null && styles.animated, { transform }]}>
         {pages.map((page) => (
           <View key={page.key} style={styles.page}>
             {page}
@@ -57,6 +57,6 @@ export function FakePagerView({ onIndexChange, style, children }) {
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden', touchAction: 'pan-y', userSelect: 'none' },
   track: { flex: 1, flexDirection: 'row' },
-  settling: { transitionProperty: 'transform', transitionDuration: '200ms' },
+  animated: { transitionProperty: 'transform', transitionDuration: '200ms' },
   page: { width: '100%' },
 });

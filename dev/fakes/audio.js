@@ -25,7 +25,9 @@ export function createFakeAudio(fileSystem) {
 
   // Native events arrive after the call that caused them.
   function emitEvent(playback, listenerName, value) {
-    queueMicrotask(() => playbacks.has(playback) && playback[listenerName](value));
+    queueMicrotask(() => {
+      if (playbacks.has(playback)) playback[listenerName](value);
+    });
   }
 
   function failPlayback(playback = getCurrentPlayback()) {

@@ -35,6 +35,7 @@ export async function createBrowserFileSystem() {
 
   function getUri(path) {
     const bytes = files.get(path);
+    if (!bytes) return fileSystem.getUri(path);
     if (!blobUrlsByBytes.has(bytes)) {
       const type = MIME_TYPES[path.split('.').pop()];
       blobUrlsByBytes.set(bytes, URL.createObjectURL(new Blob([bytes], { type })));

@@ -14,13 +14,12 @@ function convertAccessMode(accessMode) {
 
 /**
  * `accessMode` is 'undetermined', 'granted', 'denied', 'approximate' or 'off'. A request in the
- * first mode changes it to `requestResult`. `position` is `{ lat, lon }`, or null for no signal;
+ * first mode is granted. `position` is `{ lat, lon }`, or null for no signal;
  * its `accuracyMeters` and `timestamp`, if any, replace those of a good, fresh fix.
  */
 export function createFakeLocation(clock, initialState) {
   const store = createStore(() => ({
     accessMode: 'undetermined',
-    requestResult: 'granted',
     position: null,
     ...initialState,
   }));
@@ -46,9 +45,8 @@ export function createFakeLocation(clock, initialState) {
     getAccess,
 
     requestAccess() {
-      const { accessMode, requestResult } = store.getState();
-      if (accessMode === 'undetermined') {
-        store.setState({ accessMode: requestResult });
+      if (store.getState().accessMode === 'undetermined') {
+        store.setState({ accessMode: 'granted' });
       }
       return getAccess();
     },

@@ -17,7 +17,9 @@ export function createFakeSpeech({ isTimed = false } = {}) {
     if (isTimed) {
       timer = setTimeout(finishText, (estimateSpeechSeconds(text) * 1000) / request.rate);
     }
-    request.onStart(index);
+    // Native events arrive after the call that caused them.
+    const { onStart } = request;
+    queueMicrotask(() => onStart(index));
   }
 
   function takeRequest() {

@@ -52,9 +52,15 @@ export async function createFakeSqlite() {
       runAsync: (sql, parameters) =>
         runStatement(sql, () => ({ changes: database.run(sql, parameters).getRowsModified() })),
       isInTransactionAsync: async () => isInTransaction(database),
-      closeAsync: async () => void openConnections.delete(fileName),
+      async closeAsync() {
+        if (openConnections.get(fileName) === connection) openConnections.delete(fileName);
+      },
     };
     return connection;
+  }
+
+  function assertClosed(fileName) {
+    if (openConnections.has(fileName)) throw new Error(`"${fileName}" is still open.`);
   }
 
   function writeFile(fileName, bytes) {
@@ -72,8 +78,12 @@ export async function createFakeSqlite() {
       openConnections.set(fileName, createConnection(fileName, database));
       return openConnections.get(fileName);
     },
-    deleteDatabase: async (fileName) => void files.delete(fileName),
+    async deleteDatabase(fileName) {
+      assertClosed(fileName);
+      files.delete(fileName);
+    },
     async renameDatabase(fileName, newFileName) {
+      assertClosed(fileName);
       files.set(newFileName, files.get(fileName));
       files.delete(fileName);
     },
@@ -87,6 +97,12 @@ export async function createFakeSqlite() {
     /** `listener({ fileName, sql })` runs before each statement, and may throw or delay it. */
     setStatementListener(listener) {
       onStatement = listener;
+    },
+    /** Sets a listener that fails every statement that contains `sqlPart`. */
+    failStatements(sqlPart, message = 'disk I/O error') {
+      onStatement = ({ sql }) => {
+        if (sql.includes(sqlPart)) throw new Error(message);
+      };
     },
   };
 }

@@ -101,13 +101,17 @@ export function FakeMapView({
   }, [isFailing, baseLayer, onLoadError]);
 
   function handleItemPress(item) {
-    if (controller.isDragging()) return;
+    if (controller.hasJustDragged()) return;
     if (item.expansionZoom <= MAX_ZOOM) {
       onUserMove?.();
       controller.moveTo(item, item.expansionZoom, fullPadding);
     } else {
       onPinPress(item.ids);
     }
+  }
+
+  function handleBackgroundPress() {
+    if (!controller.hasJustDragged()) onMapPress();
   }
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -129,7 +133,7 @@ export function FakeMapView({
             testID="map-background"
             accessible={false}
             tabIndex={-1}
-            onPress={() => controller.isDragging() || onMapPress()}
+            onPress={handleBackgroundPress}
             style={styles.background}
           />
         )}

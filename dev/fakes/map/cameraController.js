@@ -88,7 +88,7 @@ export function createCameraController({ bounds, size, padding, isAnimated }) {
   return {
     store,
     stopAnimation,
-    isDragging: () => performance.now() - dragEndedAt < DRAG_CLICK_MS,
+    hasJustDragged: () => performance.now() - dragEndedAt < DRAG_CLICK_MS,
     isVisible(position) {
       const { x, y } = projectToScreen(position, getCamera());
       return x >= 0 && x <= getSize().width && y >= 0 && y <= getSize().height;
