@@ -42,14 +42,14 @@ function expectRow(name, text) {
 }
 
 test('a backup of one phone restores on another', async () => {
-  const oldPhone = await launchInSettings(buildSampleRecords());
-  const file = await shareBackup(oldPhone.services);
+  const sourceRuntime = await launchInSettings(buildSampleRecords());
+  const file = await shareBackup(sourceRuntime.services);
   screen.unmount();
-  const newPhone = await launchInSettings();
+  const targetRuntime = await launchInSettings();
 
-  await restoreBackupFile(newPhone.services, file.text);
+  await restoreBackupFile(targetRuntime.services, file.text);
 
-  expect(await readRecords(newPhone.userDatabase)).toEqual(buildSampleRecords());
+  expect(await readRecords(targetRuntime.userDatabase)).toEqual(buildSampleRecords());
 });
 
 test('without records there is nothing to share', async () => {
@@ -180,9 +180,7 @@ test('cancelling the picker keeps the preview', async () => {
 test('a restore that fails on a full disk says so, and can be repeated', async () => {
   const { services } = await launchInSettings();
   await chooseBackupFile(services, SAMPLE_TEXT);
-  services.sqlite.setStatementListener(({ sql }) => {
-    if (sql.includes('INTO teams')) throw new Error('database or disk is full');
-  });
+  services.sqlite.failStatements('INTO teams', 'database or disk is full');
 
   await pressControl('Restore this backup');
   await screen.findByText(/storage is full.*Nothing on this phone has changed/);
@@ -211,14 +209,14 @@ describe('with an attempt running', () => {
     expect(attempts).toMatchObject([{ id: 'running', state: 'paused', elapsed_s: 2 }]);
   });
 
-  test('its state in memory does not overwrite a further copy from the backup', async () => {
+  test('its state in memory does not overwrite a more advanced copy from the backup', async () => {
     const { services, userDatabase, questSession } = await launchWithRunningAttempt();
-    const furtherCopy = buildAttempt('running', { tries: [true, true] });
+    const advancedCopy = buildAttempt('running', { tries: [true, true] });
 
-    await restoreBackupFile(services, createBackupText({ teams, attempts: [furtherCopy] }));
+    await restoreBackupFile(services, createBackupText({ teams, attempts: [advancedCopy] }));
     await questSession.openAttempt('running');
     await questSession.pause();
 
-    expect((await readRecords(userDatabase)).attempts).toEqual([furtherCopy]);
+    expect((await readRecords(userDatabase)).attempts).toEqual([advancedCopy]);
   });
 });

@@ -22,7 +22,7 @@ import {
 } from './support/userRecords.js';
 
 /** Resolves with the services of a phone that has a record in every table. */
-async function createUsedPhone() {
+async function createServicesWithRecords() {
   const services = await createTestServices();
   const { userDatabase, settings, stop } = await startRuntime(services);
   await storeRecords(userDatabase, buildSampleRecords());
@@ -48,15 +48,9 @@ async function listUserRows(userDatabase) {
   return Object.values(await dumpUserTables(userDatabase)).flat();
 }
 
-function failStatements({ sqlite }, prefix) {
-  sqlite.setStatementListener(({ sql }) => {
-    if (sql.startsWith(prefix)) throw new Error('disk I/O error');
-  });
-}
-
-// If this fails, add a row to createUsedPhone; acceptance 12 then needs the table in USER_TABLES.
-test('the phone of these tests has a row in every table', async () => {
-  const { userDatabase } = await launchApp(await createUsedPhone());
+// If this fails, add a row to createServicesWithRecords; acceptance 12 then needs the table in USER_TABLES.
+test('the fixture of these tests has a row in every table', async () => {
+  const { userDatabase } = await launchApp(await createServicesWithRecords());
 
   const rowsByTable = await dumpUserTables(userDatabase);
 
@@ -64,7 +58,7 @@ test('the phone of these tests has a row in every table', async () => {
 });
 
 test('acceptance 12: all user records are gone, and the content remains', async () => {
-  const services = await createUsedPhone();
+  const services = await createServicesWithRecords();
   const { content } = await launchApp(services);
   const expectedContent = await dumpTables(content);
 
@@ -81,9 +75,10 @@ test('acceptance 12: all user records are gone, and the content remains', async 
 });
 
 test('a screen that was already open shows that the records are gone', async () => {
-  await launchApp(await createUsedPhone());
+  await launchApp(await createServicesWithRecords());
   await screen.findByText('1 saved');
   await screen.findByText(/21.°C in Ostróda/);
+  await screen.findByText(/Blue/);
 
   await clearFromSettings();
   await pressControl('Back');
@@ -94,7 +89,7 @@ test('a screen that was already open shows that the records are gone', async () 
 });
 
 test('results that are open in another tab say that the game was deleted', async () => {
-  await launchApp(await createUsedPhone());
+  await launchApp(await createServicesWithRecords());
   await openTab('Quests');
   await pressControl(/Best: \d+/);
   await pressControl('Leaderboard');
@@ -108,18 +103,19 @@ test('results that are open in another tab say that the game was deleted', async
 });
 
 test('cancelling the question keeps every record', async () => {
-  const { userDatabase } = await launchApp(await createUsedPhone());
+  const { userDatabase } = await launchApp(await createServicesWithRecords());
   const expectedRows = await listUserRows(userDatabase);
   await openSettings();
 
   await pressControl(/Clear my data/);
   await pressControl('Cancel');
 
+  await expectTextToDisappear('Clear data');
   expect(await listUserRows(userDatabase)).toEqual(expectedRows);
 });
 
 test('clearing ends the running attempt and Follow', async () => {
-  const { questSession, routeTracking } = await launchApp(await createUsedPhone());
+  const { questSession, routeTracking } = await launchApp(await createServicesWithRecords());
   await questSession.openAttempt('paused');
   await routeTracking.openSession({ routeType: 'trails', routeId: 'buczyniec-walk' });
 
@@ -130,7 +126,7 @@ test('clearing ends the running attempt and Follow', async () => {
 });
 
 test('clearing withdraws the offer to undo an earlier deletion', async () => {
-  await launchApp(await createUsedPhone());
+  await launchApp(await createServicesWithRecords());
   await pressControl(/Favourites/);
   await pressControl(/Remove from favourites/);
   await screen.findByText('Undo');
@@ -142,9 +138,9 @@ test('clearing withdraws the offer to undo an earlier deletion', async () => {
 });
 
 test('a failed clearing says so, and keeps the last municipality without a restart', async () => {
-  const { services, settings } = await launchApp(await createUsedPhone());
+  const { services, settings } = await launchApp(await createServicesWithRecords());
   await openSettings();
-  failStatements(services, 'DELETE FROM teams');
+  services.sqlite.failStatements('DELETE FROM teams');
 
   await confirmClearing();
 
@@ -153,9 +149,9 @@ test('a failed clearing says so, and keeps the last municipality without a resta
 });
 
 test('after a failed clearing Home still shows the cached forecast', async () => {
-  const { services } = await launchApp(await createUsedPhone());
+  const { services } = await launchApp(await createServicesWithRecords());
   await openSettings();
-  failStatements(services, 'DELETE FROM teams');
+  services.sqlite.failStatements('DELETE FROM teams');
 
   await confirmClearing();
   await screen.findByText(/Couldn't clear your data/);
@@ -164,10 +160,10 @@ test('after a failed clearing Home still shows the cached forecast', async () =>
   expect(await screen.findByText(/21.°C in Ostróda/)).toBeOnTheScreen();
 });
 
-describe('with an undo log left behind', () => {
+describe('with an undo log that could not be removed', () => {
   async function launchWithoutLogRemoval() {
     captureWarnings();
-    const services = await createUsedPhone();
+    const services = await createServicesWithRecords();
     const { removeItem } = services.keyValueStorage;
     let isRemovalFailing = true;
     services.keyValueStorage.removeItem = (key) =>
@@ -200,7 +196,7 @@ describe('with an undo log left behind', () => {
 
   test('a municipality chosen after a failed clearing survives the next launch', async () => {
     const { dataClearing, services, settings, restartAndRecover } = await launchWithoutLogRemoval();
-    failStatements(services, 'DELETE FROM teams');
+    services.sqlite.failStatements('DELETE FROM teams');
     await expect(dataClearing.clearUserData()).rejects.toThrow('disk I/O error');
     await settings.saveSetting('lastMunicipalityId', 'paslek');
 
@@ -211,7 +207,7 @@ describe('with an undo log left behind', () => {
 });
 
 test('a launch after a completed clearing runs no SQL for it', async () => {
-  const services = await createUsedPhone();
+  const services = await createServicesWithRecords();
   await launchApp(services);
   await clearFromSettings();
   services.sqlite.statementLog.length = 0;
@@ -222,7 +218,7 @@ test('a launch after a completed clearing runs no SQL for it', async () => {
 });
 
 test('the cached copy of a shared backup is deleted', async () => {
-  const services = await createUsedPhone();
+  const services = await createServicesWithRecords();
   await services.sharing.shareFile({ fileName: 'backup.json', text: '{}' });
   await launchApp(services);
 

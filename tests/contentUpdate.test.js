@@ -80,8 +80,8 @@ test.each([
   ['an invalid record', () => publishContent({ ...update, quests: [{ id: 'incomplete' }] })],
   ['a file over 20 MB', () => publishContent({ ...update, padding: 'x'.repeat(20_000_000) })],
   ['a stale file', () => host.writeFile('content.json', JSON.stringify(readShippedContent()))],
-])('%s leaves the installed content as it was', async (_description, breakHost) => {
-  breakHost();
+])('%s leaves the installed content as it was', async (_description, injectFault) => {
+  injectFault();
   const runtime = await launchWithHost();
   await expectUpdateStatus(runtime, 'failed');
   runtime.services.network.setConnection('offline');

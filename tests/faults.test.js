@@ -85,10 +85,10 @@ function createMigrationScenario({ fileBytes, migrations }) {
   };
 }
 
-test('a content update is wholly done or wholly undone', async () => {
+test('a content update is atomic', async () => {
   const update = readShippedContent();
   update.meta.version += 1;
-  update.pois.forEach((poi) => (poi.title_en += ' (updated)'));
+  update.pois = update.pois.map((poi) => ({ ...poi, title_en: `${poi.title_en} (updated)` }));
   update.cruises.pop();
 
   await expectAtomicOperation(
@@ -99,11 +99,11 @@ test('a content update is wholly done or wholly undone', async () => {
   );
 });
 
-test('the first migration is wholly done or wholly undone', async () => {
+test('the first migration is atomic', async () => {
   await expectAtomicOperation(createMigrationScenario({ migrations: USER_MIGRATIONS.slice(0, 1) }));
 });
 
-test('a migration that rewrites records is wholly done or wholly undone', async () => {
+test('a migration that rewrites records is atomic', async () => {
   const laterMigration = `
     ALTER TABLE notes ADD COLUMN length INTEGER;
     UPDATE notes SET length = length(text);
@@ -117,7 +117,7 @@ test('a migration that rewrites records is wholly done or wholly undone', async 
   );
 });
 
-test('an answer is wholly done or wholly undone', async () => {
+test('an answer is atomic', async () => {
   const stop = BUCZYNIEC_QUEST.stops[1];
 
   await expectAtomicOperation(
@@ -129,7 +129,7 @@ test('an answer is wholly done or wholly undone', async () => {
   );
 });
 
-test('a restore is wholly done or wholly undone', async () => {
+test('a restore is atomic', async () => {
   const records = buildRecords({
     favourites: [buildFavourite('katy-plane')],
     notes: [buildNote('Bring a hat'), buildNote('Steep path', 'katy-plane')],
@@ -146,7 +146,7 @@ test('a restore is wholly done or wholly undone', async () => {
   );
 });
 
-test('"Clear my data" is wholly done or wholly undone', async () => {
+test('"Clear my data" is atomic', async () => {
   captureWarnings();
 
   await expectAtomicOperation(

@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 afterEach(() => host.close());
 
-function createNewPhone(options) {
+function createFirstRunServices(options) {
   return createTestServices({ hostUrl: host.url, isOnboarded: false, ...options });
 }
 
@@ -32,78 +32,80 @@ function expectStatuses({ mediaPack, tilePack }, expectedStatuses) {
   return waitFor(() => expect(getStatuses()).toEqual(expectedStatuses));
 }
 
-test('shows the size of the media pack', async () => {
+test('the welcome screen shows the size of the media pack', async () => {
   const content = readShippedContent();
   content.meta.media_pack_bytes = 34_400_000;
-  await launchApp(await createNewPhone({ content }));
+  await launchApp(await createFirstRunServices({ content }));
   expect(await screen.findByText('34.4 MB to download')).toBeOnTheScreen();
 });
 
-test('shows the install, and offers no way on until it ends', async () => {
-  const services = await createNewPhone();
+test('the welcome screen cannot be left while the content installs', async () => {
+  const services = await createFirstRunServices();
   const { readText } = services.bundledContent;
   let finishReading;
-  const reading = new Promise((resolve) => (finishReading = resolve));
-  services.bundledContent.readText = () => reading.then(readText);
-  const launch = launchApp(services);
+  const readingPromise = new Promise((resolve) => {
+    finishReading = resolve;
+  });
+  services.bundledContent.readText = () => readingPromise.then(readText);
+  const launchPromise = launchApp(services);
   await screen.findByRole('progressbar', { name: 'Installing…' });
   expect(screen.getByRole('button', { name: 'Skip for now' })).toBeDisabled();
   finishReading();
-  await launch;
+  await launchPromise;
 });
 
-test('downloads the media and the map, and leads to Home', async () => {
-  const runtime = await launchApp(await createNewPhone());
+test('"Download and start" downloads the media and the map, and opens Home', async () => {
+  const runtime = await launchApp(await createFirstRunServices());
   await pressControl('Download and start');
   await expectHome();
   await expectStatuses(runtime, ['complete', 'downloaded']);
 });
 
-test('downloads only what is switched on', async () => {
-  const runtime = await launchApp(await createNewPhone());
+test('a pack that is switched off is not downloaded', async () => {
+  const runtime = await launchApp(await createFirstRunServices());
   await setSwitch('Offline map', false);
   await pressControl('Download and start');
   await expectStatuses(runtime, ['complete', 'missing']);
 });
 
 test('skipping downloads nothing', async () => {
-  const runtime = await launchApp(await createNewPhone());
+  const runtime = await launchApp(await createFirstRunServices());
   await pressControl('Skip for now');
   await expectHome();
   await expectStatuses(runtime, ['absent', 'missing']);
 });
 
-test('is not shown again after a restart', async () => {
-  const { services } = await launchApp(await createNewPhone());
+test('the welcome screen is not shown again after a restart', async () => {
+  const { services } = await launchApp(await createFirstRunServices());
   await pressControl('Skip for now');
   await expectHome();
   await restartApp(services);
   await expectHome();
 });
 
-test('works offline, and downloads once the phone is online', async () => {
-  const runtime = await launchApp(await createNewPhone({ connection: 'offline' }));
+test('an offline first run downloads once the phone is online', async () => {
+  const runtime = await launchApp(await createFirstRunServices({ connection: 'offline' }));
   await pressControl('Start, download when online');
   await expectHome();
   runtime.services.network.setConnection('wifi');
   await expectStatuses(runtime, ['complete', 'downloaded']);
 });
 
-test('waits for Wi-Fi on mobile data', async () => {
-  const runtime = await launchApp(await createNewPhone({ connection: 'cellular' }));
+test('on mobile data, the downloads wait for Wi-Fi', async () => {
+  const runtime = await launchApp(await createFirstRunServices({ connection: 'cellular' }));
   await pressControl('Start, download on Wi-Fi');
   await expectStatuses(runtime, ['waitingForWifi', 'waitingForWifi']);
 });
 
-test('uses mobile data when "Wi-Fi only" is switched off', async () => {
-  const runtime = await launchApp(await createNewPhone({ connection: 'cellular' }));
+test('the downloads use mobile data when "Wi-Fi only" is switched off', async () => {
+  const runtime = await launchApp(await createFirstRunServices({ connection: 'cellular' }));
   await setSwitch('Wi-Fi only', false);
   await pressControl('Download and start');
   await expectStatuses(runtime, ['complete', 'downloaded']);
 });
 
-test('can change to the other language', async () => {
-  await launchApp(await createNewPhone());
+test('the welcome screen can change the language', async () => {
+  await launchApp(await createFirstRunServices());
   await pressControl('Polski');
   expect(await screen.findByText('Witaj w Steenke')).toBeOnTheScreen();
 });

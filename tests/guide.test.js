@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { XMLParser } from 'fast-xml-parser';
 import { MapScreen } from '../src/map/MapScreen.js';
-import { launchApp, openTab, pressControl, restartApp } from './support/launchApp.js';
+import {
+  expectTextToDisappear,
+  launchApp,
+  openTab,
+  pressControl,
+  restartApp,
+} from './support/launchApp.js';
 import { readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
@@ -29,12 +35,11 @@ function listShownTrailNames() {
 
 test('Home loses its offline badge when the network returns', async () => {
   const services = await launchOffline();
-  const badge = await screen.findByText('Offline');
+  await screen.findByText('Offline');
 
   services.network.setConnection('cellular');
 
-  await screen.findByText('Steenke');
-  expect(badge).not.toBeOnTheScreen();
+  await expectTextToDisappear('Offline');
 });
 
 test('a Polish phone starts in Polish', async () => {

@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakeMap } from '../dev/fakes/map/fakeMap.js';
 import { launchApp, openTab, pressControl, restartApp } from './support/launchApp.js';
+import { MISSING_TILES_TEXT, openMap } from './support/mapSteps.js';
+import { readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 const DOWNLOADED = /^Downloaded · 46\sMB/;
@@ -50,4 +53,52 @@ test('deleting asks first, and then offers the download again', async () => {
 
   await screen.findByRole('button', { name: 'Download map' });
   expect(await services.map.tilePack.getStatus()).toBeNull();
+});
+
+describe('the Map tab', () => {
+  function createFailingMap(failingBaseLayers) {
+    return { MapView: createFakeMap({ failingBaseLayers }).MapView };
+  }
+
+  test('online, the map is detailed and has no banner', async () => {
+    await openMap({ connection: 'cellular' });
+
+    expect(await screen.findByTestId('map-detailed')).toBeOnTheScreen();
+    expect(screen.queryByText(MISSING_TILES_TEXT)).not.toBeOnTheScreen();
+  });
+
+  test('downloaded tiles give the detailed map offline', async () => {
+    const { services, runtime } = await openMap({ connection: 'wifi' });
+    runtime.tilePack.download();
+    await waitFor(() => expect(runtime.tilePack.store.getState().status).toBe('downloaded'));
+    await act(async () => services.network.setConnection('offline'));
+
+    expect(screen.getByTestId('map-detailed')).toBeOnTheScreen();
+  });
+
+  test('a pack that completes with 0 of 0 resources leaves the banner', async () => {
+    const { services, runtime } = await openMap({ connection: 'wifi' });
+    services.map.tilePack.setBehavior('empty');
+    runtime.tilePack.download();
+    await waitFor(async () => expect(await services.map.tilePack.getStatus()).not.toBeNull());
+    services.network.setConnection('offline');
+
+    expect(await screen.findByText(MISSING_TILES_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a detailed map that fails is replaced by the overview', async () => {
+    await openMap({ connection: 'wifi', map: createFailingMap(['detailed']) });
+
+    expect(await screen.findByTestId('map-overview')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a failed map', createFailingMap(['overview'])],
+    ['no token', { isAvailable: false, MapView: null, tilePack: null }],
+  ])('with %s, only the list is shown', async (_name, map) => {
+    await openMap({ map });
+
+    expect(await screen.findByText(`${readShippedContent().pois.length} places`)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Show map' })).not.toBeOnTheScreen();
+  });
 });

@@ -5,6 +5,8 @@ import { createTestServices } from './support/testServices.js';
 
 const KEYS = Array.from({ length: 10 }, (_, index) => `maps/${index}.webp`);
 const MEDIA = Object.fromEntries(KEYS.map((key, index) => [key, Buffer.alloc(100_000, index)]));
+// Three files have arrived, and each of the four connections hangs on another.
+const STALLED_REQUEST_COUNT = 7;
 
 let host;
 let services;
@@ -25,10 +27,11 @@ function expectText(text) {
 }
 
 async function downloadThreeFiles() {
+  // The manifest is the first request.
   host.setFaults([{ type: 'hang', pathPrefix: '/media/', skipCount: 4 }]);
   await pressControl('Download media');
   await expectText('Downloading · 0.3 MB of 1 MB');
-  await waitFor(() => expect(countFileRequests()).toBe(7));
+  await waitFor(() => expect(countFileRequests()).toBe(STALLED_REQUEST_COUNT));
   host.setFaults([]);
 }
 
@@ -61,7 +64,7 @@ test('with "Wi-Fi only", mobile data at file 3 of 10 pauses until Wi-Fi returns'
   await downloadThreeFiles();
   services.network.setConnection('cellular');
   await expectText('Waiting for Wi-Fi · 0.3 MB of 1 MB');
-  expect(countFileRequests()).toBe(7);
+  expect(countFileRequests()).toBe(STALLED_REQUEST_COUNT);
   services.network.setConnection('wifi');
   await expectText('Downloaded · 1 MB');
 });
@@ -110,7 +113,7 @@ test('"Re-download" fetches every file again', async () => {
   await downloadAllFiles();
   await pressControl('Re-download media');
   await pressControl('Download again');
-  await waitFor(() => expect(countFileRequests()).toBe(20));
+  await waitFor(() => expect(countFileRequests()).toBe(2 * KEYS.length));
 });
 
 test('"Delete" removes the files after a confirmation', async () => {
@@ -124,6 +127,7 @@ test('"Delete" removes the files after a confirmation', async () => {
 test('the progress bar above the tabs can be hidden', async () => {
   await downloadThreeFiles();
   await pressControl('Back');
+  await screen.findByTestId('media-download-bar');
   await pressControl('Hide download progress');
   await waitFor(() => expect(screen.queryByTestId('media-download-bar')).not.toBeOnTheScreen());
 });

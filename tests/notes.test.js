@@ -53,9 +53,7 @@ test('a note over 1,000 characters is kept on screen with the excess named', asy
 test('a full disk keeps the text on screen and says why', async () => {
   const { services } = await openNoteEditor();
   await typeIntoField('Your note', 'Visit at 10');
-  services.sqlite.setStatementListener(() => {
-    throw new Error('Error code 13: database or disk is full');
-  });
+  services.sqlite.failStatements('INTO notes', 'Error code 13: database or disk is full');
 
   await pressControl('Save note');
 

@@ -14,26 +14,26 @@ beforeEach(async () => {
 
 afterEach(() => host.close());
 
-async function openSettings() {
+async function launchInSettings() {
   await launchApp(services);
   await pressControl('Settings');
 }
 
 test('a new phone that is offline has only the guide', async () => {
   services.network.setConnection('offline');
-  await openSettings();
+  await launchInSettings();
   expect(await screen.findByText('Ready for offline: 1 of 4')).toBeOnTheScreen();
 });
 
 test('a build without a map does not count the tiles', async () => {
   services.network.setConnection('offline');
   services.map = { ...services.map, isAvailable: false };
-  await openSettings();
+  await launchInSettings();
   expect(await screen.findByText('Ready for offline: 1 of 3')).toBeOnTheScreen();
 });
 
 test('media, tiles and forecast make the phone ready, also after an offline restart', async () => {
-  await openSettings();
+  await launchInSettings();
   await pressControl('Download media');
   await pressControl('Download map');
   await screen.findByText('Ready for offline');
@@ -45,7 +45,7 @@ test('media, tiles and forecast make the phone ready, also after an offline rest
 
 test('a forecast that failed can be requested again', async () => {
   host.setFaults([{ type: 'refuse', pathPrefix: '/v1/forecast', count: 1 }]);
-  await openSettings();
+  await launchInSettings();
   await pressControl(/the request failed/);
   expect(await screen.findByLabelText('Forecast: ready')).toBeOnTheScreen();
 });

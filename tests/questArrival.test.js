@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeClock } from '../dev/fakes/clock.js';
 import { launchApp, pressControl } from './support/launchApp.js';
 import { seedAttempts } from './support/questRecords.js';
 import { completeStop, resumeQuest } from './support/questSteps.js';
 import { BUCZYNIEC_QUEST } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
-const [APPROXIMATE_STOP, ARRIVE_STOP] = BUCZYNIEC_QUEST.stops;
+// The first stop is a choice task with an approximate position.
+const [FIRST_STOP, ARRIVE_STOP] = BUCZYNIEC_QUEST.stops;
 const AT_STOP = { lat: ARRIVE_STOP.lat, lon: ARRIVE_STOP.lon };
 const SOUTH_OF_STOP = { lat: ARRIVE_STOP.lat - 0.003, lon: ARRIVE_STOP.lon };
 
@@ -19,7 +21,7 @@ async function launchAtFirstStop(locationState) {
 
 async function launchAtArriveStop(accessMode, position = null) {
   const services = await launchAtFirstStop({ accessMode, position });
-  await completeStop(APPROXIMATE_STOP);
+  await completeStop(FIRST_STOP);
   await screen.findByText(ARRIVE_STOP.title_en);
   return services;
 }
@@ -54,7 +56,7 @@ test('with location available, a manual arrival asks first', async () => {
 });
 
 test.each([
-  ['20 minutes old', { timestamp: Date.parse('2027-06-25T07:40:00Z') }],
+  ['20 minutes old', { timestamp: createFakeClock().getTime() - 20 * 60_000 }],
   ['accurate to 150 m', { accuracyMeters: 150 }],
 ])('a fix in the radius that is %s gives no arrival and no distance', async (_, fixFields) => {
   await launchAtArriveStop('granted', { ...AT_STOP, ...fixFields });
@@ -106,7 +108,7 @@ test('a refusal that the system would ask about again offers to ask', async () =
   await launchApp(services);
   await resumeQuest();
 
-  await completeStop(APPROXIMATE_STOP);
+  await completeStop(FIRST_STOP);
 
   await screen.findByText('No access to location');
   expect(screen.getByRole('button', { name: 'Use location' })).toBeOnTheScreen();

@@ -7,21 +7,16 @@ import { createTestServices } from './support/testServices.js';
 
 const [CHOICE_STOP, , NUMBER_STOP] = BUCZYNIEC_QUEST.stops;
 
-async function launchAtFirstStop() {
-  const services = await createTestServices();
-  await seedAttempts(services, [{ teamName: 'Blue' }]);
+async function launchAtFirstStop({ quest, content } = {}) {
+  const services = await createTestServices({ content });
+  await seedAttempts(services, [{ teamName: 'Blue', quest }]);
   const runtime = await launchApp(services);
   await resumeQuest();
   return { services, runtime };
 }
 
-async function launchAtNumberStop() {
-  const services = await createTestServices();
-  await seedAttempts(services, [
-    { teamName: 'Blue', quest: { ...BUCZYNIEC_QUEST, stops: [NUMBER_STOP] } },
-  ]);
-  await launchApp(services);
-  await resumeQuest();
+function launchAtNumberStop() {
+  return launchAtFirstStop({ quest: { ...BUCZYNIEC_QUEST, stops: [NUMBER_STOP] } });
 }
 
 function expectStoredAttempt({ userDatabase }, expectedFields) {
@@ -55,7 +50,7 @@ test('acceptance 9: a killed attempt resumes at the same stop with its time', as
   expect(screen.getByLabelText('Time: 1:35')).toBeOnTheScreen();
 });
 
-test('a wrong first try is still spent after a kill', async () => {
+test('a wrong first try still counts after a kill', async () => {
   const { services } = await launchAtFirstStop();
   await answerQuestion(CHOICE_STOP, 0);
   await screen.findByText('Not quite. One more try, for 5 points.');
@@ -106,11 +101,7 @@ test.each([
   ['database or disk is full', /storage is full/],
 ])('an answer that fails with "%s" says so and stays selected', async (error, expectedMessage) => {
   const { services } = await launchAtFirstStop();
-  services.sqlite.setStatementListener(({ sql }) => {
-    if (sql === 'COMMIT') {
-      throw new Error(error);
-    }
-  });
+  services.sqlite.failStatements('COMMIT', error);
 
   await answerQuestion(CHOICE_STOP);
 
@@ -167,15 +158,13 @@ test('an abandoned attempt can no longer be resumed', async () => {
   await pressControl('Abandon');
 
   await expectStoredAttempt(runtime, { state: 'abandoned' });
-  expect(await screen.findByText('Games for the family')).toBeOnTheScreen();
+  await screen.findByText('Games for the family');
+  expect(screen.queryByRole('button', { name: /^Resume: / })).not.toBeOnTheScreen();
 });
 
 test('an attempt is played on its snapshot after an update removes its quest', async () => {
-  const services = await createTestServices({ content: { ...readShippedContent(), quests: [] } });
-  await seedAttempts(services, [{ teamName: 'Blue' }]);
-  await launchApp(services);
+  await launchAtFirstStop({ content: { ...readShippedContent(), quests: [] } });
 
-  await resumeQuest();
   await answerQuestion(CHOICE_STOP);
 
   expect(await screen.findByLabelText('Score: 10')).toBeOnTheScreen();

@@ -35,11 +35,7 @@ test('starting again keeps the damaged file under another name', async () => {
 
 test('a failed install names a full disk and can be repeated', async () => {
   const services = await createTestServices();
-  services.sqlite.setStatementListener(({ sql }) => {
-    if (sql === 'COMMIT') {
-      throw new Error('database or disk is full');
-    }
-  });
+  services.sqlite.failStatements('COMMIT', 'database or disk is full');
   await launchApp(services);
   await screen.findByText(/storage is full/);
   services.sqlite.setStatementListener(null);

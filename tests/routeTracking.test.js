@@ -1,11 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPositionAtKm } from '../src/routeTracking/utils/routeLine.js';
-import { expectTextToDisappear, launchApp, pressControl, restartApp } from './support/launchApp.js';
+import {
+  expectTextToDisappear,
+  launchApp,
+  openTab,
+  pressControl,
+  restartApp,
+} from './support/launchApp.js';
 import { getShippedRoute } from './support/routeFixtures.js';
 import {
   CRUISE,
   launchRouteTracking,
-  pressFollowOnCruise,
   returnToRouteTracking,
 } from './support/routeTrackingHarness.js';
 import { readShippedContent } from './support/shippedContent.js';
@@ -15,6 +20,12 @@ const LAND_TRAIL = { routeType: 'trails', routeId: 'green-velo-elblag' };
 
 function getCruisePosition(km) {
   return getPositionAtKm(getShippedRoute(CRUISE.routeId).line, km);
+}
+
+async function pressFollowOnCruise() {
+  await openTab('Cruises');
+  await pressControl(/Elbląg to Buczyniec, up five planes/);
+  await pressControl('Follow on board');
 }
 
 function createUpdate(changeCruises) {
@@ -115,7 +126,8 @@ describe('session', () => {
   test('the finish releases the watch and the display', async () => {
     const { services, moveTo } = await launchRouteTracking();
 
-    [2, 28].forEach((km) => moveTo(km));
+    moveTo(2);
+    moveTo(28);
 
     expect(await screen.findByText('100%')).toBeOnTheScreen();
     expect(services.location.getWatchCount()).toBe(0);
@@ -136,7 +148,8 @@ describe('session', () => {
 
   test('a restart keeps the direction of travel', async () => {
     const { services, moveTo } = await launchRouteTracking();
-    [22, 21].forEach((km) => moveTo(km));
+    moveTo(22);
+    moveTo(21);
 
     await restartApp(services);
     await returnToRouteTracking();
@@ -149,6 +162,7 @@ describe('session', () => {
     services.clock.advanceTime(4 * 24 * 3_600_000);
 
     const { routeTracking } = await restartApp(services);
+    // This waits for the stored session, and would not replace it.
     await routeTracking.openSession(LAND_TRAIL);
 
     expect(routeTracking.store.getState().routeKey).toEqual(LAND_TRAIL);

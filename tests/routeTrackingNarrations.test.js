@@ -7,7 +7,8 @@ const WALK = { routeType: 'trails', routeId: 'elblag-old-town-walk' };
 test("a story starts on approach in the phone's voice, with its text on screen", async () => {
   const { services, moveTo } = await launchRouteTracking();
 
-  [18, 18.3].forEach((km) => moveTo(km));
+  moveTo(18);
+  moveTo(18.3);
 
   expect(await screen.findByTestId('narration-card')).toHaveTextContent(/Całuny inclined plane/);
   await waitFor(() => expect(services.speech.spokenTexts[0]).toMatch(/Całuny inclined plane/));
@@ -23,7 +24,7 @@ test('two places at one spot play one after the other', async () => {
   expect(getPlayingId()).toBe('elblag-market-gate');
 });
 
-test('a paused story holds the queue while its place is near', async () => {
+test('a paused story blocks the queue while its place is near', async () => {
   const { moveTo, getPlayingId } = await launchRouteTracking(WALK);
   moveTo(0);
 
@@ -33,7 +34,7 @@ test('a paused story holds the queue while its place is near', async () => {
   expect(getPlayingId()).toBe('elblag-baker-statue');
 });
 
-test('a story that was paused far back gives way to the next', async () => {
+test('a story that was paused far back is replaced by the next', async () => {
   const { moveTo, getPlayingId } = await launchRouteTracking();
   moveTo(0);
 
@@ -75,6 +76,7 @@ test('a story that has started does not repeat after a restart', async () => {
   const { narrationPlayer } = await restartApp(services);
   await returnToRouteTracking();
   await screen.findByLabelText(/Plane 1 of 5/);
+  moveTo(0);
 
   expect(narrationPlayer.store.getState().status).toBe('idle');
 });

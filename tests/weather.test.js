@@ -142,10 +142,14 @@ describe('online', () => {
   test('a late response shows the municipality that was picked meanwhile', async () => {
     const { fetch } = app.services;
     let releaseResponse;
-    const responseGate = new Promise((resolve) => {
+    const releasePromise = new Promise((resolve) => {
       releaseResponse = resolve;
     });
-    app.services.fetch = async (...args) => (await Promise.all([fetch(...args), responseGate]))[0];
+    app.services.fetch = async (url, options) => {
+      const response = await fetch(url, options);
+      await releasePromise;
+      return response;
+    };
     app.setConnection('wifi');
     await launchApp(app.services);
     await openPicker();

@@ -32,6 +32,7 @@ test.each([
   await openRoute(tabName, name);
 
   expect(await screen.findByText(/Thunderstorms today: Markusy, Pasłęk, Rychliki/)).toBeVisible();
+  expect(screen.getByText(WARNING_TITLE)).toBeVisible();
   expect(screen.getByText(/Strong wind tomorrow, up to 46 km\/h/)).toBeVisible();
 });
 

@@ -12,7 +12,7 @@ const NEAR_ZALEWO = { lat: 53.83123, lon: 19.61456 };
 
 const app = setUpWeatherApp();
 
-test('tells the town of Ostróda from its rural municipality', async () => {
+test('the search distinguishes the town of Ostróda from its rural municipality', async () => {
   await launchApp(app.services);
   await openPicker();
 
@@ -25,7 +25,7 @@ test('tells the town of Ostróda from its rural municipality', async () => {
   ]);
 });
 
-test('remembers the choice after a restart', async () => {
+test('the chosen municipality survives a restart', async () => {
   await launchApp(app.services);
   await openPicker();
   await pressControl(/^Morąg/, 'radio');
@@ -37,7 +37,7 @@ test('remembers the choice after a restart', async () => {
   expect(await screen.findByRole('button', { name: /^Morąg, change/ })).toBeOnTheScreen();
 });
 
-test('selects the nearest municipality once a fix arrives', async () => {
+test('"Nearest to me" selects the nearest municipality once a fix arrives', async () => {
   await launchApp(app.services);
   await openPicker();
   await pressControl(/Nearest to me/);
@@ -48,7 +48,7 @@ test('selects the nearest municipality once a fix arrives', async () => {
   expect(await screen.findByRole('button', { name: /^Zalewo, change/ })).toBeOnTheScreen();
 });
 
-test("never sends the visitor's position", async () => {
+test("a request never contains the visitor's position", async () => {
   app.services.location.setPosition(NEAR_ZALEWO);
   await app.launchOnline();
   await openPicker();
@@ -60,7 +60,7 @@ test("never sends the visitor's position", async () => {
   expect(app.host.requests[1].query).toEqual(app.host.requests[0].query);
 });
 
-test('says how far the nearest is from outside the region', async () => {
+test('outside the region, "Nearest to me" gives the distance', async () => {
   app.services.location.setPosition({ lat: 54.35, lon: 18.65 });
   await launchApp(app.services);
   await openPicker();
@@ -74,7 +74,7 @@ test.each([
   ['denied', /No access to location/],
   ['off', /Location is turned off/],
   ['approximate', /only approximate/],
-])('explains the location state "%s" and links to the settings', async (accessMode, message) => {
+])('location access "%s" is explained, with a link to settings', async (accessMode, message) => {
   app.services.location.setAccessMode(accessMode);
   await launchApp(app.services);
   await openPicker();

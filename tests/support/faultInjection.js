@@ -44,44 +44,52 @@ function observeWrites({ sqlite, keyValueStorage }, listener) {
   };
 }
 
-async function runTrial(scenario, { faultKind, faultIndex = Infinity, isSkipped = false }) {
+async function isFulfilled(promise) {
+  const [{ status }] = await Promise.allSettled([promise]);
+  return status === 'fulfilled';
+}
+
+/** Runs the operation, or with `isBaseline` only its set-up, and reads the state after a restart. */
+async function runTrial(scenario, { faultKind, faultIndex = Infinity, isBaseline = false } = {}) {
   const services = await scenario.createServices();
   splitScripts(services.sqlite);
   const runOperation = await scenario.setUp(services);
   const writes = [];
   const stopObserving = observeWrites(services, (description) => {
-    const writeIndex = writes.push(description) - 1;
+    const writeIndex = writes.length;
+    writes.push(description);
     if (writeIndex === faultIndex || (faultKind === 'kill' && writeIndex > faultIndex)) {
       throw new Error('disk I/O error');
     }
   });
-  const [{ status }] = await Promise.allSettled([isSkipped || runOperation()]);
+  const hasSucceeded = !isBaseline && (await isFulfilled(runOperation()));
   await scenario.tearDown?.();
   stopObserving();
   const state = await scenario.readStateAfterRestart(services);
-  return { writes, isReportedDone: status === 'fulfilled', state };
+  return { writes, hasSucceeded, state };
 }
 
 /**
  * Fails each write of an operation in turn, on a new phone each time, and expects the state after a
- * restart to be wholly that of success or wholly that of before, whichever the operation reported.
+ * restart to be that of success if the operation resolved, and the initial state if it rejected.
  *
  * `scenario.setUp(services)` prepares the phone from `createServices()` and resolves with the
  * operation. The optional `tearDown()` ends the process, and `readStateAfterRestart(services)`
  * resolves with everything that the operation may change.
  */
 export async function expectAtomicOperation(scenario) {
-  const undone = await runTrial(scenario, { isSkipped: true });
-  const done = await runTrial(scenario, {});
-  expect(done.isReportedDone).toBe(true);
-  expect(isDeepStrictEqual(done.state, undone.state)).toBe(false);
+  const baseline = await runTrial(scenario, { isBaseline: true });
+  const success = await runTrial(scenario);
+  expect(success.hasSucceeded).toBe(true);
+  expect(success.writes).not.toEqual([]);
+  expect(isDeepStrictEqual(success.state, baseline.state)).toBe(false);
 
   const violations = [];
   for (const faultKind of FAULT_KINDS) {
-    for (const [faultIndex, write] of done.writes.entries()) {
-      const { isReportedDone, state } = await runTrial(scenario, { faultKind, faultIndex });
-      if (!isDeepStrictEqual(state, isReportedDone ? done.state : undone.state)) {
-        violations.push({ faultKind, faultIndex, write, isReportedDone });
+    for (const [faultIndex, write] of success.writes.entries()) {
+      const { hasSucceeded, state } = await runTrial(scenario, { faultKind, faultIndex });
+      if (!isDeepStrictEqual(state, hasSucceeded ? success.state : baseline.state)) {
+        violations.push({ faultKind, faultIndex, write, hasSucceeded });
       }
     }
   }

@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { offsetPosition } from '../../dev/simulation/routePositions.js';
 import { getPositionAtKm } from '../../src/routeTracking/utils/routeLine.js';
-import { launchApp, openTab, pressControl } from './launchApp.js';
+import { launchApp, pressControl } from './launchApp.js';
 import { getShippedRoute } from './routeFixtures.js';
 import { createTestServices } from './testServices.js';
 
-export const CRUISE = { routeType: 'cruises', routeId: 'elblag-buczyniec-cruise' };
+const CONFIRMING_FIX_COUNT = 3;
 
-export async function pressFollowOnCruise(title = /Elbląg to Buczyniec, up five planes/) {
-  await openTab('Cruises');
-  await pressControl(title);
-  await pressControl('Follow on board');
-}
+export const CRUISE = { routeType: 'cruises', routeId: 'elblag-buczyniec-cruise' };
 
 export function returnToRouteTracking() {
   return pressControl(/Back to following/);
 }
 
-/** Resolves with the app on Follow. `moveTo(km, offset)` emits the three fixes that confirm a move. */
+/** Resolves with the app on Follow. `emitFix` emits one fix, and `moveTo` enough to confirm it. */
 export async function launchRouteTracking(routeKey = CRUISE, locationState) {
   const services = await createTestServices({
     locationState: { accessMode: 'granted', ...locationState },
@@ -37,7 +33,9 @@ export async function launchRouteTracking(routeKey = CRUISE, locationState) {
     services,
     runtime,
     emitFix,
-    moveTo: (km, offset) => [km, km, km].forEach(() => emitFix(km, offset)),
+    moveTo(km) {
+      for (let count = 0; count < CONFIRMING_FIX_COUNT; count += 1) emitFix(km);
+    },
     getPlayingId: () => runtime.narrationPlayer.store.getState().narration?.id,
   };
 }
