@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, Text } from 'react-native';
 import { App } from '../src/app/App.js';
 import { DevPanel } from './panel/DevPanel.js';
 import { createDevServices } from './services/createDevServices.js';
@@ -18,8 +20,18 @@ function DevApp() {
   );
 }
 
+function StartError({ error }) {
+  return <Text style={styles.error}>{error.message}</Text>;
+}
+
 registerRootComponent(() => (
-  <Suspense>
-    <DevApp />
-  </Suspense>
+  <ErrorBoundary FallbackComponent={StartError}>
+    <Suspense>
+      <DevApp />
+    </Suspense>
+  </ErrorBoundary>
 ));
+
+const styles = StyleSheet.create({
+  error: { margin: 'auto', padding: 24, fontSize: 16, textAlign: 'center', color: 'white' },
+});

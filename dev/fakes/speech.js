@@ -17,9 +17,6 @@ export function createFakeSpeech({ isTimed = false } = {}) {
     if (isTimed) {
       timer = setTimeout(finishText, (estimateSpeechSeconds(text) * 1000) / request.rate);
     }
-    // Native events arrive after the call that caused them.
-    const { onStart } = request;
-    queueMicrotask(() => onStart(index));
   }
 
   function takeRequest() {
@@ -33,6 +30,7 @@ export function createFakeSpeech({ isTimed = false } = {}) {
     clearTimeout(timer);
     if (request.index + 1 < request.texts.length) {
       startText(request.index + 1);
+      request.onStart(request.index);
     } else {
       takeRequest().onFinish();
     }
@@ -45,6 +43,8 @@ export function createFakeSpeech({ isTimed = false } = {}) {
       if (request) throw new Error('`speak` was called before the previous texts had ended.');
       request = { texts, ...options };
       startText(0);
+      // Native events arrive after the call that caused them.
+      queueMicrotask(() => options.onStart(0));
     },
 
     stop() {

@@ -78,9 +78,9 @@ export function DevPanel() {
       {isOpen && (
         <Dialog title="Developer panel" onDismiss={() => setIsOpen(false)}>
           <NetworkControls />
+          <LocationControls />
           <DownloadControls />
           <WeatherControls />
-          <LocationControls />
           <SimulationControls />
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </Dialog>
