@@ -78,7 +78,7 @@ test('a screen that was already open shows that the records are gone', async () 
   await launchApp(await createServicesWithRecords());
   await screen.findByText('1 saved');
   await screen.findByText(/21.°C in Ostróda/);
-  await screen.findByText(/Blue/);
+  await screen.findAllByText(/Blue/);
 
   await clearFromSettings();
   await pressControl('Back');
