@@ -84,6 +84,7 @@ const routeFields = {
       ...localizeField('title'),
       ...localizeField('text'),
       ...localizeField('audio', mediaKeySchema),
+      media_credits: v.optional(v.record(mediaKeySchema, text)),
     }),
   ),
   municipality_ids: v.array(id),

@@ -7,5 +7,6 @@ export function createCueNarration({ id, poi, record, artwork }, language) {
   }
   const title = record[`title_${language}`];
   const text = `${title}.\n${record[`text_${language}`]}`;
-  return { id, title, text, language, audioKey: record[`audio_${language}`], artwork };
+  const audioKey = record[`audio_${language}`];
+  return { id, title, text, language, audioKey, credit: record.media_credits?.[audioKey], artwork };
 }
