@@ -50,23 +50,17 @@ export function createQuestSession(runtime) {
     }
   }
 
-  async function loadAttempt(attemptId) {
-    await releaseAttempt();
-    await pauseRunningAttempts(userDatabase);
-    const attempt = await findAttempt(userDatabase, attemptId);
-    if (attempt) {
-      savedSeconds = attempt.elapsed_s;
-      runningAttempt.load(attempt);
-    }
-  }
-
   async function playAttempt(attemptId) {
     if (!isLoaded(attemptId)) {
-      await loadAttempt(attemptId);
+      await releaseAttempt();
+      await pauseRunningAttempts(userDatabase);
+      const attempt = await findAttempt(userDatabase, attemptId);
+      if (!attempt) return;
+      savedSeconds = attempt.elapsed_s;
+      // No await may follow before the resume, or the screen would render the paused page first.
+      runningAttempt.load(attempt);
     }
-    if (isLoaded(attemptId)) {
-      await runningAttempt.resume();
-    }
+    await runningAttempt.resume();
   }
 
   /** Drops the attempt from memory without writing, and resolves when no write is pending. */
