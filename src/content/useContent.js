@@ -50,8 +50,9 @@ export function useRecord(collectionName, id) {
 
 /** Like `useRecord` for 'trails' or 'cruises', with the summaries of its pois as `poisById`. */
 export function useRouteRecord(collectionName, id) {
-  return useContentQuery(['routes', collectionName, id], (database) =>
-    findRoute(database, collectionName, id),
+  return useContentQuery(
+    ['routes', collectionName, id],
+    id && ((database) => findRoute(database, collectionName, id)),
   );
 }
 

@@ -1,50 +1,18 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useCatalog, useRecord } from '../../content/useContent.js';
-import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useRouteRecord } from '../../content/useContent.js';
 import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
 import { useRuntime, useServices } from '../../shared/runtime/useRuntime.js';
-import { getFillColor } from '../../shared/theme/tokens.js';
 import { REGION_BOUNDS } from '../../shared/utils/geo.js';
-import { indexById } from '../../shared/utils/indexBy.js';
-import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useFocusedFix } from '../hooks/useFocusedFix.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
+import { useMapSymbols } from '../hooks/useMapSymbols.js';
 import { searchPois } from '../utils/poiSearch.js';
 import { createRouteLines } from '../utils/routeLines.js';
 
 // Keeps the end of a fitted trail from under the location button.
 const LOCATION_BUTTON_CLEARANCE = 56;
-
-/** The pois that pass the filter, and the selected one even if it does not. */
-function usePins(searchIndex, selectedPoi) {
-  const { localize } = useLocale();
-  const { categories } = useCatalog();
-  const { categoryIds } = useCategoryFilter();
-  // While a list covers the map, keystrokes do not recluster it.
-  const query = useMapState((state) => (state.view === 'map' ? state.query : ''));
-  const pois = useMemo(
-    () => searchPois(searchIndex, { query, categoryIds }),
-    [searchIndex, query, categoryIds],
-  );
-  const extraPoi = pois.includes(selectedPoi) ? undefined : selectedPoi;
-
-  return useMemo(() => {
-    const categoriesById = indexById(categories);
-    return pois.concat(extraPoi ?? []).map((poi) => {
-      const { icon, color } = categoriesById.get(poi.category_id) ?? categories[0];
-      return {
-        id: poi.id,
-        lat: poi.lat,
-        lon: poi.lon,
-        title: localize(poi, 'title'),
-        icon,
-        color: getFillColor(color),
-      };
-    });
-  }, [pois, extraPoi, categories, localize]);
-}
 
 /** Zooms out to the places of the chosen categories when a chip would leave the map empty. */
 function useFitToFilter(searchIndex, camera) {
@@ -77,9 +45,9 @@ export function PoiMap({
   const { selectPins, clearSelection } = useMapActions();
   const selection = useMapState((state) => state.selection);
   const trailOverlay = useMapState((state) => state.trailOverlay);
-  const { data: trail } = useRecord('trails', trailOverlay?.trailId);
+  const { data: trail } = useRouteRecord('trails', trailOverlay?.trailId);
   const visibleTrail = trailOverlay?.isVisible ? trail : undefined;
-  const pins = usePins(searchIndex, selectedPoi);
+  const { pins, markers } = useMapSymbols({ searchIndex, selectedPoi, trail: visibleTrail });
   const fix = useFocusedFix();
   const [initialBounds] = useState(() => (pins.length > 0 ? calculateBounds(pins) : REGION_BOUNDS));
   const lines = useMemo(
@@ -123,9 +91,11 @@ export function PoiMap({
       pins={pins}
       selectedPinId={selectedPoi?.id}
       lines={lines}
+      markers={markers}
       userPosition={fix}
       getClusterLabel={(count) => t('cluster', { count })}
       onPinPress={handlePinPress}
+      onMarkerPress={(poiId) => handlePinPress([poiId])}
       onMapPress={handleMapPress}
       onUserMove={camera.release}
       onLoadError={onLoadError}

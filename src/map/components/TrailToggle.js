@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRecord } from '../../content/useContent.js';
+import { useRouteRecord } from '../../content/useContent.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
@@ -17,7 +17,7 @@ export function TrailToggle() {
   const styles = useStyles();
   const overlay = useMapState((state) => state.trailOverlay);
   const { toggleTrail, closeTrail } = useMapActions();
-  const { data: trail } = useRecord('trails', overlay?.trailId);
+  const { data: trail } = useRouteRecord('trails', overlay?.trailId);
   if (!trail) return null;
 
   const { isVisible } = overlay;
