@@ -1,9 +1,12 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../shared/components/Icon.js';
 import { Text } from '../shared/components/Text.js';
 import { Touchable } from '../shared/components/Touchable.js';
 import { formatWebsite } from '../shared/links/links.js';
+import { spacing } from '../shared/theme/tokens.js';
 
 /** A source is an address, or a site or data set followed by a comma and details. */
 function getSourceName(source) {
@@ -15,10 +18,25 @@ export function SourceList({ sources }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-      <Text variant="caption" color="muted" numberOfLines={isExpanded ? undefined : 2}>
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.row}
+    >
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={isExpanded ? undefined : 1}
+        style={styles.text}
+      >
         {t('sources', { sources: uniq(sources.map(getSourceName)).join(', ') })}
       </Text>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

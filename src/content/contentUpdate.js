@@ -3,7 +3,6 @@ import { fetchJson } from '../shared/utils/http.js';
 import { CONTENT_SCHEMA_VERSION, contentMetaSchema } from './contentSchema.js';
 
 const MAX_CONTENT_BYTES = 20_000_000;
-const CONTENT_BODY_TIMEOUT_MS = 120_000;
 
 // Only these two fields are certain to exist in a later schema.
 const versionFileSchema = v.pick(contentMetaSchema, ['schema_version', 'version']);
@@ -26,7 +25,6 @@ export async function updateContent({ fetch, hostUrl, content, timeoutMs, signal
 
   const document = await fetchJson(fetch, `${hostUrl}/content.json`, {
     ...options,
-    bodyTimeoutMs: CONTENT_BODY_TIMEOUT_MS,
     maxBytes: MAX_CONTENT_BYTES,
   });
   if (!(await content.installUpdate(document))) {

@@ -81,5 +81,10 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     backgroundColor: colors.background,
   },
-  footer: { paddingHorizontal: spacing.page, paddingTop: spacing.gap },
+  footer: {
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

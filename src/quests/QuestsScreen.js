@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSummaries } from '../content/useContent.js';
@@ -17,6 +18,7 @@ import { createQuestListItems } from './utils/questList.js';
 /** The quests stay readable when the user's own records fail to load. */
 function QuestList({ quests, trails }) {
   const { t } = useTranslation('quests');
+  const navigation = useNavigation();
   const userQueries = [useOpenAttempts(), useBestScores()];
   const [openAttempts, bestScores] = userQueries.map((query) => query.data ?? []);
   const items = createQuestListItems({ quests, trails, openAttempts, bestScores });
@@ -28,6 +30,7 @@ function QuestList({ quests, trails }) {
           icon="flag-outline"
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
+          action={{ label: t('list.openTrails'), onPress: () => navigation.navigate('TrailsTab') }}
         />
       </ScrollContent>
     );

@@ -56,7 +56,7 @@ export function TrailsScreen() {
             <EmptyState
               icon="trail-sign-outline"
               title={t('empty.title')}
-              message={t('empty.message')}
+              message={t(type === 'all' ? 'empty.message' : 'empty.filteredMessage')}
             />
           }
         />

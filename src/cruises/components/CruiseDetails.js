@@ -7,8 +7,8 @@ import { hasGeometry } from '../../routeTracking/utils/trackedRoute.js';
 import { Button } from '../../shared/components/Button.js';
 import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
+import { ExpandableText } from '../../shared/components/ExpandableText.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
-import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 import { spacing } from '../../shared/theme/tokens.js';
@@ -16,6 +16,7 @@ import { LevelProfileCard } from '../../trails/components/LevelProfileCard.js';
 import { RouteHero } from '../../trails/components/RouteHero.js';
 import { WaypointList } from '../../trails/components/WaypointList.js';
 import { useWaypoints } from '../../trails/hooks/useWaypoints.js';
+import { WaterWarning } from '../../weather/components/WaterWarning.js';
 import { WeatherOutlook } from '../../weather/components/WeatherOutlook.js';
 import { CruisePorts } from './CruisePorts.js';
 import { CruiseTimetable } from './CruiseTimetable.js';
@@ -46,8 +47,7 @@ export function CruiseDetails({ cruise }) {
       title={localize(cruise, 'title')}
     >
       <FigureRow figures={figures.filter(Boolean)} />
-      <SeasonBadge cruise={cruise} />
-      <LevelProfileCard profile={cruise.level_profile} />
+      <WaterWarning municipalityIds={cruise.municipality_ids} />
       <View style={styles.actions}>
         {hasRoute && (
           <RouteTrackingButton routeType="cruises" routeId={cruise.id} style={styles.action} />
@@ -61,10 +61,12 @@ export function CruiseDetails({ cruise }) {
           style={styles.action}
         />
       </View>
-      <Paragraphs text={localize(cruise, 'description')} />
-      <WeatherOutlook municipalityIds={cruise.municipality_ids} isOnWater />
+      <SeasonBadge cruise={cruise} />
+      <LevelProfileCard profile={cruise.level_profile} />
+      <ExpandableText text={localize(cruise, 'description')} />
       <DeferredContent>
         <CruiseTimetable cruise={cruise} />
+        <WeatherOutlook municipalityId={cruise.municipality_ids[0]} />
         <CruisePorts cruise={cruise} />
         <WaypointList waypoints={waypoints} isSchematic={cruise.is_schematic} />
         <SourceList sources={cruise.sources} />
@@ -75,5 +77,5 @@ export function CruiseDetails({ cruise }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,11 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
-import { ListRow } from '../../shared/components/ListRow.js';
+import { Icon } from '../../shared/components/Icon.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
+import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useLinks } from '../../shared/links/useLinks.js';
+import { spacing } from '../../shared/theme/tokens.js';
 import { formatSeason } from '../utils/season.js';
+
+function TimetableRow({ icon, title, text }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.heading}>
+        <Icon name={icon} size={20} color="accentText" />
+        <Text variant="strong">{title}</Text>
+      </View>
+      <Text style={styles.text}>{text}</Text>
+    </View>
+  );
+}
 
 export function CruiseTimetable({ cruise }) {
   const { t } = useTranslation('cruises');
@@ -24,7 +39,7 @@ export function CruiseTimetable({ cruise }) {
         {rows
           .filter((row) => row.text)
           .map(({ name, icon, text }) => (
-            <ListRow key={name} icon={icon} title={t(`planning.${name}`)} subtitle={text} />
+            <TimetableRow key={name} icon={icon} title={t(`planning.${name}`)} text={text} />
           ))}
       </RowGroup>
       <Button
@@ -36,3 +51,9 @@ export function CruiseTimetable({ cruise }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingHorizontal: spacing.page, paddingVertical: spacing.gap },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { fontSize: 15, lineHeight: 22 },
+});

@@ -4,14 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../content/useContent.js';
 import { Chip } from '../../shared/components/Chip.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { InverseTheme } from '../../shared/theme/InverseTheme.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
-import { useTheme } from '../../shared/theme/useTheme.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 
 // Memoised, because the header around it renders on every keystroke.
 export const CategoryChips = memo(function CategoryChips({ isFloating }) {
   const { t } = useTranslation('map');
-  const { colors } = useTheme();
   const { localize } = useLocale();
   const { categories } = useCatalog();
   const { categoryIds, toggleCategory, clearCategories } = useCategoryFilter();
@@ -38,15 +37,17 @@ export const CategoryChips = memo(function CategoryChips({ isFloating }) {
       </ScrollView>
       {/* Stays in view, so that a selected chip that has scrolled away is not forgotten. */}
       {categoryIds.length > 0 && (
-        <Chip
-          role="button"
-          icon="close"
-          label={String(categoryIds.length)}
-          aria-label={t('clearFilter', { selectedCount: categoryIds.length })}
-          aria-checked={undefined}
-          onPress={clearCategories}
-          style={[styles.clear, styles.floating, !isFloating && { borderColor: colors.outline }]}
-        />
+        <InverseTheme>
+          <Chip
+            role="button"
+            icon="close"
+            label={String(categoryIds.length)}
+            aria-label={t('clearFilter', { selectedCount: categoryIds.length })}
+            aria-checked={undefined}
+            onPress={clearCategories}
+            style={styles.clear}
+          />
+        </InverseTheme>
       )}
     </View>
   );

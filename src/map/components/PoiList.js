@@ -5,7 +5,7 @@ import { PoiRow } from '../../pois/components/PoiRow.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { Text } from '../../shared/components/Text.js';
-import { Touchable } from '../../shared/components/Touchable.js';
+import { TextLink } from '../../shared/components/TextLink.js';
 import { VirtualList } from '../../shared/components/VirtualList.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useEnableLocation } from '../../shared/location/useLocation.js';
@@ -61,13 +61,7 @@ function ResultSummary({ count, isByDistance }) {
       <Text variant="caption" color="muted" aria-live="polite">
         {t(isByDistance ? 'list.countByDistance' : 'list.count', { count })}
       </Text>
-      {canRequest && (
-        <Touchable onPress={enableLocation} style={styles.sortButton}>
-          <Text variant="label" color="accentText">
-            {t('list.sortByDistance')}
-          </Text>
-        </Touchable>
-      )}
+      {canRequest && <TextLink label={t('list.sortByDistance')} onPress={enableLocation} />}
     </View>
   );
 }
@@ -153,5 +147,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.xs,
   },
-  sortButton: { justifyContent: 'center' },
 });

@@ -4,6 +4,7 @@ import { DownloadCard } from '../../shared/components/DownloadCard.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
+import { useSetting } from '../../shared/settings/useSetting.js';
 import { useTilePackState } from '../hooks/useTilePack.js';
 
 const VIEWS_BY_STATUS = {
@@ -18,7 +19,7 @@ const VIEWS_BY_STATUS = {
   waitingForWifi: {
     subtitle: 'progress',
     notice: { tone: 'warning', icon: 'wifi' },
-    actionNames: ['pause'],
+    actionNames: ['allowMobileData', 'pause'],
   },
   paused: { subtitle: 'pausedProgress', actionNames: ['resume', 'remove'] },
   failed: { subtitle: 'progress', notice: { tone: 'danger' }, actionNames: ['retry', 'remove'] },
@@ -28,6 +29,7 @@ const VIEWS_BY_STATUS = {
 function useActions(actionNames) {
   const { t } = useTranslation('map');
   const { download, pause, remove } = useRuntime().tilePack;
+  const [, saveIsWifiOnly] = useSetting('isWifiOnly');
   const requestConfirmation = useConfirmation();
 
   async function confirmAndRemove() {
@@ -42,7 +44,14 @@ function useActions(actionNames) {
     }
   }
 
-  const handlers = { download, resume: download, retry: download, pause, remove: confirmAndRemove };
+  const handlers = {
+    download,
+    resume: download,
+    retry: download,
+    pause,
+    remove: confirmAndRemove,
+    allowMobileData: () => saveIsWifiOnly(false),
+  };
   return actionNames.map((name) => ({
     name,
     onPress: handlers[name],

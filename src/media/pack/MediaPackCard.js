@@ -16,7 +16,7 @@ const NOTICES = {
 const IDLE_STATUSES = ['loading', 'absent', 'complete'];
 
 /** The media pack's state, progress and controls. */
-export function MediaPackCard({ style }) {
+export function MediaPackCard() {
   const { t } = useTranslation('mediaPack');
   const { formatMegabytes } = useLocale();
   const status = useMediaPackState((state) => state.status);
@@ -39,7 +39,6 @@ export function MediaPackCard({ style }) {
         NOTICES[status] && { ...NOTICES[status], message: t(`notice.${status}`, { requiredSize }) }
       }
       actions={actions}
-      style={style}
     />
   );
 }

@@ -1,61 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayPauseButton } from '../../media/audio/PlayPauseButton.js';
 import { useNarration } from '../../media/audio/useNarrationPlayer.js';
 import { formatVoiceLabel } from '../../media/audio/voiceLabel.js';
 import { Card } from '../../shared/components/Card.js';
+import { ExpandableText } from '../../shared/components/ExpandableText.js';
 import { IconButton } from '../../shared/components/IconButton.js';
-import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { Text } from '../../shared/components/Text.js';
-import { Touchable } from '../../shared/components/Touchable.js';
+import { TextLink } from '../../shared/components/TextLink.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
-import { collapseWhitespace } from '../../shared/utils/text.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { createCueNarration } from '../utils/cueNarration.js';
 
 const COLLAPSED_LINE_COUNT = 3;
 
-function TextLink({ label, ...touchableProps }) {
-  return (
-    <Touchable {...touchableProps} style={styles.link}>
-      <Text variant="label" color="accentText" style={styles.linkLabel}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 function CueText({ cue }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();
   const navigation = useNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
   const text = localize(cue.record, cue.poi ? 'description' : 'text');
   return (
-    <View>
-      {isExpanded ? (
-        <Paragraphs text={text} />
-      ) : (
-        <Text numberOfLines={COLLAPSED_LINE_COUNT}>{collapseWhitespace(text)}</Text>
-      )}
-      <View style={styles.links}>
+    <ExpandableText text={text} lineCount={COLLAPSED_LINE_COUNT}>
+      {cue.poi && (
         <TextLink
-          label={t(isExpanded ? 'narration.collapse' : 'narration.expand')}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          label={t('narration.openPlace')}
+          onPress={() => navigation.navigate('Poi', { id: cue.id })}
         />
-        {cue.poi && (
-          <TextLink
-            label={t('narration.openPlace')}
-            onPress={() => navigation.navigate('Poi', { id: cue.id })}
-          />
-        )}
-      </View>
-    </View>
+      )}
+    </ExpandableText>
   );
 }
 
@@ -98,7 +73,4 @@ const styles = StyleSheet.create({
   card: { padding: spacing.gap, paddingBottom: 0, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  link: { justifyContent: 'center' },
-  linkLabel: { fontSize: 15, lineHeight: 20 },
 });

@@ -4,13 +4,14 @@ import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { getFillColor, spacing } from '../../shared/theme/tokens.js';
-import { useNextPlane } from '../hooks/useWaypointDistances.js';
+import { useNextPlane, useNextWaypoint } from '../hooks/useWaypointDistances.js';
 
-/** The distance to the next inclined plane, on routes that have one ahead. */
+/** The next inclined plane, with its distance unless the row above shows the same one. */
 export function NextPlaneRow({ route }) {
   const { t } = useTranslation('routeTracking');
   const { localize } = useLocale();
   const plane = useNextPlane(route);
+  const nextPoi = useNextWaypoint(route)?.poi;
   if (!plane) {
     return null;
   }
@@ -28,15 +29,18 @@ export function NextPlaneRow({ route }) {
       <Text variant="label" color="onFill" style={styles.title}>
         {t('plane.title', { number, total })}
       </Text>
-      <Text variant="strong" color="onFill">
-        {distance}
-      </Text>
+      {(isReached || poi.id !== nextPoi?.id) && (
+        <Text variant="strong" color="onFill">
+          {distance}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
+    minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

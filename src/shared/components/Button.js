@@ -11,9 +11,10 @@ const VARIANTS = {
   secondary: { background: 'raised', foreground: 'text' },
   danger: { background: 'dangerFill', foreground: 'onFill' },
   plain: { foreground: 'accentText' },
+  plainDanger: { foreground: 'danger' },
 };
 
-/** `variant` is 'primary', 'secondary', 'danger' or 'plain'. */
+/** `variant` is a key of `VARIANTS`. */
 export function Button({ label, icon, variant = 'primary', isBusy, disabled, style, ...props }) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];

@@ -32,10 +32,9 @@ export function DownloadCard({
   progress,
   notice,
   actions = [],
-  style,
 }) {
   return (
-    <Card style={style}>
+    <Card>
       <ListRow
         leading={<IconTile icon={icon} hue={hue} />}
         title={title}

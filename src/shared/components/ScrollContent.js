@@ -1,14 +1,20 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens.js';
+import { useScrollDivider } from './useScrollDivider.js';
 
 /** The scrolling part of a page, with the page's padding. Its children can fill the height. */
 export function ScrollContent(scrollProps) {
+  const { divider, dividerScrollProps } = useScrollDivider();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...scrollProps}
-    />
+    <>
+      {divider}{' '}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...dividerScrollProps}
+        {...scrollProps}
+      />
+    </>
   );
 }
 

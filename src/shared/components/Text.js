@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { typography } from '../theme/tokens.js';
 import { useTheme } from '../theme/useTheme.js';
-import { bindOneLetterWords } from '../utils/text.js';
+import { insertNoBreakSpaces } from '../utils/text.js';
 import { MaxFontScaleContext } from './FontScaleLimit.js';
 
 const MAX_TITLE_FONT_SCALE = 1.5;
@@ -19,7 +19,7 @@ export function Text({ variant = 'body', color = 'text', style, children, ...tex
       style={[typography[variant], { color: colors[color] ?? color }, style]}
       {...textProps}
     >
-      {typeof children === 'string' ? bindOneLetterWords(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 }

@@ -1,8 +1,9 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { radii, shadows, spacing, THEMES } from '../theme/tokens.js';
-import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
+import { InverseTheme } from '../theme/InverseTheme.js';
+import { radii, shadows, spacing } from '../theme/tokens.js';
+import { createThemedStyles } from '../theme/useTheme.js';
 import { Button } from './Button.js';
 import { FontScaleLimit } from './FontScaleLimit.js';
 import { Icon } from './Icon.js';
@@ -47,12 +48,10 @@ function ToastCard({ message, tone, action }) {
 // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
 const TOAST_TYPES = { notice: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
 
-/** Toasts take the opposite theme, so that they stand out from the cards beneath them. */
 export function ToastHost() {
-  const { isDark } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ThemeContext value={isDark ? THEMES.light : THEMES.dark}>
+    <InverseTheme>
       <FontScaleLimit>
         <Toast
           type="notice"
@@ -61,7 +60,7 @@ export function ToastHost() {
           bottomOffset={bottom + spacing.gap}
         />
       </FontScaleLimit>
-    </ThemeContext>
+    </InverseTheme>
   );
 }
 

@@ -11,7 +11,7 @@ export function normalizeSearchText(text) {
   return collapseWhitespace(text.toLowerCase().replace(/[^ -~]/g, deburr));
 }
 
-/** Puts a no-break space after each one-letter word, since a Polish line never ends with one. */
-export function bindOneLetterWords(text) {
-  return text.replace(/(?<=^|[\s(„])([aiouwz]) /gi, '$1\u00a0');
+/** A Polish line never ends with a one-letter word, and no line starts with the separator "·". */
+export function insertNoBreakSpaces(text) {
+  return text.replace(/(?<=^|[\s(„])([aiouwz]) | (?=·)/gi, '$1\u00a0');
 }

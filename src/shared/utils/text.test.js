@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { bindOneLetterWords, normalizeSearchText } from './text.js';
+import { insertNoBreakSpaces, normalizeSearchText } from './text.js';
 
 test('folds case, Polish accents and extra spaces', () => {
   expect(normalizeSearchText('  ŚLUZA \u00a0 Miłomłyn\n')).toBe('sluza milomlyn');
@@ -18,5 +18,9 @@ test.each([
   ['Trasa „Z Ostródy”', 'Trasa „Z\u00a0Ostródy”'],
   ['Śluza Mała Ruś', 'Śluza Mała Ruś'],
 ])('binds only the one-letter words of "%s" to the next word', (text, expected) => {
-  expect(bindOneLetterWords(text)).toBe(expected);
+  expect(insertNoBreakSpaces(text)).toBe(expected);
+});
+
+test('binds a separator to the word before it', () => {
+  expect(insertNoBreakSpaces('Lock · Miłomłyn')).toBe('Lock\u00a0· Miłomłyn');
 });

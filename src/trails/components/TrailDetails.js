@@ -6,12 +6,13 @@ import { PlayQuestButton } from '../../quests/components/PlayQuestButton.js';
 import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
 import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
+import { ExpandableText } from '../../shared/components/ExpandableText.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Notice } from '../../shared/components/Notice.js';
-import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
+import { WaterWarning } from '../../weather/components/WaterWarning.js';
 import { WeatherOutlook } from '../../weather/components/WeatherOutlook.js';
 import { useWaypoints } from '../hooks/useWaypoints.js';
 import { ExportGpxButton } from './ExportGpxButton.js';
@@ -63,16 +64,17 @@ export function TrailDetails({ trail }) {
       }
     >
       <FigureRow figures={figures} />
-      <LevelProfileCard profile={trail.level_profile} />
+      {trail.type === 'water' && <WaterWarning municipalityIds={trail.municipality_ids} />}
       <View style={styles.actions}>
         <RouteTrackingButton routeType="trails" routeId={trail.id} style={styles.action} />
         <PlayQuestButton trailId={trail.id} style={styles.action} />
       </View>
-      <Paragraphs text={localize(trail, 'description')} />
+      <LevelProfileCard profile={trail.level_profile} />
+      <ExpandableText text={localize(trail, 'description')} />
       <TrailNotices trail={trail} />
-      <WeatherOutlook municipalityIds={trail.municipality_ids} isOnWater={trail.type === 'water'} />
       <DeferredContent>
         <WaypointList waypoints={waypoints} isSchematic={trail.is_schematic} />
+        <WeatherOutlook municipalityId={trail.municipality_ids[0]} />
         <ExportGpxButton trail={trail} waypoints={waypoints} />
         <SourceList sources={trail.sources} />
       </DeferredContent>
@@ -82,5 +84,5 @@ export function TrailDetails({ trail }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

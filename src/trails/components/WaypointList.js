@@ -30,9 +30,7 @@ function WaypointRow({ waypoint: { number, km, poi } }) {
       }
       trailing={
         <Text variant="caption" color="muted">
-          {isDistanceApproximate
-            ? `≈\u00a0${formatKilometers(km < 3 ? km : Math.round(km))}`
-            : formatKilometers(km)}
+          {isDistanceApproximate ? `≈\u00a0${formatKilometers(km)}` : formatKilometers(km)}
         </Text>
       }
     />

@@ -68,7 +68,7 @@ export function CurrentConditions({ forecast, isNight, time }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   temperature: { fontSize: 68, lineHeight: 72, letterSpacing: -2 },

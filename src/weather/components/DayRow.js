@@ -14,7 +14,7 @@ import { WeatherIcon } from './WeatherIcon.js';
 import { WindArrow } from './WindArrow.js';
 
 // Below these widths, scaled with the text, the second item of a line moves to its own line.
-const MIN_TEXT_WIDTH = 88;
+const MIN_TEXT_WIDTH = 100;
 const MIN_RANGE_WIDTH = 112;
 const ICON_COLUMN_WIDTH = 38;
 
@@ -40,14 +40,13 @@ function DayName({ date, time, style }) {
 }
 
 function DayWind({ day: { windSpeed, windDirection } }) {
-  const { t } = useTranslation('weather');
   const isStrong = isStrongWind(windSpeed);
   const color = isStrong ? 'warning' : 'muted';
   return (
     <View style={styles.wind}>
       <WindArrow direction={windDirection} size={14} color={color} />
       <Text variant={isStrong ? 'label' : 'caption'} color={color} style={styles.windText}>
-        {windDirection !== null && `${t(`compassPoints.${getCompassPoint(windDirection)}`)} `}
+        {windDirection !== null && `${getCompassPoint(windDirection).toUpperCase()} `}
         {formatWindSpeed(windSpeed)}
       </Text>
     </View>
@@ -105,7 +104,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.gap,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
   },
   iconColumn: { alignItems: 'center' },
   lines: { flex: 1, gap: 2 },

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCatalog } from '../../content/useContent.js';
 import { ListRow } from '../../shared/components/ListRow.js';
-import { Notice } from '../../shared/components/Notice.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
@@ -10,43 +8,19 @@ import { useForecasts, useRefreshState } from '../hooks/useForecasts.js';
 import { useMunicipality } from '../hooks/useMunicipality.js';
 import { useWeatherText } from '../hooks/useWeatherText.js';
 import { getRelativeDay } from '../utils/forecastRules.js';
-import { formatWindSpeed } from '../utils/formatValues.js';
 import { getTemperatureScale } from '../utils/temperatureRange.js';
-import { findWarnings } from '../utils/warnings.js';
 import { Attribution } from './Attribution.js';
 import { DayRow } from './DayRow.js';
 
-function WaterWarning({ forecasts, time }) {
-  const { t } = useTranslation('weather');
-  const { municipalities } = useCatalog();
-
-  function describeWarning({ hazard, relativeDay, municipalityIds, maxWindSpeed }) {
-    const names = municipalities
-      .filter(({ id }) => municipalityIds.includes(id))
-      .map(({ name }) => name);
-    return t(`warning.${hazard}.${relativeDay}`, {
-      names: names.join(', '),
-      speed: formatWindSpeed(maxWindSpeed),
-    });
-  }
-
-  const lines = findWarnings(forecasts, time).map(describeWarning);
-  return (
-    lines.length > 0 && (
-      <Notice tone="warning" title={t('warning.title')} message={lines.join('\n')} />
-    )
-  );
-}
-
-/** Today and tomorrow where a route starts. A water route warns of hazards anywhere along it. */
-export function WeatherOutlook({ municipalityIds, isOnWater }) {
+/** Today and tomorrow where a route starts. */
+export function WeatherOutlook({ municipalityId }) {
   const { t } = useTranslation('weather');
   const navigation = useNavigation();
   const { describeUpdate } = useWeatherText();
   const { query, time, getForecast } = useForecasts();
   const { status } = useRefreshState();
   const isOffline = useIsOffline();
-  const municipality = useMunicipality(municipalityIds[0]);
+  const municipality = useMunicipality(municipalityId);
   const forecast = getForecast(municipality.id);
   const days = forecast?.days.filter(({ date }) => getRelativeDay(date, time)) ?? [];
 
@@ -63,9 +37,6 @@ export function WeatherOutlook({ municipalityIds, isOnWater }) {
 
   return (
     <Section title={t('outlookTitle')}>
-      {isOnWater && (
-        <WaterWarning forecasts={municipalityIds.map(getForecast).filter(Boolean)} time={time} />
-      )}
       <RowGroup>
         <ListRow
           icon={forecast ? 'location-outline' : 'cloud-offline-outline'}

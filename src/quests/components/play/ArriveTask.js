@@ -43,11 +43,14 @@ function ArrivalControls({ stop, task }) {
   }
   if (!canDetectArrival) {
     return (
-      <GuardedButton
-        icon="flag"
-        label={t('arrive.confirm', { count: halfPoints })}
-        onPress={() => task.submitAnswer(ARRIVAL_ANSWERS.manual)}
-      />
+      <>
+        <TaskMessage color="warning" message={t('arrive.halfPoints')} />{' '}
+        <GuardedButton
+          icon="flag"
+          label={t('arrive.confirm', { count: halfPoints })}
+          onPress={() => task.submitAnswer(ARRIVAL_ANSWERS.manual)}
+        />
+      </>
     );
   }
   return (

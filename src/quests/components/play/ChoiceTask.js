@@ -22,7 +22,7 @@ function Option({ index, label, isSelected, isWrong, onPress }) {
       aria-checked={isSelected}
       disabled={isWrong}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[styles.option, isSelected && styles.selectedOption, isWrong && styles.wrongOption]}
     >
       <View style={[styles.mark, isSelected && styles.selectedMark, isWrong && styles.wrongMark]}>
         {isWrong ? (
@@ -33,7 +33,7 @@ function Option({ index, label, isSelected, isWrong, onPress }) {
           </Text>
         )}
       </View>
-      <Text variant="strong" style={styles.label}>
+      <Text variant="strong" color={isWrong ? 'muted' : 'text'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -60,6 +60,7 @@ export function ChoiceTask({ attempt, stop, firstTry, task }) {
       {task.draft === '' ? (
         <Button
           variant="secondary"
+          icon="arrow-down"
           label={t('task.choose')}
           onPress={() => pageRef.current.scrollToTask()}
         />
@@ -101,6 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
+  wrongOption: { opacity: 1 },
   mark: {
     width: 30,
     height: 30,

@@ -37,17 +37,12 @@ export function PausedPage({ attempt }) {
     }
   }
 
-  const footer = (
-    <>
-      <Button variant="plain" label={t('paused.abandon')} onPress={confirmAbandon} />
-      <Button icon="play" label={t('resume')} onPress={() => questSession.resume()} />
-    </>
-  );
+  const footer = <Button icon="play" label={t('resume')} onPress={() => questSession.resume()} />;
 
   return (
     <PlayPage footer={footer}>
       <View style={styles.summary}>
-        <Medallion name={attempt.quest.guide_artwork} size={120} />
+        <Medallion name={attempt.quest.guide_artwork} size={88} />
         <Text role="heading" variant="title" style={styles.centered}>
           {t('paused.title')}
         </Text>
@@ -64,6 +59,7 @@ export function PausedPage({ attempt }) {
         label={t('paused.follow')}
         onPress={() => navigation.navigate('RouteTracking', routeKey)}
       />
+      <Button variant="plainDanger" label={t('paused.abandon')} onPress={confirmAbandon} />
     </PlayPage>
   );
 }

@@ -62,6 +62,7 @@ export function PlayHeader({ attempt }) {
       <StepProgress
         count={attempt.stop_count}
         currentIndex={attempt.current_stop}
+        answers={attempt.answers}
         style={styles.progress}
       />
     </View>
@@ -82,5 +83,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   value: { fontVariant: ['tabular-nums'] },
   pauseSlot: { width: MIN_TOUCH_SIZE },
-  progress: { marginHorizontal: spacing.page, marginBottom: spacing.xs },
+  progress: { marginHorizontal: spacing.page, marginBottom: spacing.sm },
 }));

@@ -15,7 +15,7 @@ export function StopSummary({ attempt }) {
   const stop = attempt.quest.stops[stopIndex];
   const isNarrow = useIsNarrowLayout();
   const hint = (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" style={styles.hint}>
       {localize(stop, 'hint')}
     </Text>
   );
@@ -41,7 +41,8 @@ export function StopSummary({ attempt }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: 14, paddingVertical: 10 },
+  hint: { fontSize: 14, lineHeight: 20 },
+  summary: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1, gap: 1 },
 });

@@ -30,7 +30,7 @@ function DeleteTeamButton({ team, onDeleted }) {
 
   return (
     <Button
-      variant="secondary"
+      variant="plainDanger"
       icon="trash-outline"
       label={t('team.delete')}
       onPress={confirmDelete}
