@@ -8,6 +8,7 @@
   color: orange
   kind: monument
   artwork: canal
+  search_terms: [canal, boat lift, slipway]
 
 - id: heritage
   name_pl: Historia
@@ -70,7 +71,7 @@
   color: cyan
   kind: service
   artwork: marina
-  search_terms: [żeglarze, jachty, cumowanie, sailing, yachts, mooring]
+  search_terms: [żeglarze, jachty, kajaki, cumowanie, sailing, yachts, kayaks, canoes, mooring]
 
 - id: campsite
   name_pl: Biwaki
@@ -79,7 +80,18 @@
   color: teal
   kind: commercial
   artwork: campsite
-  search_terms: [camping, kempingi, namioty, pola namiotowe, noclegi, tents, accommodation]
+  search_terms:
+    [
+      camping,
+      campground,
+      camp site,
+      kempingi,
+      namioty,
+      pola namiotowe,
+      noclegi,
+      tents,
+      accommodation,
+    ]
 
 - id: hotel
   name_pl: Noclegi

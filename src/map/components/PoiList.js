@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
@@ -14,18 +14,16 @@ import { spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
-import { useSettledPosition } from '../hooks/useSettledPosition.js';
-import { sortSearchIndex } from '../utils/poiOrder.js';
-import { searchPois } from '../utils/poiSearch.js';
+import { useSearchResults } from '../hooks/useSearchResults.js';
 
-function DistanceLabel({ poi, position }) {
+function DistanceLabel({ poi, origin, isRough }) {
   const { t } = useTranslation('map');
   const { formatDistance, formatKilometers } = useLocale();
-  const meters = calculateDistanceMeters(position, poi);
+  const meters = calculateDistanceMeters(origin, poi);
   const roundedDistance = formatKilometers(Math.max(1, Math.round(meters / 1000)));
   return (
     <Text variant="label" color="accentText" maxFontSizeMultiplier={1.3}>
-      {poi.is_approximate
+      {isRough || poi.is_approximate
         ? t('list.roughDistance', { distance: roundedDistance })
         : formatDistance(meters)}
     </Text>
@@ -33,7 +31,7 @@ function DistanceLabel({ poi, position }) {
 }
 
 // Memoised, because most rows outlast a keystroke.
-const ResultRow = memo(function ResultRow({ poi, position, opensOnMap }) {
+const ResultRow = memo(function ResultRow({ poi, origin, isRough, opensOnMap }) {
   const { showPoi } = useMapActions();
 
   function showOnMap() {
@@ -45,7 +43,7 @@ const ResultRow = memo(function ResultRow({ poi, position, opensOnMap }) {
     <PoiRow
       poi={poi}
       testID={`result-${poi.id}`}
-      trailing={position ? <DistanceLabel poi={poi} position={position} /> : undefined}
+      trailing={origin ? <DistanceLabel poi={poi} origin={origin} isRough={isRough} /> : undefined}
       style={styles.row}
       {...(opensOnMap && { onPress: showOnMap })}
     />
@@ -95,20 +93,12 @@ function MapFailureNotice({ onRetry }) {
 
 /** The pois that match the session's query and categories, nearest first if there is a fix. */
 export function PoiList({ searchIndex, hasMap, onRetryMap }) {
-  const { language } = useLocale();
+  const { t } = useTranslation('map');
   const query = useMapState((state) => state.query);
   const { categoryIds } = useCategoryFilter();
   const opensOnMap = useMapState((state) => hasMap && state.view === 'search');
-  const position = useSettledPosition();
+  const { pois, origin, locality } = useSearchResults(searchIndex, { query, categoryIds });
   const listRef = useRef(null);
-  const sortedIndex = useMemo(
-    () => sortSearchIndex(searchIndex, { position, language }),
-    [searchIndex, position, language],
-  );
-  const results = useMemo(
-    () => searchPois(sortedIndex, { query, categoryIds }),
-    [sortedIndex, query, categoryIds],
-  );
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -118,16 +108,24 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
     <VirtualList
       ref={listRef}
       testID="poi-list"
-      data={results}
+      data={pois}
       keyExtractor={(poi) => poi.id}
       renderItem={({ item }) => (
-        <ResultRow poi={item} position={position} opensOnMap={opensOnMap} />
+        <ResultRow poi={item} origin={origin} isRough={Boolean(locality)} opensOnMap={opensOnMap} />
       )}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
           {!hasMap && query === '' && <MapFailureNotice onRetry={onRetryMap} />}
-          <ResultSummary count={results.length} isByDistance={position !== null} />
+          {locality ? (
+            <Notice
+              icon="location-outline"
+              message={t('list.noneInLocality', { locality })}
+              style={styles.notice}
+            />
+          ) : (
+            <ResultSummary count={pois.length} isByDistance={origin !== null} />
+          )}
         </>
       }
       ListEmptyComponent={<NoResults isFiltered={categoryIds.length > 0} />}

@@ -1,10 +1,6 @@
 import { memoize } from 'es-toolkit/function/memoize';
-import { normalizeSearchText } from '../../shared/utils/text.js';
-
-/** Every word gets a leading space, so that `includes(' word')` is a test for a word prefix. */
-function createWordList(text) {
-  return ` ${normalizeSearchText(text.replace(/[-–—.,:;/()"„“”'’]/g, ' '))}`;
-}
+import { sortSearchIndex } from './poiOrder.js';
+import { createVocabulary, createWordList, parseQuery } from './searchWords.js';
 
 function hasEveryPrefix(wordList, prefixes) {
   // An indexed loop: without a JIT, a callback per poi costs more than the comparison.
@@ -14,39 +10,64 @@ function hasEveryPrefix(wordList, prefixes) {
   return true;
 }
 
-/** Returns one entry per poi, in the same order. The entries may be reordered freely. */
+/** Returns `{ entries, vocabulary }`, with one entry per poi. The entries may be reordered. */
 export function createSearchIndex(pois, categories = []) {
   // Many pois share a type or a locality.
   const getWordList = memoize(createWordList);
   const categoryWordsById = new Map(
     categories.map(({ id, name_pl, name_en, search_terms = [] }) => [
       id,
-      createWordList([name_pl, name_en, ...search_terms].join(' ')),
+      getWordList([name_pl, name_en, ...search_terms].join(' ')),
     ]),
   );
-  return pois.map((poi) => {
+  const entries = pois.map((poi) => {
     const titleWords = createWordList(`${poi.title_pl} ${poi.title_en}`);
-    const otherWords = getWordList(`${poi.type_pl} ${poi.type_en}`) + getWordList(poi.locality);
-    const allWords = titleWords + otherWords + (categoryWordsById.get(poi.category_id) ?? '');
-    return { poi, categoryId: poi.category_id, titleWords, allWords };
+    const localityWords = getWordList(poi.locality);
+    const typeWords = getWordList(`${poi.type_pl} ${poi.type_en}`);
+    const categoryWords = categoryWordsById.get(poi.category_id) ?? '';
+    const allWords = titleWords + localityWords + typeWords + categoryWords;
+    return { poi, categoryId: poi.category_id, titleWords, localityWords, allWords };
   });
+  const wordLists = entries.map((entry) => entry.titleWords).concat(...getWordList.cache.values());
+  return { entries, vocabulary: createVocabulary(wordLists) };
+}
+
+function findMatches({ entries, isByDistance }, prefixes, categoryIds) {
+  const categoryIdSet = categoryIds.length > 0 ? new Set(categoryIds) : null;
+  const firstMatches = [];
+  const otherMatches = [];
+  for (const entry of entries) {
+    if (categoryIdSet && !categoryIdSet.has(entry.categoryId)) continue;
+    if (!hasEveryPrefix(entry.allWords, prefixes)) continue;
+    const isFirst = isByDistance || hasEveryPrefix(entry.titleWords, prefixes);
+    (isFirst ? firstMatches : otherMatches).push(entry.poi);
+  }
+  return firstMatches.concat(otherMatches);
 }
 
 /**
- * Returns the pois in `categoryIds` (empty means all) in which every word of `query` starts a
- * word of the title, type, locality or category. Title matches come first; otherwise index order
- * is kept.
+ * Returns the pois in `categoryIds` (empty means all) in which every word of `query` matches a
+ * word of the title, type, locality or category. They keep the order of the index, except that
+ * title matches come first unless it is sorted by distance.
  */
 export function searchPois(searchIndex, { query, categoryIds }) {
-  const prefixes = createWordList(query).match(/ \S+/g) ?? [];
-  const categoryIdSet = categoryIds.length > 0 ? new Set(categoryIds) : null;
-  const titleMatches = [];
-  const otherMatches = [];
-  for (const entry of searchIndex) {
-    if (categoryIdSet && !categoryIdSet.has(entry.categoryId)) continue;
-    if (!hasEveryPrefix(entry.allWords, prefixes)) continue;
-    const matches = hasEveryPrefix(entry.titleWords, prefixes) ? titleMatches : otherMatches;
-    matches.push(entry.poi);
-  }
-  return titleMatches.concat(otherMatches);
+  return findMatches(searchIndex, parseQuery(query, searchIndex.vocabulary), categoryIds);
+}
+
+/**
+ * For a query such as "campsite Miłomłyn" that has no result. Returns `{ origin, pois }`: a poi in
+ * the named locality, and the matches of the other words, nearest first. Otherwise returns null.
+ */
+export function searchNearLocality(searchIndex, { query, categoryIds }) {
+  const prefixes = parseQuery(query, searchIndex.vocabulary);
+  const namesLocality = (entry, prefix) => entry.localityWords.includes(prefix);
+  const originEntry = searchIndex.entries.find((entry) =>
+    prefixes.some((prefix) => namesLocality(entry, prefix)),
+  );
+  if (!originEntry) return null;
+  const otherPrefixes = prefixes.filter((prefix) => !namesLocality(originEntry, prefix));
+  const origin = originEntry.poi;
+  const sortedIndex = sortSearchIndex(searchIndex, { position: origin });
+  const pois = findMatches(sortedIndex, otherPrefixes, categoryIds);
+  return pois.length > 0 ? { origin, pois } : null;
 }

@@ -1,5 +1,9 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import fc from 'fast-check';
-import { createSearchIndex, searchPois } from './poiSearch.js';
+import { readShippedContent } from '../../../tests/support/shippedContent.js';
+import { calculateDistanceMeters } from '../../shared/utils/geo.js';
+import { sortSearchIndex } from './poiOrder.js';
+import { createSearchIndex, searchNearLocality, searchPois } from './poiSearch.js';
 
 function createPoi(id, category_id, [title_pl, title_en], [type_pl, type_en], locality) {
   return { id, category_id, title_pl, title_en, type_pl, type_en, locality };
@@ -78,4 +82,83 @@ test('finds a poi at every keystroke of its title', () => {
       expect(searchIds(poi.title_pl.slice(0, length))).toContain(poi.id);
     }),
   );
+});
+
+test.each(['locks', 'śluzy', 'śluzę'])('"%s" ignores the ending of its word', (query) => {
+  expect(searchIds(query)).toEqual(['lock']);
+});
+
+test.each(['marina in Miłomłyn', 'przystań w Miłomłynie'])(
+  '"%s" ignores its preposition',
+  (query) => {
+    expect(searchIds(query)).toEqual(['marina']);
+  },
+);
+
+test.each(['galery', 'museam', 'gallary'])('"%s" is corrected', (query) => {
+  expect(searchIds(query)).toEqual(['gallery']);
+});
+
+test('does not correct a word that is far from every word of the guide', () => {
+  expect(searchIds('mountain')).toEqual([]);
+});
+
+describe('in the shipped guide', () => {
+  const { pois, categories } = readShippedContent();
+  const searchIndex = createSearchIndex(pois, categories);
+  const createFilter = (query) => ({ query, categoryIds: [] });
+
+  test.each([
+    ['inclined planes', 'katy-plane'],
+    ['pochylnie', 'katy-plane'],
+    ['boat lift', 'katy-plane'],
+    ['zamki', 'ostroda-castle'],
+    ['jeziora', 'lake-druzno'],
+    ['milomlin', 'milomlyn-lock'],
+    ['campiste', 'buczyniec-campsite'],
+    ['camp site', 'buczyniec-campsite'],
+  ])('"%s" finds %s', (query, poiId) => {
+    expect(searchPois(searchIndex, createFilter(query)).map(({ id }) => id)).toContain(poiId);
+  });
+
+  test('every poi is found at every keystroke of its title', () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...pois),
+        fc.constantFrom('pl', 'en'),
+        fc.nat(40),
+        (poi, language, length) => {
+          const query = poi[`title_${language}`].slice(0, length);
+
+          expect(searchPois(searchIndex, createFilter(query))).toContain(poi);
+        },
+      ),
+    );
+  });
+
+  test('an index in order of distance does not put title matches first', () => {
+    const position = pois.find(({ id }) => id === 'milomlyn-lock');
+    const sortedIndex = sortSearchIndex(searchIndex, { position });
+
+    const distances = searchPois(sortedIndex, createFilter('camping')).map((poi) =>
+      calculateDistanceMeters(position, poi),
+    );
+
+    expect(distances).toEqual(distances.toSorted((first, second) => first - second));
+  });
+
+  test('a locality without a match gives the nearest match elsewhere', () => {
+    const campsites = pois.filter((poi) => poi.category_id === 'campsite');
+
+    const result = searchNearLocality(searchIndex, createFilter('campsite near milomlyn'));
+
+    expect(result.origin.locality).toBe('Miłomłyn');
+    expect(result.pois[0]).toBe(
+      minBy(campsites, (poi) => calculateDistanceMeters(result.origin, poi)),
+    );
+  });
+
+  test.each(['campsite paris', 'airport milomlyn'])('"%s" has no nearest match', (query) => {
+    expect(searchNearLocality(searchIndex, createFilter(query))).toBeNull();
+  });
 });
