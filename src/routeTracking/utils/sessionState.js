@@ -56,6 +56,11 @@ export function applyRoute(state, route) {
 export function applyFix(state, fix) {
   const tracker = updateTracker(state.route, state.tracker, fix);
   const canQueue = state.isNarrationEnabled && !tracker.isFar;
-  const queuedIds = canQueue ? updateQueue(state.route, tracker.progress, fix, state) : [];
-  return { tracker, fix, queuedIds };
+  const previous = state.tracker.progress;
+  const isNewTrip = previous !== null && previous.originKm !== tracker.progress.originKm;
+  const startedIds = isNewTrip ? [] : state.startedIds;
+  const queuedIds = canQueue
+    ? updateQueue(state.route, tracker.progress, fix, { ...state, startedIds })
+    : [];
+  return { tracker, fix, startedIds, queuedIds };
 }

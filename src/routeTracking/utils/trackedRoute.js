@@ -44,6 +44,7 @@ export function createTrackedRoute(record, pois) {
     activity,
     line,
     isSchematic,
+    isCruise: !record.type,
     isOutAndBack: Boolean(record.is_round_trip) && !line.isLoop,
     hasOffTrailAlert: record.type === 'land' && !isSchematic,
     thresholds: getThresholds({ activity, isSchematic, lengthKm: line.lengthKm }),

@@ -108,6 +108,23 @@ function estimateKm(samples) {
   return samples.length === SAMPLE_COUNT ? median(samples.map(({ km }) => km)) : samples[0].km;
 }
 
+/**
+ * A cruise starts at km 0. If Follow was only tried further along, and a gap in the fixes ends
+ * nearer to that start, the user has gone there by land and the trip has yet to begin.
+ */
+function hasReturnedToStart(route, progress, km) {
+  return (
+    route.isCruise &&
+    !route.line.isLoop &&
+    !hasDeparted(route, progress) &&
+    progress.km - km > 2 * route.thresholds.endZoneKm
+  );
+}
+
+function getPreviousProgress(route, progress, km) {
+  return progress && !hasReturnedToStart(route, progress, km) ? progress : createProgress(km);
+}
+
 /** Returns the tracker's state after `fix`, a `{ lat, lon, accuracyMeters, timestamp }`. */
 export function updateTracker(route, tracker, fix) {
   if (tracker.progress?.isFinished) {
@@ -124,7 +141,7 @@ export function updateTracker(route, tracker, fix) {
     return { progress: tracker.progress, samples, isFar, trailStatus };
   }
   const km = estimateKm(nearSamples);
-  const previous = tracker.progress ?? createProgress(km);
+  const previous = getPreviousProgress(route, tracker.progress, km);
   const progress = advanceProgress(route, previous, km, nearSamples.at(-1));
   return { progress, samples, isFar, trailStatus };
 }

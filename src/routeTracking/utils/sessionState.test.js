@@ -1,0 +1,43 @@
+import { getShippedRoute } from '../../../tests/support/routeFixtures.js';
+import { getPositionAtKm } from './routeLine.js';
+import { applyFix, IDLE_STATE, isFinished } from './sessionState.js';
+
+const HOUR_MS = 60 * 60 * 1000;
+const cruise = getShippedRoute('elblag-buczyniec-cruise');
+const trail = getShippedRoute('elblag-buczyniec');
+
+/** Returns the state after one fix at each of `kms`, with an hour between two fixes. */
+function applyFixesAt(route, kms) {
+  return kms.reduce(
+    (state, km, index) => {
+      const position = getPositionAtKm(route.line, km);
+      const fix = { ...position, accuracyMeters: 8, timestamp: index * HOUR_MS };
+      return { ...state, ...applyFix(state, fix) };
+    },
+    { ...IDLE_STATE, route, startedIds: ['buczyniec-plane'] },
+  );
+}
+
+describe('a cruise that was tried at its last port', () => {
+  test.each([0, 1.5])('begins when the next fix is at km %d', (km) => {
+    const { progress } = applyFixesAt(cruise, [cruise.line.lengthKm, km]).tracker;
+
+    expect(progress).toMatchObject({
+      direction: 1,
+      maxKm: expect.closeTo(km, 1),
+      isFinished: false,
+    });
+  });
+
+  test('plays again what was heard there', () => {
+    expect(applyFixesAt(cruise, [cruise.line.lengthKm, 0]).startedIds).toEqual([]);
+  });
+});
+
+test('a cruise with no fix between its ports finishes', () => {
+  expect(isFinished(applyFixesAt(cruise, [0, cruise.line.lengthKm]))).toBe(true);
+});
+
+test('a trail with no fix between its ends finishes in reverse too', () => {
+  expect(isFinished(applyFixesAt(trail, [trail.line.lengthKm, 0]))).toBe(true);
+});
