@@ -1,26 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { isWithinStop } from '../utils/stopGuidance.js';
+import { useQuestSession } from './useQuestSession.js';
 
-/** Stays true once a fix has been within the stop, so that a moving boat keeps its arrival. */
+/** Stores the arrival once a fix is within the stop, so that a moving boat keeps it. */
 function useHasArrived(stop) {
-  const { location, services } = useRuntime();
-  const [hasArrived, setHasArrived] = useState(false);
+  const { location, questSession, services } = useRuntime();
+  const hasArrived = useQuestSession((state) => state.attempt?.arrived_stop_id === stop.id);
+  const isAtStop = useStore(
+    location.store,
+    ({ fix }) => stop.task_type === 'arrive' && isWithinStop(fix, stop),
+  );
 
   useEffect(() => {
-    if (stop.task_type !== 'arrive' || hasArrived) {
-      return undefined;
+    if (isAtStop && !hasArrived) {
+      questSession.recordArrival(stop.id);
+      services.haptics.playWarning();
     }
-    function checkArrival({ fix }) {
-      if (isWithinStop(fix, stop)) {
-        setHasArrived(true);
-        services.haptics.playWarning();
-      }
-    }
-    checkArrival(location.store.getState());
-    return location.store.subscribe(checkArrival);
-  }, [hasArrived, location, services, stop]);
+  }, [isAtStop, hasArrived, questSession, services, stop.id]);
 
   return hasArrived;
 }

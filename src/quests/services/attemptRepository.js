@@ -38,7 +38,7 @@ export function listBestScores(database) {
 /** Resolves with the attempt, its `quest` snapshot and its `answers`, or with null. */
 export async function findAttempt(database, attemptId) {
   const [row] = await database.query(
-    `SELECT ${SUMMARY_COLUMNS}, quest_snapshot, (
+    `SELECT ${SUMMARY_COLUMNS}, arrived_stop_id, quest_snapshot, (
        SELECT json_group_object(stop_id, json_object(
          'stop_id', stop_id, 'answer', answer, 'correct', correct, 'points', points, 'tries', tries
        )) FROM stop_answers WHERE attempt_id = attempt.id
@@ -90,9 +90,19 @@ export function updateAttempt(database, attempt) {
   const { id, state, current_stop, score, correct, elapsed_s, finished_at } = attempt;
   return database.execute(
     `UPDATE quest_attempts
-     SET state = ?, current_stop = ?, score = ?, correct = ?, elapsed_s = ?, finished_at = ?
+     SET state = ?, current_stop = ?, score = ?, correct = ?, elapsed_s = ?, finished_at = ?,
+       arrived_stop_id = ?
      WHERE id = ?`,
-    [state, current_stop, score, correct, elapsed_s, finished_at, id],
+    [
+      state,
+      current_stop,
+      score,
+      correct,
+      elapsed_s,
+      finished_at,
+      attempt.arrived_stop_id ?? null,
+      id,
+    ],
   );
 }
 

@@ -76,6 +76,8 @@ export function createQuestSession(runtime) {
     resume: () => runWithAttempt(runningAttempt.resume),
     abandon: () => runWithAttempt(runningAttempt.abandon),
 
+    recordArrival: (stopId) => runWithAttempt(() => runningAttempt.recordArrival(stopId)),
+
     /** Resolves with the stored answer, or with null for a repeated tap. */
     submitAnswer: (stopId, answer) =>
       runWithAttempt(() => runningAttempt.submitAnswer(stopId, answer)),

@@ -84,6 +84,11 @@ export function createRunningAttempt({ services, userDatabase, queryClient }, st
       }
     },
 
+    async recordArrival(stopId) {
+      setAttempt({ ...getTimedAttempt(), arrived_stop_id: stopId });
+      await saveProgress();
+    },
+
     async abandon() {
       const abandonedAttempt = transitionAttempt(getTimedAttempt(), 'abandon');
       await updateAttempt(userDatabase, abandonedAttempt);

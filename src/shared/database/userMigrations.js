@@ -71,4 +71,7 @@ export const USER_MIGRATIONS = [
   -- At most one row: the proof, after a restart, that a "Clear my data" transaction committed.
   CREATE TABLE last_clearing (id TEXT NOT NULL);
   `,
+
+  // The stop at which a fix last placed the team, whose points it may collect later.
+  'ALTER TABLE quest_attempts ADD COLUMN arrived_stop_id TEXT',
 ];

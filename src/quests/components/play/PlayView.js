@@ -13,7 +13,7 @@ import { PlayHeader } from './PlayHeader.js';
 
 const TASK_COMPONENTS = { arrive: ArriveTask, choice: ChoiceTask, number: NumberTask };
 
-/** The task's state lives here, so that a pause keeps a typed answer and a detected arrival. */
+/** The task's state lives here, so that a pause keeps a typed answer. */
 function StopView({ attempt, stopIndex, onContinue }) {
   const stop = attempt.quest.stops[stopIndex];
   const answer = attempt.answers[stopIndex];
