@@ -8,6 +8,7 @@ import { useLocale } from '../../shared/i18n/useLocale.js';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { formatStopwatchTime } from '../../shared/utils/time.js';
+import { useQuestSession } from '../hooks/useQuestSession.js';
 import { StepProgress } from './StepProgress.js';
 
 /** An unfinished attempt, which one tap resumes. */
@@ -17,12 +18,18 @@ export function OpenAttemptCard({ attempt }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const title = localize(attempt, 'title');
-  const status = t('pausedTeam', { team: attempt.team_name });
+  // The play screen can lie beneath the screen of this card, with its clock running.
+  const isRunning = useQuestSession(
+    (state) => state.attempt?.id === attempt.id && state.attempt.state === 'in_progress',
+  );
+  const status = t(isRunning ? 'runningTeam' : 'pausedTeam', { team: attempt.team_name });
   const details = [
     t('stopOfCount', { number: attempt.current_stop + 1, total: attempt.stop_count }),
     t('pointsShort', { points: attempt.score }),
-    formatStopwatchTime(attempt.elapsed_s),
-  ].join(' · ');
+    !isRunning && formatStopwatchTime(attempt.elapsed_s),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card

@@ -35,6 +35,17 @@ export function TrackingOptions({ route }) {
   const { localize } = useLocale();
   const navigation = useNavigation();
   const quest = useRouteQuest(route);
+  const { questSession } = useRuntime();
+
+  function openQuest() {
+    const { attempt } = questSession.store.getState();
+    if (attempt?.quest_id === quest.id) {
+      navigation.navigate('QuestPlay', { attemptId: attempt.id }, { pop: true });
+    } else {
+      navigation.navigate('Quest', { id: quest.id });
+    }
+  }
+
   return (
     <RowGroup>
       <NarrationSwitch route={route} />
@@ -43,7 +54,7 @@ export function TrackingOptions({ route }) {
           icon="flag-outline"
           title={t('playQuest')}
           subtitle={localize(quest, 'title')}
-          onPress={() => navigation.navigate('Quest', { id: quest.id })}
+          onPress={openQuest}
         />
       )}
       <ListRow icon="sunny-outline" title={t('awake.title')} subtitle={t('awake.subtitle')} />

@@ -8,6 +8,7 @@ import { Card } from '../../shared/components/Card.js';
 import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { useKeepAwake } from '../../shared/device/useKeepAwake.js';
+import { useLocale } from '../../shared/i18n/useLocale.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
@@ -49,8 +50,10 @@ function MapArea({ route }) {
 }
 
 function CurrentNarration({ cue }) {
+  const { language } = useLocale();
   const isPlayingOther = useNarrationPlayer(
-    ({ narration }) => narration !== null && narration.id !== cue?.id,
+    ({ narration }) =>
+      narration !== null && (narration.id !== cue?.id || narration.language !== language),
   );
   if (isPlayingOther) {
     return (

@@ -5,11 +5,17 @@ import { createThemedStyles, useTheme } from '../theme/useTheme.js';
 import { Text } from './Text.js';
 
 /** A labelled input with `error`, or else `hint`, below it. */
-export function TextField({ label, hint, error, style, ...inputProps }) {
+export function TextField({ label, hint, error, style, onFocus, ...inputProps }) {
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const message = error || hint;
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <View style={styles.field}>
       <Text variant="label" color="muted">
@@ -20,7 +26,7 @@ export function TextField({ label, hint, error, style, ...inputProps }) {
         maxFontSizeMultiplier={2}
         keyboardAppearance={theme.name}
         placeholderTextColor={theme.colors.muted}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid, style]}
         {...inputProps}

@@ -71,7 +71,13 @@ export function ChoiceTask({ attempt, stop, firstTry, task }) {
   );
 
   return (
-    <TaskPage ref={pageRef} attempt={attempt} task={task} footer={footer}>
+    <TaskPage
+      ref={pageRef}
+      attempt={attempt}
+      task={task}
+      isAnswering={Boolean(task.draft || firstTry)}
+      footer={footer}
+    >
       <View role="radiogroup" aria-label={localize(stop, 'question')} style={styles.options}>
         {localize(stop, 'options').map((label, index) => (
           <Option

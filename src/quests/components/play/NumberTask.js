@@ -13,6 +13,7 @@ import { TaskPage } from './TaskPage.js';
 export function NumberTask({ attempt, stop, firstTry, task }) {
   const { t } = useTranslation('quests');
   const [rejection, setRejection] = useState(null);
+  const [isAnswering, setIsAnswering] = useState(false);
   const retryMessage =
     firstTry &&
     t('task.tryAnotherNumber', { answer: firstTry.answer, count: calculateHalfPoints(stop) });
@@ -45,6 +46,7 @@ export function NumberTask({ attempt, stop, firstTry, task }) {
             submitBehavior="submit"
             autoCorrect={false}
             value={task.draft}
+            onFocus={() => setIsAnswering(true)}
             onChangeText={changeText}
             onSubmitEditing={submitNumber}
           />
@@ -60,7 +62,7 @@ export function NumberTask({ attempt, stop, firstTry, task }) {
     </>
   );
 
-  return <TaskPage attempt={attempt} task={task} footer={footer} />;
+  return <TaskPage attempt={attempt} task={task} isAnswering={isAnswering} footer={footer} />;
 }
 
 const styles = StyleSheet.create({

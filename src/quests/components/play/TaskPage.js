@@ -11,9 +11,9 @@ import { StopCard } from './StopCard.js';
 
 /**
  * The current stop, its story and its question, above a task's own `children` and `footer`.
- * `ref.current.scrollToTask()` brings the question into view.
+ * `ref.current.scrollToTask()` brings the question into view, and `isAnswering` keeps it there.
  */
-export function TaskPage({ ref, attempt, task, footer, children }) {
+export function TaskPage({ ref, attempt, task, isAnswering, footer, children }) {
   const { t } = useTranslation('quests');
   const { localize } = useLocale();
   const scrollRef = useRef(null);
@@ -27,7 +27,7 @@ export function TaskPage({ ref, attempt, task, footer, children }) {
 
   // The page shrinks when the keyboard opens or a message appears, which would hide the question.
   function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.height > 0 && layout.height < heightRef.current) {
+    if (isAnswering && layout.height > 0 && layout.height < heightRef.current) {
       scrollToTask();
     }
     heightRef.current = layout.height;
