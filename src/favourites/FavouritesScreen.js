@@ -17,6 +17,11 @@ export function FavouritesScreen({ navigation }) {
     notes: { icon: 'create-outline', query: useNotes(), mutation: useDeleteNote() },
   };
   const segment = segments[segmentName];
+  // A note can be written without a favourite, and must not look lost.
+  const emptyAction =
+    segments.notes.query.data?.length > 0
+      ? { label: t('showNotes'), onPress: () => setSegmentName('notes') }
+      : { label: t('openMap'), onPress: () => navigation.navigate('MapTab') };
 
   return (
     <Screen isScrollable={false} header={<BackHeader title={t('title')} />}>
@@ -36,7 +41,7 @@ export function FavouritesScreen({ navigation }) {
           icon: segment.icon,
           title: t(`${segmentName}.emptyTitle`),
           message: t(`${segmentName}.emptyMessage`),
-          action: { label: t('openMap'), onPress: () => navigation.navigate('MapTab') },
+          action: emptyAction,
         }}
       />
     </Screen>

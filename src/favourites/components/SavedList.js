@@ -1,9 +1,11 @@
+import { debounce } from 'es-toolkit/function/debounce';
 import { useMemo } from 'react';
 import { usePoiSummaries } from '../../content/useContent.js';
 import { CardList } from '../../shared/components/CardList.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
 import { ScrollContent } from '../../shared/components/ScrollContent.js';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../shared/theme/tokens.js';
 import { SavedRow } from './SavedRow.js';
 
 // The first frame waits for these rows, whose swipe gesture is costly to mount.
@@ -13,6 +15,11 @@ const ROWS_PER_SCREEN = 6;
 export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const rows = rowsQuery.data;
   const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
+  // The next row moves under the finger, so the second half of a double tap would delete it too.
+  const handleDeletePress = useMemo(
+    () => debounce(onDelete, DOUBLE_TAP_INTERVAL_MS, { edges: ['leading'] }),
+    [onDelete],
+  );
 
   const incompleteQuery = [rowsQuery, poisQuery].find((query) => !query.data);
   if (incompleteQuery || rows.length === 0) {
@@ -36,7 +43,8 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
           row={row}
           poi={poisQuery.data.get(row.object_id)}
           deleteLabel={deleteLabel}
-          onDelete={onDelete}
+          onDeletePress={handleDeletePress}
+          onSwipe={onDelete}
         />
       )}
     />

@@ -15,7 +15,7 @@ import { NoteText } from './NoteText.js';
 import { SwipeToDelete } from './SwipeToDelete.js';
 
 /** A favourite's or note's `row`. `poi` is missing if a content update removed it. */
-export const SavedRow = memo(function SavedRow({ row, poi, deleteLabel, onDelete }) {
+export const SavedRow = memo(function SavedRow({ row, poi, deleteLabel, onDeletePress, onSwipe }) {
   const { t } = useTranslation('favourites');
   const { localize } = useLocale();
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export const SavedRow = memo(function SavedRow({ row, poi, deleteLabel, onDelete
   const title = localize(subject, 'title');
 
   return (
-    <SwipeToDelete onDelete={(onError) => onDelete(row, { onError })}>
+    <SwipeToDelete onDelete={(onError) => onSwipe(row, { onError })}>
       {(isSwiping) => (
         <Card isFlush testID={`saved-${row.object_id}`}>
           <View style={styles.header}>
@@ -42,7 +42,7 @@ export const SavedRow = memo(function SavedRow({ row, poi, deleteLabel, onDelete
               color="muted"
               disabled={isSwiping}
               label={`${deleteLabel}: ${title}`}
-              onPress={() => onDelete(row)}
+              onPress={() => onDeletePress(row)}
             />
           </View>
           {Boolean(row.text) && (
