@@ -16,7 +16,7 @@ description_en: >-
   The second half is calm: a canal among fields, the reeds and birds of Lake Druzno, and finally
   the spire of Elbląg’s cathedral. The trip takes over four and a half hours and ends in the Old
   Town. Reach Buczyniec early to see the plane from the bank as well.
-artwork: cruise
+artwork: katy-plane
 duration_min: 270
 season_from: 2024-04-27
 season_to: 2024-09-30

@@ -35,7 +35,7 @@ key_figures:
     label_en: Track
     value_pl: 433 m
     value_en: 433 m
-  - label_pl: Działa od
+  - label_pl: Rok otwarcia
     label_en: Opened
     value_pl: '1860'
     value_en: '1860'

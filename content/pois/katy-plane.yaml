@@ -33,7 +33,7 @@ key_figures:
     label_en: Track
     value_pl: ok. 404 m
     value_en: c. 404 m
-  - label_pl: Działa od
+  - label_pl: Rok otwarcia
     label_en: Opened
     value_pl: '1860'
     value_en: '1860'

@@ -47,7 +47,7 @@ key_figures:
     label_en: Track
     value_pl: 479 m
     value_en: 479 m
-  - label_pl: Działa od
+  - label_pl: Rok otwarcia
     label_en: Opened
     value_pl: '1860'
     value_en: '1860'

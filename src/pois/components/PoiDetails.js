@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { useTranslation } from 'react-i18next';
 import { SourceList } from '../../content/SourceList.js';
 import { useCatalog } from '../../content/useContent.js';
@@ -42,6 +43,7 @@ export function PoiDetails({ poi }) {
   const { t } = useTranslation('pois');
   const { localize } = useLocale();
   const municipality = useCatalog().municipalities.find(({ id }) => id === poi.municipality_id);
+  const placeNames = uniq([poi.locality, municipality?.name ?? poi.locality]);
   const figures = poi.key_figures.map((figure) => ({
     value: localize(figure, 'value'),
     label: localize(figure, 'label'),
@@ -50,7 +52,7 @@ export function PoiDetails({ poi }) {
   return (
     <DetailLayout
       hero={<PoiHero poi={poi} />}
-      eyebrow={`${localize(poi, 'type')} · ${municipality?.name ?? poi.locality}`}
+      eyebrow={`${localize(poi, 'type')} · ${placeNames.join(', ')}`}
       eyebrowColor={useCategoryTextColor(poi.category_id)}
       title={localize(poi, 'title')}
       actions={
