@@ -121,8 +121,9 @@ function hasReturnedToStart(route, progress, km) {
   );
 }
 
-function getPreviousProgress(route, progress, km) {
-  return progress && !hasReturnedToStart(route, progress, km) ? progress : createProgress(km);
+function getPreviousProgress(route, progress, { km, isAfterGap }) {
+  const isNewTrip = !progress || (isAfterGap && hasReturnedToStart(route, progress, km));
+  return isNewTrip ? createProgress(km) : progress;
 }
 
 /** Returns the tracker's state after `fix`, a `{ lat, lon, accuracyMeters, timestamp }`. */
@@ -141,7 +142,10 @@ export function updateTracker(route, tracker, fix) {
     return { progress: tracker.progress, samples, isFar, trailStatus };
   }
   const km = estimateKm(nearSamples);
-  const previous = getPreviousProgress(route, tracker.progress, km);
+  const previous = getPreviousProgress(route, tracker.progress, {
+    km,
+    isAfterGap: samples.length === 1,
+  });
   const progress = advanceProgress(route, previous, km, nearSamples.at(-1));
   return { progress, samples, isFar, trailStatus };
 }
