@@ -35,7 +35,7 @@ function CameraScene({
   };
   const selectedItems = pins
     .filter(({ id }) => id === selectedPinId)
-    .map((pin) => ({ ...pin, ids: [pin.id], size: SYMBOL_SIZES.selectedPin, isSelected: true }));
+    .map((pin) => ({ ...pin, size: SYMBOL_SIZES.selectedPin, isSelected: true }));
   const items = [...usePinClusters(pins, selectedPinId, camera.zoom), ...selectedItems]
     .map((item) => ({ ...item, ...projectToScreen(item, camera) }))
     .filter(({ x, y }) => x > area.left && x < area.right && y > area.top && y < area.bottom);
@@ -45,14 +45,14 @@ function CameraScene({
       {items.map((item) => (
         <ScreenAnchor key={item.id} x={item.x} y={item.y}>
           <SymbolButton
-            label={item.title ?? getClusterLabel(item.ids.length)}
+            label={item.title ?? getClusterLabel(item.count)}
             isSelected={item.isSelected}
             onPress={() => onItemPress(item)}
           >
             {item.icon ? (
               <PinSymbol icon={item.icon} color={item.color} isSelected={item.isSelected} />
             ) : (
-              <ClusterSymbol count={item.ids.length} />
+              <ClusterSymbol count={item.count} />
             )}
           </SymbolButton>
         </ScreenAnchor>
@@ -102,11 +102,13 @@ export function FakeMapView({
 
   function handleItemPress(item) {
     if (controller.hasJustDragged()) return;
-    if (item.expansionZoom <= MAX_ZOOM) {
+    if (!item.count) {
+      onPinPress([item.id]);
+    } else if (item.getExpansionZoom() <= MAX_ZOOM) {
       onUserMove?.();
-      controller.moveTo(item, item.expansionZoom, fullPadding);
+      controller.moveTo(item, item.getExpansionZoom(), fullPadding);
     } else {
-      onPinPress(item.ids);
+      onPinPress(item.listIds());
     }
   }
 

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand';
 import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../../src/shared/map/mapStyle.js';
 import {
@@ -77,7 +78,9 @@ export function createCameraController({ bounds, size, padding, isAnimated }) {
 
   function moveToTarget(calculateNextTarget) {
     calculateTarget = calculateNextTarget;
-    animateCamera(calculateTarget());
+    const target = calculateTarget();
+    stopAnimation();
+    if (!isEqual(target, getCamera())) animateCamera(target);
   }
 
   function moveByUser(applyCamera, camera) {

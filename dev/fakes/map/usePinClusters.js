@@ -7,16 +7,17 @@ import { SYMBOL_SIZES } from '../../../src/shared/map/MapSymbols.js';
 const WHOLE_WORLD = [-180, -85, 180, 85];
 
 function convertFeature({ geometry, properties }, clusterIndex) {
-  if (!properties.cluster) return { ...properties, size: SYMBOL_SIZES.pin, ids: [properties.id] };
+  if (!properties.cluster) return { ...properties, size: SYMBOL_SIZES.pin };
   const [lon, lat] = geometry.coordinates;
-  const leaves = clusterIndex.getLeaves(properties.cluster_id, Infinity);
+  const { cluster_id: clusterId, point_count: count } = properties;
   return {
-    id: `cluster-${properties.cluster_id}`,
+    id: `cluster-${clusterId}`,
     lat,
     lon,
     size: SYMBOL_SIZES.cluster,
-    ids: leaves.map((leaf) => leaf.properties.id),
-    expansionZoom: clusterIndex.getClusterExpansionZoom(properties.cluster_id),
+    count,
+    listIds: () => clusterIndex.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.id),
+    getExpansionZoom: () => clusterIndex.getClusterExpansionZoom(clusterId),
   };
 }
 
