@@ -41,7 +41,7 @@ test('acceptance 3: without the pack, a place has a placeholder and "Download me
 
   await pressControl(page, /Start here/);
 
-  await findText(page, 'Themed illustration').waitFor();
+  await findText(page, 'Generic illustration').waitFor();
   await findControl(page, /Download media/).waitFor();
 });
 

@@ -34,7 +34,7 @@ test('acceptance 2: offline with the pack, the audio plays and the gallery shows
 test('acceptance 3: without the pack, a place has a placeholder and "Download media"', async () => {
   await openPoiWithoutMedia();
 
-  expect(screen.getByText('Themed illustration')).toBeOnTheScreen();
+  expect(screen.getByText('Generic illustration')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: /Download media/ })).toBeOnTheScreen();
 });
 

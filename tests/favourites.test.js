@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { insertFavourite } from '../src/favourites/services/favouriteRepository.js';
 import {
   expectTextToDisappear,
   launchApp,
@@ -7,6 +8,7 @@ import {
   restartApp,
   typeIntoField,
 } from './support/launchApp.js';
+import { readShippedContent } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
 const TITLE = 'Buczyniec inclined plane';
@@ -70,4 +72,41 @@ test('the note of a deleted favourite stays in the Notes segment', async () => {
   await pressControl('Notes', 'radio');
 
   expect(await screen.findByText('Visit at 10')).toBeOnTheScreen();
+});
+
+test('a favourite shows its edited note', async () => {
+  await launchWithOneFavourite();
+
+  await pressControl(/Visit at 10/);
+  await typeIntoField('Your note', 'Visit at 12');
+  await pressControl('Save note');
+
+  await expectTextToDisappear('Save note');
+  expect(await screen.findByText('Visit at 12')).toBeOnTheScreen();
+});
+
+test('without favourites, the empty state leads to the notes', async () => {
+  await launchWithOneFavourite();
+  swipeRowAway();
+
+  await pressControl('See your notes');
+
+  expect(await screen.findByText('Visit at 10')).toBeOnTheScreen();
+});
+
+test('a double tap on the bin deletes one favourite', async () => {
+  const services = await createTestServices();
+  const { userDatabase } = await launchApp(services);
+  for (const { id, title_pl, title_en } of readShippedContent().pois.slice(0, 2)) {
+    await insertFavourite(userDatabase, { object_id: id, title_pl, title_en, created_at: 0 });
+  }
+  await restartApp(services);
+  await pressControl(/Favourites/);
+  const buttons = await screen.findAllByRole('button', { name: /^Remove from favourites/ });
+
+  buttons.forEach((button) => fireEvent.press(button));
+
+  await screen.findByText('Undo');
+  await pressControl('Back');
+  expect(await screen.findByText('1 saved')).toBeOnTheScreen();
 });

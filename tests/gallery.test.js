@@ -32,7 +32,7 @@ test('a photograph shows its credit', async () => {
 test('a placeholder replaces a first picture that the pack lacks', async () => {
   await openPoiWithMedia({ missingKeys: [COVER_KEY] });
 
-  expect(screen.getByText('Themed illustration · 1 / 3')).toBeOnTheScreen();
+  expect(screen.getByText('Generic illustration · 1 / 3')).toBeOnTheScreen();
 });
 
 test('a placeholder replaces a first picture that fails to load', async () => {
@@ -41,7 +41,7 @@ test('a placeholder replaces a first picture that fails to load', async () => {
 
   fireEvent(image, 'error', { nativeEvent: { error: 'Decoding failed' } });
 
-  expect(await screen.findByText('Themed illustration · 1 / 3')).toBeOnTheScreen();
+  expect(await screen.findByText('Generic illustration · 1 / 3')).toBeOnTheScreen();
 });
 
 test("a place's thumbnail comes from the pack", async () => {

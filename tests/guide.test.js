@@ -96,7 +96,7 @@ test.each(['Tickets', 'Timetable and tickets'])('"%s" opens the operator’s sit
 test('a cruise gives directions to its boarding port', async () => {
   const services = await openFromBuczyniec(planesCruise.title_en);
 
-  await pressControl('Directions to boarding');
+  await pressControl('Directions to the port');
 
   expect(services.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining('54.15774'));
 });

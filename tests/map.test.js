@@ -209,7 +209,7 @@ describe('location', () => {
     await openMap({ locationState: { position: pois[0] } });
     await pressControl('Show list');
 
-    await pressControl('Nearest first');
+    await pressControl('Sort by distance');
 
     expect(await screen.findByText(/places, nearest first/)).toBeOnTheScreen();
   });
@@ -223,15 +223,49 @@ describe('location', () => {
   });
 });
 
-test('the line of a trail can be switched off', async () => {
-  const { services } = await openMap();
-  const { navigation } = screen.UNSAFE_getByType(MapScreen).props;
-  navigation.navigate('Map', { trailId: 'elblag-buczyniec' });
-  await waitFor(() => expect(getMapProps(services).lines).toHaveLength(1));
+describe('a map opened from a trail', () => {
+  const trail = readShippedContent().trails.find(({ id }) => id === 'elblag-buczyniec');
+  let services;
 
-  fireEvent.press(await screen.findByRole('switch', { checked: true }));
+  beforeEach(async () => {
+    ({ services } = await openMap());
+    screen.UNSAFE_getByType(MapScreen).props.navigation.navigate('Map', { trailId: trail.id });
+    await screen.findByRole('switch', { checked: true });
+  });
 
-  await waitFor(() => expect(getMapProps(services).lines).toHaveLength(0));
+  test('can switch its line off', async () => {
+    fireEvent.press(await screen.findByRole('switch', { checked: true }));
+
+    await waitFor(() => expect(getMapProps(services).lines).toHaveLength(0));
+  });
+
+  test('shows its numbered stops in place of the pins', () => {
+    const { pins, markers } = getMapProps(services);
+
+    expect(pins).toEqual([]);
+    expect(markers.map(({ id }) => id)).toEqual(trail.waypoints.map((stop) => stop.object_id));
+  });
+
+  test('opens the sheet of a stop', async () => {
+    await pressControl('1, Elbląg passenger port');
+
+    expect(await screen.findByTestId('poi-sheet')).toHaveTextContent(/Elbląg passenger port/);
+  });
+
+  test('shows the places of a selected chip', async () => {
+    await pressControl('Campsites', 'checkbox');
+
+    await waitFor(() => expect(getMapProps(services).pins).not.toHaveLength(0));
+  });
+});
+
+test('a search in a town without a match lists the nearest ones, and says so', async () => {
+  await openMap();
+
+  await typeIntoField('Search places', 'campsites near milomlyn');
+
+  expect(await screen.findByText(/lists none in Miłomłyn/)).toBeOnTheScreen();
+  expect(getListedIds()[0]).toMatch(/campsite/);
 });
 
 if (Platform.OS === 'android') {

@@ -29,9 +29,17 @@ test('a downloaded map is detailed offline after a restart', async () => {
 
 test('on mobile data the download says why it waits, and runs on Wi-Fi', async () => {
   const services = await startDownload({ connection: 'cellular' });
-  await screen.findByText(/^Waiting for Wi-Fi/);
+  await screen.findByText(/^“Wi-Fi only” is on. The map/);
 
   services.network.setConnection('wifi');
+
+  expect(await screen.findByText(DOWNLOADED)).toBeOnTheScreen();
+});
+
+test('a download that waits for Wi-Fi can use mobile data', async () => {
+  await startDownload({ connection: 'cellular' });
+
+  await pressControl('Use mobile data for the map');
 
   expect(await screen.findByText(DOWNLOADED)).toBeOnTheScreen();
 });

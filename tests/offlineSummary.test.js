@@ -46,6 +46,6 @@ test('media, tiles and forecast make the phone ready, also after an offline rest
 test('a forecast that failed can be requested again', async () => {
   host.setFaults([{ type: 'refuse', pathPrefix: '/v1/forecast', count: 1 }]);
   await launchInSettings();
-  await pressControl(/the request failed/);
+  await pressControl(/get the forecast/);
   expect(await screen.findByLabelText('Forecast: ready')).toBeOnTheScreen();
 });

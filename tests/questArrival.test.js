@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeClock } from '../dev/fakes/clock.js';
-import { launchApp, pressControl } from './support/launchApp.js';
+import { launchApp, pressControl, restartApp } from './support/launchApp.js';
 import { seedAttempts } from './support/questRecords.js';
 import { completeStop, resumeQuest } from './support/questSteps.js';
 import { BUCZYNIEC_QUEST } from './support/shippedContent.js';
@@ -43,6 +43,23 @@ test('an arrival earns full points after the boat has moved on', async () => {
   await pressControl("We're here, for 10 points");
 
   expect(await screen.findByText('+10 points')).toBeOnTheScreen();
+});
+
+test('a detected arrival survives a restart away from the stop', async () => {
+  const services = await launchAtArriveStop('granted', AT_STOP);
+  await screen.findByRole('button', { name: "We're here, for 10 points", disabled: false });
+  services.location.setPosition(SOUTH_OF_STOP);
+
+  await restartApp(services);
+  await resumeQuest();
+
+  expect(await screen.findByText("We're here, for 10 points")).toBeOnTheScreen();
+});
+
+test('with location denied, the stop says why it earns half points', async () => {
+  await launchAtArriveStop('denied');
+
+  expect(screen.getByText(/arriving earns half points/)).toBeOnTheScreen();
 });
 
 test('with location available, a manual arrival asks first', async () => {

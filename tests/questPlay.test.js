@@ -82,7 +82,7 @@ test('two wrong tries reveal the answer', async () => {
 
   await answerQuestion(NUMBER_STOP, '19');
 
-  expect(await screen.findByText('Answer: 18')).toBeOnTheScreen();
+  expect(await screen.findByText('Correct answer: 18')).toBeOnTheScreen();
   expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
 });
 

@@ -50,7 +50,7 @@ describe('position', () => {
 
     moveTo(2.2);
 
-    expect(await screen.findByLabelText(/≈ 6.5.km, next place: Truso/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/≈ 6.5.km, ahead: Truso/)).toBeOnTheScreen();
   });
 
   test('a 20-minute-old fix gives no distance and no story until a fresh one', async () => {

@@ -80,3 +80,14 @@ test('a story that has started does not repeat after a restart', async () => {
 
   expect(narrationPlayer.store.getState().status).toBe('idle');
 });
+
+test('a story keeps its controls after a change of language', async () => {
+  const { runtime, moveTo } = await launchRouteTracking();
+  moveTo(0);
+
+  await runtime.settings.saveSetting('language', 'pl');
+
+  expect(
+    await screen.findByRole('button', { name: 'Wstrzymaj audioprzewodnik' }),
+  ).toBeOnTheScreen();
+});

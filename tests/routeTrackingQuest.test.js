@@ -39,3 +39,22 @@ test('stopping Follow from the quest also closes the Follow screen beneath the q
 
   expect(await screen.findByTestId('tab-Home')).toBeOnTheScreen();
 });
+
+test('Follow returns to the game that is being played', async () => {
+  await launchQuestOnBoard();
+  await pressControl('Follow');
+
+  await pressControl(/Play the quest as you go/);
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('the card of a game whose clock runs says so', async () => {
+  await launchQuestOnBoard();
+
+  const labels = await screen.findAllByText('Clock running · Blue', {
+    includeHiddenElements: true,
+  });
+
+  expect(labels).not.toHaveLength(0);
+});

@@ -132,7 +132,7 @@ describe('with 1,000 places, notes and attempts', () => {
     {
       name: 'a cruise',
       steps: [selectTab('Cruises'), press(/up five planes/)],
-      text: 'Where to board',
+      text: 'Ports',
     },
     { name: 'Quests', steps: [selectTab('Quests')], text: 'Choose a quest' },
     { name: 'a quest', steps: QUEST_STEPS, text: 'Where it starts' },

@@ -76,13 +76,16 @@ export function DevPanel() {
         <Icon name="construct" size={11} color="onFill" />
       </Pressable>
       {isOpen && (
-        <Dialog title="Developer panel" onDismiss={() => setIsOpen(false)}>
+        <Dialog
+          title="Developer panel"
+          actions={<Button label="Done" onPress={() => setIsOpen(false)} />}
+          onDismiss={() => setIsOpen(false)}
+        >
           <NetworkControls />
           <LocationControls />
           <DownloadControls />
           <WeatherControls />
           <SimulationControls />
-          <Button label="Done" onPress={() => setIsOpen(false)} />
         </Dialog>
       )}
     </>

@@ -31,6 +31,8 @@ export const GUIDE_SCENARIOS = [
       await app.capture('list');
       await app.fill(t('map:search.label'), 'zzz', 'searchbox');
       await app.capture('no results');
+      await app.fill(t('map:search.label'), 'locks near elblag', 'searchbox');
+      await app.capture('nearest to a town');
       await app.press(t('map:search.clear'));
       await app.press(t('map:showMap'));
       await selectPoi(app, 'buczyniec-plane');
@@ -97,6 +99,8 @@ export const GUIDE_SCENARIOS = [
       await app.goBack();
       await openRecord(app, 'trails', 'elblag-old-town-walk');
       await app.captureScrolling('schematic walk', 2);
+      await app.press(app.t('common:expand'));
+      await app.capture('whole description');
     },
   },
   {

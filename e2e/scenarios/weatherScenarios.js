@@ -43,8 +43,9 @@ export const WEATHER_SCENARIOS = [
       await app.capture('municipalities, no match');
 
       await openRecord(app, 'cruises', 'elblag-buczyniec-cruise');
-      await app.scrollTo(t('weather:outlookTitle'), 'heading');
       await app.capture('storm warning on a cruise');
+      await app.scrollTo(t('weather:outlookTitle'), 'heading');
+      await app.capture('outlook on a cruise');
     },
   },
 ];

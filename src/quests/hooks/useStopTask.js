@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { isWithinStop } from '../utils/stopGuidance.js';
 import { useQuestSession } from './useQuestSession.js';
@@ -9,17 +8,20 @@ import { useQuestSession } from './useQuestSession.js';
 function useHasArrived(stop) {
   const { location, questSession, services } = useRuntime();
   const hasArrived = useQuestSession((state) => state.attempt?.arrived_stop_id === stop.id);
-  const isAtStop = useStore(
-    location.store,
-    ({ fix }) => stop.task_type === 'arrive' && isWithinStop(fix, stop),
-  );
 
   useEffect(() => {
-    if (isAtStop && !hasArrived) {
-      questSession.recordArrival(stop.id);
-      services.haptics.playWarning();
+    if (stop.task_type !== 'arrive' || hasArrived) {
+      return undefined;
     }
-  }, [isAtStop, hasArrived, questSession, services, stop.id]);
+    function checkArrival({ fix }) {
+      if (isWithinStop(fix, stop)) {
+        questSession.recordArrival(stop.id);
+        services.haptics.playWarning();
+      }
+    }
+    checkArrival(location.store.getState());
+    return location.store.subscribe(checkArrival);
+  }, [hasArrived, location, questSession, services, stop]);
 
   return hasArrived;
 }

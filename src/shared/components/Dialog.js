@@ -38,11 +38,9 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
             {Boolean(message) && <Text color="muted">{message}</Text>}
             {children}
           </ScrollView>
-          {actions && (
-            <View style={styles.actions}>
-              <FontScaleLimit>{actions}</FontScaleLimit>
-            </View>
-          )}
+          <View style={styles.actions}>
+            <FontScaleLimit>{actions}</FontScaleLimit>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
