@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,11 +26,9 @@ export function AppProviders({ runtime, children }) {
       <SafeAreaProvider>
         <RuntimeContext value={runtime}>
           <QueryClientProvider client={runtime.queryClient}>
-            <I18nextProvider i18n={runtime.i18n}>
-              <ThemeContext value={theme}>
-                <ConfirmationProvider>{children}</ConfirmationProvider>
-              </ThemeContext>
-            </I18nextProvider>
+            <ThemeContext value={theme}>
+              <ConfirmationProvider>{children}</ConfirmationProvider>
+            </ThemeContext>
           </QueryClientProvider>
         </RuntimeContext>
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { Screen } from '../shared/components/Screen.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 
 /** Replaces the navigator after a render error; its button mounts the navigator again. */
 export function CrashScreen({ resetErrorBoundary }) {

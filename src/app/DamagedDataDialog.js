@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../shared/components/Button.js';
 import { Dialog } from '../shared/components/Dialog.js';
 import { Notice } from '../shared/components/Notice.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
 
 /** Reports a damaged user.db once per launch, and lets the user keep it aside and start again. */

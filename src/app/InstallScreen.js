@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../content/Artwork.js';
 import { useContentState } from '../content/useContent.js';
@@ -7,6 +6,7 @@ import { ProgressBar } from '../shared/components/ProgressBar.js';
 import { Screen } from '../shared/components/Screen.js';
 import { Text } from '../shared/components/Text.js';
 import { isDiskFullError } from '../shared/database/database.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
 import { radii, spacing } from '../shared/theme/tokens.js';
 

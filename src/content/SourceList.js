@@ -1,10 +1,10 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../shared/components/Icon.js';
 import { Text } from '../shared/components/Text.js';
 import { Touchable } from '../shared/components/Touchable.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { formatWebsite } from '../shared/links/links.js';
 import { spacing } from '../shared/theme/tokens.js';
 

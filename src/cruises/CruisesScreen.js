@@ -1,5 +1,4 @@
 import { orderBy } from 'es-toolkit/array/orderBy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../content/useContent.js';
 import { CardList } from '../shared/components/CardList.js';
@@ -8,6 +7,7 @@ import { Screen } from '../shared/components/Screen.js';
 import { LargeHeader } from '../shared/components/ScreenHeader.js';
 import { ScrollContent } from '../shared/components/ScrollContent.js';
 import { Text } from '../shared/components/Text.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { CruiseCard } from './components/CruiseCard.js';
 import { OperatorCard } from './components/OperatorCard.js';

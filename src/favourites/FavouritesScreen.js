@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
 import { SegmentedControl } from '../shared/components/SegmentedControl.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { SavedList } from './components/SavedList.js';
 import { useDeleteFavourite, useFavourites } from './hooks/useFavourites.js';

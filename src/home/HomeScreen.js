@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePublishedDate } from '../content/useContent.js';
 import { Screen } from '../shared/components/Screen.js';
 import { Text } from '../shared/components/Text.js';
 import { useLocale } from '../shared/i18n/useLocale.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { CruisesTile } from './components/CruisesTile.js';
 import { FavouritesCard } from './components/FavouritesCard.js';

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentState } from '../content/useContent.js';
@@ -8,6 +7,7 @@ import { useMediaPackCommand } from '../media/pack/useMediaPack.js';
 import { Button } from '../shared/components/Button.js';
 import { FontScaleLimit } from '../shared/components/FontScaleLimit.js';
 import { useNetworkRestriction } from '../shared/device/useDevice.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
 import { useSetting } from '../shared/settings/useSetting.js';
 import { spacing } from '../shared/theme/tokens.js';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useRecord } from '../content/useContent.js';
 import { Button } from '../shared/components/Button.js';
 import { Card } from '../shared/components/Card.js';
@@ -11,6 +10,7 @@ import { QueryScreen } from '../shared/components/QueryScreen.js';
 import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
 import { useLocale } from '../shared/i18n/useLocale.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { createThemedStyles } from '../shared/theme/useTheme.js';
 import { LeaderboardRow } from './components/LeaderboardRow.js';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../shared/components/Button.js';
 import { IconButton } from '../shared/components/IconButton.js';
 import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
 import { useLocale } from '../shared/i18n/useLocale.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useSharing } from '../shared/links/useSharing.js';
 import { formatStopwatchTime } from '../shared/utils/time.js';
 import { AttemptQueryScreen } from './components/AttemptQueryScreen.js';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSummaries } from '../content/useContent.js';
 import { CardList } from '../shared/components/CardList.js';
@@ -9,6 +8,7 @@ import { QueryState } from '../shared/components/QueryState.js';
 import { Screen } from '../shared/components/Screen.js';
 import { LargeHeader } from '../shared/components/ScreenHeader.js';
 import { ScrollContent } from '../shared/components/ScrollContent.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { BadgeCollection } from './components/BadgeCollection.js';
 import { QuestListItem } from './components/QuestListItem.js';

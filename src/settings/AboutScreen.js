@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Artwork } from '../content/Artwork.js';
 import { useCatalog } from '../content/useContent.js';
@@ -7,6 +6,7 @@ import { ListRow } from '../shared/components/ListRow.js';
 import { Paragraphs } from '../shared/components/Paragraphs.js';
 import { RowGroup } from '../shared/components/RowGroup.js';
 import { Section } from '../shared/components/Section.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useLinks } from '../shared/links/useLinks.js';
 
 const CREDITS = [

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { IconTile } from '../shared/components/IconTile.js';
 import { ListRow } from '../shared/components/ListRow.js';
 import { RowGroup } from '../shared/components/RowGroup.js';
 import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
 import { Section } from '../shared/components/Section.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { LanguageControl } from './components/LanguageControl.js';
 import { OfflineSection } from './components/OfflineSection.js';
 import { ThemeControl } from './components/ThemeControl.js';

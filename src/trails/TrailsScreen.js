@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSummaries } from '../content/useContent.js';
 import { Button } from '../shared/components/Button.js';
@@ -10,6 +9,7 @@ import { Screen } from '../shared/components/Screen.js';
 import { LargeHeader } from '../shared/components/ScreenHeader.js';
 import { SegmentedControl } from '../shared/components/SegmentedControl.js';
 import { Text } from '../shared/components/Text.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { spacing } from '../shared/theme/tokens.js';
 import { TrailCard } from './components/TrailCard.js';
 import { selectTrails } from './utils/trailList.js';

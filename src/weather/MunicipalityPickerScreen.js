@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../content/useContent.js';
 import { EmptyState } from '../shared/components/EmptyState.js';
 import { RowGroup } from '../shared/components/RowGroup.js';
 import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
 import { TextField } from '../shared/components/TextField.js';
+import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useServices } from '../shared/runtime/useRuntime.js';
 import { useSetting } from '../shared/settings/useSetting.js';
 import { Attribution } from './components/Attribution.js';

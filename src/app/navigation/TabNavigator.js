@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../shared/components/Icon.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { fonts, spacing } from '../../shared/theme/tokens.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
 import { STACK_SCREENS, TABS } from './routes.js';

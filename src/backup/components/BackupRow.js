@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Spinner } from '../../shared/components/Spinner.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useSharing } from '../../shared/links/useSharing.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { exportBackup } from '../services/backupActions.js';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 const COLLECTION_TILES = {
   favourites: { icon: 'heart', hue: 'rose' },

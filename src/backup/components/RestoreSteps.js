@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
 import { GuardedButton } from '../../shared/components/GuardedButton.js';
@@ -10,6 +9,7 @@ import { Screen } from '../../shared/components/Screen.js';
 import { BackHeader } from '../../shared/components/ScreenHeader.js';
 import { getSaveErrorKey } from '../../shared/database/database.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { getCanalDate } from '../../shared/utils/time.js';
 import { BackupError, MAX_BACKUP_BYTES } from '../utils/backupFile.js';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { Badge } from '../../shared/components/Badge.js';
@@ -7,6 +6,7 @@ import { Card } from '../../shared/components/Card.js';
 import { FactRow } from '../../shared/components/FactRow.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { formatSeason } from '../utils/season.js';
 

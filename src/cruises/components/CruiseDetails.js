@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
@@ -10,6 +9,7 @@ import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { ExpandableText } from '../../shared/components/ExpandableText.js';
 import { FigureRow } from '../../shared/components/FigureRow.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { LevelProfileCard } from '../../trails/components/LevelProfileCard.js';

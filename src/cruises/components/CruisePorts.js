@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { PoiRow } from '../../pois/components/PoiRow.js';
 import { Button } from '../../shared/components/Button.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 
 export function CruisePorts({ cruise }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
 import { Icon } from '../../shared/components/Icon.js';
@@ -6,6 +5,7 @@ import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { formatSeason } from '../utils/season.js';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/Button.js';
 import { Card } from '../../shared/components/Card.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { formatWebsite } from '../../shared/links/links.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../shared/components/Badge.js';
 import { useCanalDate } from '../../shared/device/useCanalDate.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { isInUsualSeason } from '../utils/season.js';
 
 export function SeasonBadge({ cruise }) {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { useAddFavourite, useDeleteFavourite, useFavourites } from '../hooks/useFavourites.js';
 

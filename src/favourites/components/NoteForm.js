@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
@@ -9,6 +8,7 @@ import { BackHeader } from '../../shared/components/ScreenHeader.js';
 import { TextField } from '../../shared/components/TextField.js';
 import { getSaveErrorKey } from '../../shared/database/database.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useDeleteNote, useSaveNote } from '../hooks/useNotes.js';
 import { countNoteCharacters, MAX_NOTE_LENGTH, normalizeNoteText } from '../utils/noteText.js';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useUserMutation, useUserQuery } from '../../shared/database/useUserData.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import {
   deleteFavourite,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useUserMutation } from '../../shared/database/useUserData.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 /** Returns a mutation that deletes a favourite or note row, and offers to insert it again. */
 export function useUndoableDelete({ key, deleteRow, insertRow, message, meta }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../content/useContent.js';
 import { isInUsualSeason } from '../../cruises/utils/season.js';
 import { useCanalDate } from '../../shared/device/useCanalDate.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { HomeTile } from './HomeTile.js';
 
 export function CruisesTile() {

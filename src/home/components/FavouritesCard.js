@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFavourites } from '../../favourites/hooks/useFavourites.js';
 import { Card } from '../../shared/components/Card.js';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 export function FavouritesCard() {
   const { t } = useTranslation('home');

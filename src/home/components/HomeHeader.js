@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../shared/components/Badge.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { LargeHeader } from '../../shared/components/ScreenHeader.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 
 export function HomeHeader() {

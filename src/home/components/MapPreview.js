@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRouteRecord } from '../../content/useContent.js';
 import { OverviewMap } from '../../map/components/OverviewMap.js';
@@ -8,6 +7,7 @@ import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { getFillColor, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme.js';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useOpenAttempts } from '../../quests/hooks/useAttempts.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { HomeTile } from './HomeTile.js';
 
 export function QuestsTile() {

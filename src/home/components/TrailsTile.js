@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { HomeTile } from './HomeTile.js';
 
 export function TrailsTile() {

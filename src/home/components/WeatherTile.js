@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useForecasts } from '../../weather/hooks/useForecasts.js';
 import { useMunicipality } from '../../weather/hooks/useMunicipality.js';
 import { useWeatherText } from '../../weather/hooks/useWeatherText.js';

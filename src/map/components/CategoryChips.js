@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../content/useContent.js';
 import { Chip } from '../../shared/components/Chip.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { InverseTheme } from '../../shared/theme/InverseTheme.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';

@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useEnableLocation, useLocationStatus } from '../../shared/location/useLocation.js';
 import { shadows, spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters, REGION_BOUNDS } from '../../shared/utils/geo.js';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../shared/components/BackButton.js';
@@ -6,6 +5,7 @@ import { FocusedStatusBar } from '../../shared/components/FocusedStatusBar.js';
 import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { useIsNarrowLayout } from '../../shared/components/useIsNarrowLayout.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing, THEMES } from '../../shared/theme/tokens.js';
 import { ThemeContext, useTheme } from '../../shared/theme/useTheme.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';

@@ -1,5 +1,4 @@
 import { memo, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
@@ -8,6 +7,7 @@ import { Text } from '../../shared/components/Text.js';
 import { TextLink } from '../../shared/components/TextLink.js';
 import { VirtualList } from '../../shared/components/VirtualList.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useEnableLocation } from '../../shared/location/useLocation.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useRouteRecord } from '../../content/useContent.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
 import { useRuntime, useServices } from '../../shared/runtime/useRuntime.js';
 import { REGION_BOUNDS } from '../../shared/utils/geo.js';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
 import { ListenButton } from '../../pois/components/ListenButton.js';
@@ -10,6 +9,7 @@ import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
 import { useIsNarrowLayout } from '../../shared/components/useIsNarrowLayout.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { useFocusedFix } from '../hooks/useFocusedFix.js';

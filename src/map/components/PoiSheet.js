@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
 import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useMapActions } from '../hooks/useMapSession.js';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconButton } from '../../shared/components/IconButton.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, shadows, spacing, typography } from '../../shared/theme/tokens.js';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme.js';
 

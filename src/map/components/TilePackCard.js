@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
 import { DownloadCard } from '../../shared/components/DownloadCard.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useSetting } from '../../shared/settings/useSetting.js';
 import { useTilePackState } from '../hooks/useTilePack.js';

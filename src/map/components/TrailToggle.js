@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRouteRecord } from '../../content/useContent.js';
 import { Icon } from '../../shared/components/Icon.js';
@@ -6,6 +5,7 @@ import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';

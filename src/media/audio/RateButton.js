@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { radii } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';

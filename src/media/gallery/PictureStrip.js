@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { Thumbnail } from './Thumbnail.js';
 

@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../shared/components/BackButton.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Screen } from '../../shared/components/Screen.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { formatPictureLabel } from './pictures.js';
 import { ZoomablePictures } from './ZoomablePictures.js';

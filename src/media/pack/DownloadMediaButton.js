@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { MediaPackCard } from './MediaPackCard.js';
 import { useMediaPackBytes, useMediaPackCommand, useMediaPackState } from './useMediaPack.js';

@@ -1,6 +1,5 @@
 import { findFocusedRoute, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconButton } from '../../shared/components/IconButton.js';
@@ -8,6 +7,7 @@ import { ProgressLine } from '../../shared/components/ProgressLine.js';
 import { Text } from '../../shared/components/Text.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { Touchable } from '../../shared/components/Touchable.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { DownloadCard } from '../../shared/components/DownloadCard.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useMediaPackProgress, useMediaPackState } from './useMediaPack.js';
 import { useMediaPackActions } from './useMediaPackActions.js';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useSetting } from '../../shared/settings/useSetting.js';
 import { useMediaPackBytes, useMediaPackCommand } from './useMediaPack.js';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMediaPackBytes } from '../../media/pack/useMediaPack.js';
 import { WifiOnlyRow } from '../../settings/components/WifiOnlyRow.js';
@@ -8,6 +7,7 @@ import { RowGroup } from '../../shared/components/RowGroup.js';
 import { SwitchRow } from '../../shared/components/SwitchRow.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { InstallRow } from './InstallRow.js';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useContentState } from '../../content/useContent.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { ProgressBar } from '../../shared/components/ProgressBar.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 /** The progress of installing the bundled guide. */
 export function InstallRow() {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { listNearbyPois } from '../../content/contentRepository.js';
 import { useContentQuery } from '../../content/useContent.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { PoiRow } from './PoiRow.js';
 

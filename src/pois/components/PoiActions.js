@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { NoteText } from '../../favourites/components/NoteText.js';
 import { createNoteParams, useNote } from '../../favourites/hooks/useNotes.js';
 import { ActionRow } from '../../shared/components/ActionRow.js';
 import { Card } from '../../shared/components/Card.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 
 /** The poi's three actions, and its note below them. */

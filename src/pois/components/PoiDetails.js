@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit/array/uniq';
-import { useTranslation } from 'react-i18next';
 import { SourceList } from '../../content/SourceList.js';
 import { useCatalog } from '../../content/useContent.js';
 import { FavouriteButton } from '../../favourites/components/FavouriteButton.js';
@@ -10,6 +9,7 @@ import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Paragraphs } from '../../shared/components/Paragraphs.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useSharing } from '../../shared/links/useSharing.js';
 import { formatCoordinates } from '../../shared/utils/geo.js';
 import { useCategoryTextColor } from '../hooks/useCategoryTextColor.js';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { createPhoneUrl, formatWebsite } from '../../shared/links/links.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 import { formatCoordinates } from '../../shared/utils/geo.js';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AudioCard } from '../../media/audio/AudioCard.js';
 import { createPoiNarration } from '../../media/audio/poiNarration.js';
 import { GalleryHero } from '../../media/gallery/GalleryHero.js';
@@ -9,6 +8,7 @@ import { DownloadMediaButton } from '../../media/pack/DownloadMediaButton.js';
 import { useMediaUri } from '../../media/pack/useMediaPack.js';
 import { Section } from '../../shared/components/Section.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 function useOpenPicture(poi) {
   const navigation = useNavigation();

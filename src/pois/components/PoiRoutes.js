@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { listRoutesThroughPoi } from '../../content/contentRepository.js';
 import { useContentQuery } from '../../content/useContent.js';
 import { IconTile } from '../../shared/components/IconTile.js';
@@ -7,6 +6,7 @@ import { ListRow } from '../../shared/components/ListRow.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 /** The trails and cruises that pass a poi. */
 export function PoiRoutes({ poiId }) {

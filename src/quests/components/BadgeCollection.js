@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../shared/components/Card.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { Medallion } from './Medallion.js';
 

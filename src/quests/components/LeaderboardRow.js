@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { getHueTextColor, radii, spacing, THEMES } from '../../shared/theme/tokens.js';
 import { useTheme } from '../../shared/theme/useTheme.js';
 import { formatStopwatchTime, getCanalDate } from '../../shared/utils/time.js';

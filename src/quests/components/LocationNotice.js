@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../shared/components/Notice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useEnableLocation, useLocationStatus } from '../../shared/location/useLocation.js';
 import { canConfirmByLocation } from '../utils/stopGuidance.js';
 

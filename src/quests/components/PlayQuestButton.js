@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSummaries } from '../../content/useContent.js';
 import { Button } from '../../shared/components/Button.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 
 /** Opens the trail's quest. Renders nothing for a trail without one. */
 export function PlayQuestButton({ trailId, style }) {

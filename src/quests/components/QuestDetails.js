@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
@@ -14,6 +13,7 @@ import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { useLeaderboard, useOpenAttempts } from '../hooks/useAttempts.js';
 import { sumPoints } from '../utils/scoring.js';

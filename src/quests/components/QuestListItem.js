@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../shared/components/Card.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { OpenAttemptCard } from './OpenAttemptCard.js';
 import { QuestCard } from './QuestCard.js';

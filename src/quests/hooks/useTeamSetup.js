@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLocationStatus } from '../../shared/location/useLocation.js';
 
 const NEW_TEAM = { name: '', players: 4 };

@@ -1,9 +1,9 @@
 import { round } from 'es-toolkit/math/round';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../shared/components/Card.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { LevelProfile } from '../../trails/components/LevelProfile.js';
 import { getLevelAtKilometer } from '../../trails/utils/levelProfile.js';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../media/gallery/Thumbnail.js';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { useNextWaypoint } from '../hooks/useWaypointDistances.js';
 

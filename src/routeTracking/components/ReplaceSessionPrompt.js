@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/Button.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { Screen } from '../../shared/components/Screen.js';
 import { BackHeader } from '../../shared/components/ScreenHeader.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 
 /** Asks before `routeKey` replaces `activeRoute`. */

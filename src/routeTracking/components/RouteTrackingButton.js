@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/Button.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { hasRouteKey, isFinished, isTracking } from '../utils/sessionState.js';

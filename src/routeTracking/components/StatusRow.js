@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../shared/components/Notice.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLinks } from '../../shared/links/useLinks.js';
 import { useEnableLocation } from '../../shared/location/useLocation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';

@@ -1,12 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../shared/components/BackButton.js';
 import { Button } from '../../shared/components/Button.js';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RouteMap } from '../../map/components/RouteMap.js';
 import { createWaypointMarker } from '../../map/utils/routeMarkers.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { calculateBounds, convertToPositions } from '../../shared/map/bounds.js';
 import { shadows, spacing } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { SwitchRow } from '../../shared/components/SwitchRow.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useRouteQuest } from '../hooks/useRouteQuest.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';

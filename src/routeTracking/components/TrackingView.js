@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MiniPlayer } from '../../media/audio/MiniPlayer.js';
@@ -9,6 +8,7 @@ import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { useKeepAwake } from '../../shared/device/useKeepAwake.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';

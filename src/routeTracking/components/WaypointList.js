@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { ListRow } from '../../shared/components/ListRow.js';
@@ -8,6 +7,7 @@ import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { getFillColor, radii } from '../../shared/theme/tokens.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 import { useUpcomingDistances, useWaypointStates } from '../hooks/useWaypointDistances.js';

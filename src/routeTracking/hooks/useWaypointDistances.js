@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit/object/pick';
-import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { roundApproximateMeters } from '../../shared/utils/geo.js';
 import {
   findNextCue,

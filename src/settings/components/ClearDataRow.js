@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../shared/components/ConfirmationProvider.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Spinner } from '../../shared/components/Spinner.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { isDiskFullError } from '../../shared/database/database.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 
 export function ClearDataRow() {

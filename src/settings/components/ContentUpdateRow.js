@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { usePublishedDate } from '../../content/useContent.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { RefreshRow } from './RefreshRow.js';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../shared/device/useDevice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { useIsForecastCached, useRefreshState } from '../../weather/hooks/useForecasts.js';
 import { RefreshRow } from './RefreshRow.js';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../shared/components/SegmentedControl.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useSetting } from '../../shared/settings/useSetting.js';
 
 // Each language is named in itself, so that its speakers find it.

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { TilePackCard } from '../../map/components/TilePackCard.js';
 import { MediaPackCard } from '../../media/pack/MediaPackCard.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { ContentUpdateRow } from './ContentUpdateRow.js';
 import { ForecastRow } from './ForecastRow.js';
 import { OfflineSummary } from './OfflineSummary.js';

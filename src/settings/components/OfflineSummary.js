@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTilePackState } from '../../map/hooks/useTilePack.js';
 import { useMediaPackState } from '../../media/pack/useMediaPack.js';
 import { Card } from '../../shared/components/Card.js';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useIsForecastCached } from '../../weather/hooks/useForecasts.js';

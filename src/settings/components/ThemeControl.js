@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../shared/components/SegmentedControl.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { THEME_PREFERENCES } from '../../shared/settings/settingsController.js';
 import { useSetting } from '../../shared/settings/useSetting.js';
 

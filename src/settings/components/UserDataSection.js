@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { BackupRow } from '../../backup/components/BackupRow.js';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { ClearDataRow } from './ClearDataRow.js';
 
 export function UserDataSection() {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../shared/components/IconTile.js';
 import { SwitchRow } from '../../shared/components/SwitchRow.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useSetting } from '../../shared/settings/useSetting.js';
 
 export function WifiOnlyRow() {

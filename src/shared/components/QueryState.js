@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation.js';
 import { spacing } from '../theme/tokens.js';
 import { EmptyState } from './EmptyState.js';
 import { Spinner } from './Spinner.js';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { showToast } from '../components/ToastHost.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 import { useServices } from '../runtime/useRuntime.js';
 import { createDirectionsUrl, isAllowedLink } from './links.js';
 

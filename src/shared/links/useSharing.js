@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ToastHost.js';
 import { isDiskFullError } from '../database/database.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 import { useServices } from '../runtime/useRuntime.js';
 
 /** Returns `shareText(text)` and `shareFile({ fileName, mimeType, text })`, which report failure. */

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../components/ToastHost.js';
+import { useTranslation } from '../i18n/useTranslation.js';
 import { useRuntime } from '../runtime/useRuntime.js';
 import { canRequestAccess, getLocationStatus } from './locationRules.js';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/Button.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useSharing } from '../../shared/links/useSharing.js';
 import { createGpx } from '../utils/gpx.js';
 

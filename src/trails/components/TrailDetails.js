@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SourceList } from '../../content/SourceList.js';
 import { PlayQuestButton } from '../../quests/components/PlayQuestButton.js';
@@ -11,6 +10,7 @@ import { FigureRow } from '../../shared/components/FigureRow.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { WaterWarning } from '../../weather/components/WaterWarning.js';
 import { WeatherOutlook } from '../../weather/components/WeatherOutlook.js';

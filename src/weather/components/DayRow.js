@@ -1,8 +1,8 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../shared/components/Text.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { getCompassPoint } from '../../shared/utils/geo.js';
 import { useWeatherText } from '../hooks/useWeatherText.js';

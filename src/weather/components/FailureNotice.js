@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../shared/components/Notice.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRefreshState } from '../hooks/useForecasts.js';
 
 /** Reports a failed refresh. Offline, the missing connection is the whole explanation. */

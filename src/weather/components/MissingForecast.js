@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
 import { Spinner } from '../../shared/components/Spinner.js';
 import { Text } from '../../shared/components/Text.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { useRefreshState } from '../hooks/useForecasts.js';

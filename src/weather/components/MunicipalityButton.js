@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { Text } from '../../shared/components/Text.js';
 import { Touchable } from '../../shared/components/Touchable.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, spacing } from '../../shared/theme/tokens.js';
 import { SKY_CONTROL_COLOR } from '../weatherTokens.js';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../shared/components/Icon.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Text } from '../../shared/components/Text.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { spacing } from '../../shared/theme/tokens.js';
 import { formatDegrees } from '../utils/formatValues.js';
 import { WeatherIcon } from './WeatherIcon.js';

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../shared/components/Card.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { Spinner } from '../../shared/components/Spinner.js';
 import { showToast } from '../../shared/components/ToastHost.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import {
   useEnableLocation,
   useLocationFix,

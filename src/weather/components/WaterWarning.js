@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../content/useContent.js';
 import { Notice } from '../../shared/components/Notice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useForecasts } from '../hooks/useForecasts.js';
 import { formatWindSpeed } from '../utils/formatValues.js';
 import { findWarnings } from '../utils/warnings.js';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
 import { Section } from '../../shared/components/Section.js';
 import { useIsOffline } from '../../shared/device/useDevice.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useForecasts, useRefreshState } from '../hooks/useForecasts.js';
 import { useMunicipality } from '../hooks/useMunicipality.js';
 import { useWeatherText } from '../hooks/useWeatherText.js';

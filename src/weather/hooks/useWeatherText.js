@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { getCompassPoint } from '../../shared/utils/geo.js';
 import { getCanalDate } from '../../shared/utils/time.js';
 import { getAgeMinutes } from '../utils/forecastRules.js';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
 import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useLocationStatus } from '../../../shared/location/useLocation.js';
 import { ARRIVAL_ANSWERS, calculateHalfPoints } from '../../utils/scoring.js';
 import { canConfirmByLocation } from '../../utils/stopGuidance.js';

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { Touchable } from '../../../shared/components/Touchable.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useServices } from '../../../shared/runtime/useRuntime.js';
 import { radii, spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button.js';
 import { TextField } from '../../../shared/components/TextField.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { parseNumberAnswer } from '../../utils/numberAnswer.js';
 import { calculateHalfPoints } from '../../utils/scoring.js';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../shared/components/Card.js';
 import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { radii, spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useQuestRouteKey } from '../../../routeTracking/hooks/useRouteQuest.js';
 import { Button } from '../../../shared/components/Button.js';
 import { Card } from '../../../shared/components/Card.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
 import { Text } from '../../../shared/components/Text.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { Medallion } from '../Medallion.js';

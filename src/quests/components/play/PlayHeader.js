@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon.js';
 import { IconButton } from '../../../shared/components/IconButton.js';
 import { Text } from '../../../shared/components/Text.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';

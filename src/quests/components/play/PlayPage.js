@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Footer } from '../../../shared/components/Footer.js';
 import { Notice } from '../../../shared/components/Notice.js';
 import { ScrollContent } from '../../../shared/components/ScrollContent.js';
 import { isDiskFullError } from '../../../shared/database/database.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useQuestSession } from '../../hooks/useQuestSession.js';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../../content/Artwork.js';
 import { useQuestRouteKey } from '../../../routeTracking/hooks/useRouteQuest.js';
@@ -9,6 +8,7 @@ import { Card } from '../../../shared/components/Card.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { Touchable } from '../../../shared/components/Touchable.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { StopMap } from './StopMap.js';

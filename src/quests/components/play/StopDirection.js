@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useLocationFix, useLocationStatus } from '../../../shared/location/useLocation.js';
 import { getCompassPoint } from '../../../shared/utils/geo.js';
 import { useHeading } from '../../hooks/useHeading.js';

@@ -1,9 +1,9 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../content/useContent.js';
 import { RouteMap } from '../../../map/components/RouteMap.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useLocationFix } from '../../../shared/location/useLocation.js';
 
 /** Of the stops that share a position, only the current or else the first has a marker. */

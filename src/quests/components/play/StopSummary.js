@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FontScaleLimit } from '../../../shared/components/FontScaleLimit.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useIsNarrowLayout } from '../../../shared/components/useIsNarrowLayout.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { StopDirection } from './StopDirection.js';
 

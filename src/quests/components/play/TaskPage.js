@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { calculateHalfPoints } from '../../utils/scoring.js';
 import { GuideSpeech } from '../GuideSpeech.js';

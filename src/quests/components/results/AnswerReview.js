@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon.js';
 import { RowGroup } from '../../../shared/components/RowGroup.js';
 import { Section } from '../../../shared/components/Section.js';
 import { Text } from '../../../shared/components/Text.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { formatCorrectAnswer, getOutcome } from '../../utils/answerReview.js';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSummaries } from '../../../content/useContent.js';
 import { Notice } from '../../../shared/components/Notice.js';
 import { Section } from '../../../shared/components/Section.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useBestScores } from '../../hooks/useAttempts.js';
 import { findNextQuest } from '../../utils/questList.js';
 import { BadgeCollection } from '../BadgeCollection.js';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../shared/components/Badge.js';
 import { Card } from '../../../shared/components/Card.js';
 import { FigureRow } from '../../../shared/components/FigureRow.js';
 import { Text } from '../../../shared/components/Text.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { formatStopwatchTime } from '../../../shared/utils/time.js';

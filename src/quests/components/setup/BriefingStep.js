@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { ListRow } from '../../../shared/components/ListRow.js';
 import { RowGroup } from '../../../shared/components/RowGroup.js';
 import { useLocale } from '../../../shared/i18n/useLocale.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useLocationWatch } from '../../../shared/location/useLocation.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
 import { GuideSpeech } from '../GuideSpeech.js';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { EmptyState } from '../../../shared/components/EmptyState.js';
 import { GuardedButton } from '../../../shared/components/GuardedButton.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useRuntime } from '../../../shared/runtime/useRuntime.js';
 import { SetupPage } from './SetupPage.js';
 

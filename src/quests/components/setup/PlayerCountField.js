@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { IconButton } from '../../../shared/components/IconButton.js';
 import { Text } from '../../../shared/components/Text.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useServices } from '../../../shared/runtime/useRuntime.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { MAX_PLAYER_COUNT, MIN_PLAYER_COUNT } from '../../utils/teamRules.js';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../shared/components/Screen.js';
 import { BackHeader } from '../../../shared/components/ScreenHeader.js';
 import { Text } from '../../../shared/components/Text.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { StepProgress } from '../StepProgress.js';
 

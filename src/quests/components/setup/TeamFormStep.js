@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { useConfirmation } from '../../../shared/components/ConfirmationProvider.js';
 import { GuardedButton } from '../../../shared/components/GuardedButton.js';
 import { TextField } from '../../../shared/components/TextField.js';
 import { getSaveErrorKey } from '../../../shared/database/database.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { useDeleteTeam, useSaveTeam } from '../../hooks/useTeams.js';
 import { findTeamNameError, MAX_TEAM_NAME_LENGTH } from '../../utils/teamRules.js';
 import { GuideSpeech } from '../GuideSpeech.js';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button.js';
 import { Card } from '../../../shared/components/Card.js';
 import { CardList } from '../../../shared/components/CardList.js';
 import { Icon } from '../../../shared/components/Icon.js';
 import { IconButton } from '../../../shared/components/IconButton.js';
 import { ListRow } from '../../../shared/components/ListRow.js';
+import { useTranslation } from '../../../shared/i18n/useTranslation.js';
 import { spacing } from '../../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../../shared/theme/useTheme.js';
 import { SetupPage } from './SetupPage.js';
