@@ -1,16 +1,21 @@
 import { calculateDistanceMeters } from '../../shared/utils/geo.js';
 import { normalizeSearchText } from '../../shared/utils/text.js';
 
-function sortByKey(entries, getKey) {
-  return entries
-    .map((entry) => ({ entry, key: getKey(entry.poi) }))
+// Unlike `sortBy`, this calculates each key once.
+function sortByKey(items, getKey) {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ entry }) => entry);
+    .map(({ item }) => item);
+}
+
+export function sortByDistance(pois, position) {
+  return sortByKey(pois, (poi) => calculateDistanceMeters(position, poi));
 }
 
 /** Orders a search index by distance from `position`, or without one by title in `language`. */
 export function sortSearchIndex(searchIndex, { position, language }) {
-  const entries = sortByKey(searchIndex.entries, (poi) =>
+  const entries = sortByKey(searchIndex.entries, ({ poi }) =>
     position
       ? calculateDistanceMeters(position, poi)
       : normalizeSearchText(poi[`title_${language}`]),

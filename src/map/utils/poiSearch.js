@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function/memoize';
-import { sortSearchIndex } from './poiOrder.js';
+import { sortByDistance } from './poiOrder.js';
 import { createVocabulary, createWordList, parseQuery } from './searchWords.js';
 
 function hasEveryPrefix(wordList, prefixes) {
@@ -67,7 +67,6 @@ export function searchNearLocality(searchIndex, { query, categoryIds }) {
   if (!originEntry) return null;
   const otherPrefixes = prefixes.filter((prefix) => !namesLocality(originEntry, prefix));
   const origin = originEntry.poi;
-  const sortedIndex = sortSearchIndex(searchIndex, { position: origin });
-  const pois = findMatches(sortedIndex, otherPrefixes, categoryIds);
-  return pois.length > 0 ? { origin, pois } : null;
+  const pois = findMatches(searchIndex, otherPrefixes, categoryIds);
+  return pois.length > 0 ? { origin, pois: sortByDistance(pois, origin) } : null;
 }
