@@ -32,13 +32,8 @@ export function LeaderboardRow({ attempt, style }) {
       style={[styles.row, style]}
     >
       <FontScaleLimit>
-        {' '}
         <View style={[styles.rank, { backgroundColor: medalColor ?? colors.raised }]}>
-          <Text
-            variant="strong"
-
-            color={medalColor ? THEMES.light.colors.text : 'text'}
-          >
+          <Text variant="strong" color={medalColor ? THEMES.light.colors.text : 'text'}>
             {rank}
           </Text>
         </View>
@@ -54,7 +49,7 @@ export function LeaderboardRow({ attempt, style }) {
             {t('pointsUnit')}
           </Text>
         </View>
-      </FontScaleLimit>{' '}
+      </FontScaleLimit>
     </Touchable>
   );
 }

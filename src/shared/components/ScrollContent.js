@@ -7,7 +7,7 @@ export function ScrollContent(scrollProps) {
   const { divider, dividerScrollProps } = useScrollDivider();
   return (
     <>
-      {divider}{' '}
+      {divider}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -8,7 +8,7 @@ export function VirtualList(listProps) {
   const { divider, dividerScrollProps } = useScrollDivider();
   return (
     <>
-      {divider}{' '}
+      {divider}
       <FlatList
         windowSize={MOUNTED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"

@@ -44,7 +44,7 @@ function ArrivalControls({ stop, task }) {
   if (!canDetectArrival) {
     return (
       <>
-        <TaskMessage color="warning" message={t('arrive.halfPoints')} />{' '}
+        <TaskMessage color="warning" message={t('arrive.halfPoints')} />
         <GuardedButton
           icon="flag"
           label={t('arrive.confirm', { count: halfPoints })}

@@ -1,0 +1,25 @@
+import { render, screen } from '@testing-library/react-native';
+import { Screen } from './Screen.js';
+import { VirtualList } from './VirtualList.js';
+
+// A browser ignores such a string, while React Native reports it as an error.
+function listStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
+}
+
+test('a scrollable screen renders no string outside a Text', () => {
+  render(<Screen />);
+
+  expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
+});
+
+test('a screen with a list renders no string outside a Text', () => {
+  render(
+    <Screen isScrollable={false}>
+      <VirtualList data={[]} />
+    </Screen>,
+  );
+
+  expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
+});
