@@ -121,6 +121,20 @@ describe('in the shipped guide', () => {
     expect(searchPois(searchIndex, createFilter(query)).map(({ id }) => id)).toContain(poiId);
   });
 
+  test.each([
+    ['w Ostródzie', 'Ostróda'],
+    ['w Małdytach', 'Małdyty'],
+    ['w Kątach', 'Kąty'],
+    ['w Starych Jabłonkach', 'Stare Jabłonki'],
+    ['w Buczyńcu', 'Buczyniec'],
+  ])('"%s" finds every poi of %s', (query, locality) => {
+    const expectedPois = pois.filter((poi) => poi.locality === locality);
+
+    expect(searchPois(searchIndex, createFilter(query))).toEqual(
+      expect.arrayContaining(expectedPois),
+    );
+  });
+
   test('every poi is found at every keystroke of its title', () => {
     fc.assert(
       fc.property(

@@ -8,6 +8,15 @@ const STOP_WORDS = new Set('at by in near of the blisko kolo na nad obok pod prz
 const CHARACTERS_PER_TYPO = 4;
 const MAX_TYPO_COUNT = 2;
 
+// Each lookbehind is the shortest stem that may remain.
+const ENDING_PATTERNS = [
+  /(?<=.{4})(ie|es|[aeiosuy])$/, // pochylnie, churches, locks
+  /(?<=.{3})(ki|ach|ych)$/, // zamki, Kątach, Starych
+  /(?<=.{3}d)zie$/, // Ostródzie
+  /(?<=.{3}n)c[au]$/, // Buczyńcu
+];
+const ENDING_PATTERN = new RegExp(ENDING_PATTERNS.map(({ source }) => source).join('|'));
+
 /** Every word gets a leading space, so that `includes(' word')` is a test for a word prefix. */
 export function createWordList(text) {
   return ` ${normalizeSearchText(text.replace(/[-–—.,:;/()"„“”'’]/g, ' '))}`;
@@ -24,7 +33,7 @@ export function createVocabulary(wordLists) {
 
 /** Removes a plural or case ending, so that "locks" finds "lock", and "zamki" finds "zamek". */
 export function stemWord(word) {
-  return word.replace(/(?<=.{3})ki$|(?<=.{4})(ie|es|[aeiosuy])$/, '');
+  return word.replace(ENDING_PATTERN, '');
 }
 
 /** Returns `word` if it matches a word of `vocabulary`, and otherwise the closest one, if any. */
