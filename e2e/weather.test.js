@@ -26,7 +26,7 @@ test('acceptance 10: a forecast cached 3 hours ago shows 7 days and its age offl
   await page.reload();
   await pressControl(page, /^Weather, /);
 
-  await findText(page, /^Updated .* · 3 h old$/).waitFor();
+  await findText(page, /^Updated .*\s· 3 h old$/).waitFor();
   assert.equal(await page.getByTestId('forecast-day').count(), 7);
 });
 

@@ -30,7 +30,7 @@ export async function openPoiWithMedia(page) {
   await pressControl(page, 'Settings');
   await callFake(page, 'network', 'setConnection', 'wifi');
   await pressControl(page, 'Download media');
-  await page.getByText(/^Downloaded ·/).waitFor();
+  await page.getByText(/^Downloaded\s·/).waitFor();
   await callFake(page, 'network', 'setConnection', 'offline');
   await pressControl(page, 'Back');
   await pressControl(page, /Start here/);
