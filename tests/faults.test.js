@@ -103,6 +103,15 @@ test('the first migration is atomic', async () => {
   await expectAtomicOperation(createMigrationScenario({ migrations: USER_MIGRATIONS.slice(0, 1) }));
 });
 
+test('the migration from version 1 to 2 is atomic', async () => {
+  await expectAtomicOperation(
+    createMigrationScenario({
+      fileBytes: readFileSync('tests/fixtures/user-v1.db'),
+      migrations: USER_MIGRATIONS.slice(0, 2),
+    }),
+  );
+});
+
 test('a migration that rewrites records is atomic', async () => {
   const laterMigration = `
     ALTER TABLE notes ADD COLUMN length INTEGER;

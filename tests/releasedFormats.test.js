@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { readRecords } from '../src/backup/services/backupRepository.js';
+import { findAttempt, listOpenAttempts } from '../src/quests/services/attemptRepository.js';
 import { createDatabase } from '../src/shared/database/database.js';
 import { migrateDatabase } from '../src/shared/database/migrateDatabase.js';
 import { USER_MIGRATIONS } from '../src/shared/database/userMigrations.js';
@@ -8,8 +9,8 @@ import { chooseBackupFile, restoreBackupFile } from './support/backupSteps.js';
 import { launchApp, openSettings, pressControl } from './support/launchApp.js';
 import { createTestServices } from './support/testServices.js';
 
-// Version 1 of the app wrote both fixtures, from one phone. They never change: every later release
-// must pass these tests with the same bytes.
+// The fixtures hold the records of one phone, in each released format. They never change: every
+// later release must pass these tests with the same bytes.
 const BACKUP_TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 
 const EXPECTED_RECORDS = {
@@ -40,14 +41,17 @@ const EXPECTED_RECORDS = {
   ],
 };
 
-async function createServicesWithFixture() {
+async function createServicesWithFixture(version) {
   const services = await createTestServices();
-  services.sqlite.writeFile('user.db', new Uint8Array(readFileSync('tests/fixtures/user-v1.db')));
+  services.sqlite.writeFile(
+    'user.db',
+    new Uint8Array(readFileSync(`tests/fixtures/user-v${version}.db`)),
+  );
   return services;
 }
 
-async function launchWithDatabaseFixture() {
-  return launchApp(await createServicesWithFixture());
+async function launchWithDatabaseFixture(version) {
+  return launchApp(await createServicesWithFixture(version));
 }
 
 async function launchWithBackupFixture() {
@@ -60,9 +64,10 @@ async function launchWithBackupFixture() {
 }
 
 describe.each([
-  ['user.db', launchWithDatabaseFixture],
-  ['backup', launchWithBackupFixture],
-])('a version-1 %s', (_, launchWithFixture) => {
+  ['version-1 user.db', () => launchWithDatabaseFixture(1)],
+  ['version-2 user.db', () => launchWithDatabaseFixture(2)],
+  ['version-1 backup', launchWithBackupFixture],
+])('a %s', (_, launchWithFixture) => {
   test('keeps every record', async () => {
     const { userDatabase } = await launchWithFixture();
 
@@ -88,8 +93,18 @@ describe.each([
   });
 });
 
+test('a version-2 user.db keeps its detected arrival', async () => {
+  const { userDatabase } = await launchWithDatabaseFixture(2);
+
+  const [{ id }] = await listOpenAttempts(userDatabase);
+
+  expect(await findAttempt(userDatabase, id)).toMatchObject({
+    arrived_stop_id: 'fetch-the-drawings',
+  });
+});
+
 test('the version-1 backup adds nothing to the user.db that it was made from', async () => {
-  const { services } = await launchWithDatabaseFixture();
+  const { services } = await launchWithDatabaseFixture(1);
   await openSettings();
 
   await chooseBackupFile(services, BACKUP_TEXT);
@@ -98,8 +113,8 @@ test('the version-1 backup adds nothing to the user.db that it was made from', a
 });
 
 // This fails when a released migration is edited instead of followed by a new one.
-test('a migrated version-1 user.db has the schema of a new one', async () => {
-  const { sqlite } = await createServicesWithFixture();
+test.each([1, 2])('a migrated version-%d user.db has the schema of a new one', async (version) => {
+  const { sqlite } = await createServicesWithFixture(version);
   async function readMigratedSchema(fileName) {
     const database = createDatabase(await sqlite.openDatabase(fileName));
     await migrateDatabase(database, USER_MIGRATIONS);
