@@ -41,7 +41,7 @@ export default function createAppConfig() {
   return {
     name: 'Steenke',
     slug: 'steenke',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['android', 'ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
