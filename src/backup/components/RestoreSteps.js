@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../shared/components/Button.js';
 import { GuardedButton } from '../../shared/components/GuardedButton.js';
+import { IconHeading } from '../../shared/components/IconHeading.js';
 import { ListRow } from '../../shared/components/ListRow.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { RowGroup } from '../../shared/components/RowGroup.js';
@@ -14,7 +15,6 @@ import { spacing } from '../../shared/theme/tokens.js';
 import { getCanalDate } from '../../shared/utils/time.js';
 import { BackupError, MAX_BACKUP_BYTES } from '../utils/backupFile.js';
 import { MergeSummary } from './MergeSummary.js';
-import { StepHeading } from './StepHeading.js';
 
 const INTRODUCTION_ICONS = {
   create: 'phone-portrait-outline',
@@ -34,6 +34,14 @@ const ERROR_ICONS = {
 function StepScreen(screenProps) {
   const { t } = useTranslation('backup');
   return <Screen header={<BackHeader title={t('restore.screenTitle')} />} {...screenProps} />;
+}
+
+function StepHeading(headingProps) {
+  return (
+    <View aria-live="polite" style={styles.heading}>
+      <IconHeading size="compact" {...headingProps} />
+    </View>
+  );
 }
 
 function DoneButton() {
@@ -137,5 +145,6 @@ export function ResultStep({ summary }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.sm },
   error: { flexGrow: 1, justifyContent: 'center', gap: spacing.gap },
 });

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Artwork } from '../../content/Artwork.js';
 import { SourceList } from '../../content/SourceList.js';
 import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
 import { hasGeometry } from '../../routeTracking/utils/trackedRoute.js';
 import { Button } from '../../shared/components/Button.js';
+import { ButtonRow, ROW_BUTTON_STYLE } from '../../shared/components/ButtonRow.js';
 import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { ExpandableText } from '../../shared/components/ExpandableText.js';
@@ -11,7 +12,6 @@ import { FigureRow } from '../../shared/components/FigureRow.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useLinks } from '../../shared/links/useLinks.js';
-import { spacing } from '../../shared/theme/tokens.js';
 import { LevelProfileCard } from '../../trails/components/LevelProfileCard.js';
 import { RouteHero } from '../../trails/components/RouteHero.js';
 import { WaypointList } from '../../trails/components/WaypointList.js';
@@ -48,9 +48,9 @@ export function CruiseDetails({ cruise }) {
     >
       <FigureRow figures={figures.filter(Boolean)} />
       <WaterWarning municipalityIds={cruise.municipality_ids} />
-      <View style={styles.actions}>
+      <ButtonRow>
         {hasRoute && (
-          <RouteTrackingButton routeType="cruises" routeId={cruise.id} style={styles.action} />
+          <RouteTrackingButton routeType="cruises" routeId={cruise.id} style={ROW_BUTTON_STYLE} />
         )}
         <Button
           role="link"
@@ -58,9 +58,9 @@ export function CruiseDetails({ cruise }) {
           icon="open-outline"
           label={t('tickets')}
           onPress={() => openLink(cruise.website)}
-          style={styles.action}
+          style={ROW_BUTTON_STYLE}
         />
-      </View>
+      </ButtonRow>
       <SeasonBadge cruise={cruise} />
       <LevelProfileCard profile={cruise.level_profile} />
       <ExpandableText text={localize(cruise, 'description')} />
@@ -74,8 +74,3 @@ export function CruiseDetails({ cruise }) {
     </DetailLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-});

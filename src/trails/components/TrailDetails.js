@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { SourceList } from '../../content/SourceList.js';
 import { PlayQuestButton } from '../../quests/components/PlayQuestButton.js';
 import { RouteTrackingButton } from '../../routeTracking/components/RouteTrackingButton.js';
+import { ButtonRow, ROW_BUTTON_STYLE } from '../../shared/components/ButtonRow.js';
 import { DeferredContent } from '../../shared/components/DeferredContent.js';
 import { DetailLayout } from '../../shared/components/DetailLayout.js';
 import { ExpandableText } from '../../shared/components/ExpandableText.js';
@@ -11,7 +11,6 @@ import { IconButton } from '../../shared/components/IconButton.js';
 import { Notice } from '../../shared/components/Notice.js';
 import { useLocale } from '../../shared/i18n/useLocale.js';
 import { useTranslation } from '../../shared/i18n/useTranslation.js';
-import { spacing } from '../../shared/theme/tokens.js';
 import { WaterWarning } from '../../weather/components/WaterWarning.js';
 import { WeatherOutlook } from '../../weather/components/WeatherOutlook.js';
 import { useWaypoints } from '../hooks/useWaypoints.js';
@@ -65,10 +64,10 @@ export function TrailDetails({ trail }) {
     >
       <FigureRow figures={figures} />
       {trail.type === 'water' && <WaterWarning municipalityIds={trail.municipality_ids} />}
-      <View style={styles.actions}>
-        <RouteTrackingButton routeType="trails" routeId={trail.id} style={styles.action} />
-        <PlayQuestButton trailId={trail.id} style={styles.action} />
-      </View>
+      <ButtonRow>
+        <RouteTrackingButton routeType="trails" routeId={trail.id} style={ROW_BUTTON_STYLE} />
+        <PlayQuestButton trailId={trail.id} style={ROW_BUTTON_STYLE} />
+      </ButtonRow>
       <LevelProfileCard profile={trail.level_profile} />
       <ExpandableText text={localize(trail, 'description')} />
       <TrailNotices trail={trail} />
@@ -81,8 +80,3 @@ export function TrailDetails({ trail }) {
     </DetailLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-});
