@@ -43,7 +43,6 @@ export const CategoryChips = memo(function CategoryChips({ isFloating }) {
             icon="close"
             label={String(categoryIds.length)}
             aria-label={t('clearFilter', { selectedCount: categoryIds.length })}
-            aria-checked={undefined}
             onPress={clearCategories}
             style={styles.clear}
           />

@@ -87,21 +87,20 @@ export function insertAttempt(database, attempt) {
 }
 
 export function updateAttempt(database, attempt) {
-  const { id, state, current_stop, score, correct, elapsed_s, finished_at } = attempt;
   return database.execute(
     `UPDATE quest_attempts
      SET state = ?, current_stop = ?, score = ?, correct = ?, elapsed_s = ?, finished_at = ?,
        arrived_stop_id = ?
      WHERE id = ?`,
     [
-      state,
-      current_stop,
-      score,
-      correct,
-      elapsed_s,
-      finished_at,
+      attempt.state,
+      attempt.current_stop,
+      attempt.score,
+      attempt.correct,
+      attempt.elapsed_s,
+      attempt.finished_at,
       attempt.arrived_stop_id ?? null,
-      id,
+      attempt.id,
     ],
   );
 }

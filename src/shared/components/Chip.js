@@ -4,7 +4,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** A filter. `role` is 'checkbox' in a multi-select row, and 'radio' in a single-select one. */
+/** A filter. `role` is 'checkbox', 'radio' in a single-select row, or 'button' for an action. */
 export function Chip({ label, icon, isSelected, role = 'checkbox', style, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'text';

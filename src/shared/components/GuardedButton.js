@@ -4,7 +4,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens.js';
 import { Button } from './Button.js';
 
 /** Ignores the rest of a double tap that began on it, or on the button that it replaces. */
-export function GuardedButton({ onPress, style, ...buttonProps }) {
+export function GuardedButton({ onPress, ...buttonProps }) {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
@@ -19,12 +19,7 @@ export function GuardedButton({ onPress, style, ...buttonProps }) {
   }
 
   return (
-    <Button
-      disabled={!isEnabled}
-      onPress={handlePress}
-      style={[styles.undimmed, style]}
-      {...buttonProps}
-    />
+    <Button disabled={!isEnabled} onPress={handlePress} style={styles.undimmed} {...buttonProps} />
   );
 }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSummaries } from '../../../content/useContent.js';
 import { Notice } from '../../../shared/components/Notice.js';
 import { Section } from '../../../shared/components/Section.js';
@@ -11,7 +10,6 @@ import { QuestCard } from '../QuestCard.js';
 /** The badges so far, and a quest whose badge is still missing. */
 export function NextQuest({ finishedQuestId }) {
   const { t } = useTranslation('quests');
-  const navigation = useNavigation();
   const quests = useSummaries('quests').data;
   const trails = useSummaries('trails').data;
   const bestScores = useBestScores().data;
@@ -23,11 +21,7 @@ export function NextQuest({ finishedQuestId }) {
     <Section title={t('results.next')}>
       <BadgeCollection quests={quests} bestScores={bestScores} />
       {nextQuest ? (
-        <QuestCard
-          quest={nextQuest}
-          trail={trails.find(({ id }) => id === nextQuest.trail_id)}
-          onPress={() => navigation.push('Quest', { id: nextQuest.id })}
-        />
+        <QuestCard quest={nextQuest} trail={trails.find(({ id }) => id === nextQuest.trail_id)} />
       ) : (
         <Notice tone="warning" icon="trophy" title={t('badges.complete')} />
       )}
