@@ -30,7 +30,10 @@ async function queryJson(database, sql, parameters) {
   return Object.fromEntries(Object.entries(row).map(([name, text]) => [name, JSON.parse(text)]));
 }
 
-/** Reads the small collections that a launch needs, which stay in memory. */
+/**
+ * Reads the small collections that a launch needs, which stay in memory. A cruise is its summary
+ * plus `port_locality`, the locality of its first port.
+ */
 export function readCatalog(database) {
   return queryJson(
     database,

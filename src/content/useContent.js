@@ -9,7 +9,7 @@ export function useContentState(selector) {
   return useStore(useRuntime().content.store, selector);
 }
 
-/** Returns `{ meta, categories, municipalities, cruises }`: cruise summaries with `port_locality`. */
+/** Returns `{ meta, categories, municipalities, cruises }`; see `readCatalog`. */
 export function useCatalog() {
   return useContentState((state) => state.catalog);
 }

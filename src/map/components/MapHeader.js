@@ -14,7 +14,7 @@ import { SearchField } from './SearchField.js';
 import { TilesBanner } from './TilesBanner.js';
 import { TrailToggle } from './TrailToggle.js';
 
-/** On a small phone all of these and the sheet together would leave no map. */
+/** The chips and banners. They make room for the sheet, or a small phone would show no map. */
 function MapControls({ baseLayer, isOverMap }) {
   const hasSelection = useMapState((state) => state.selection !== null);
   const isNarrow = useIsNarrowLayout();

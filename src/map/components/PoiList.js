@@ -16,22 +16,22 @@ import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { useSearchResults } from '../hooks/useSearchResults.js';
 
-function DistanceLabel({ poi, origin, isRough }) {
+function DistanceLabel({ poi, origin, isOriginApproximate }) {
   const { t } = useTranslation('map');
   const { formatDistance, formatKilometers } = useLocale();
   const meters = calculateDistanceMeters(origin, poi);
   const roundedDistance = formatKilometers(Math.max(1, Math.round(meters / 1000)));
   return (
     <Text variant="label" color="accentText" maxFontSizeMultiplier={1.3}>
-      {isRough || poi.is_approximate
-        ? t('list.roughDistance', { distance: roundedDistance })
+      {isOriginApproximate || poi.is_approximate
+        ? t('list.approximateDistance', { distance: roundedDistance })
         : formatDistance(meters)}
     </Text>
   );
 }
 
 // Memoised, because most rows outlast a keystroke.
-const ResultRow = memo(function ResultRow({ poi, origin, isRough, opensOnMap }) {
+const ResultRow = memo(function ResultRow({ poi, origin, isOriginApproximate, opensOnMap }) {
   const { showPoi } = useMapActions();
 
   function showOnMap() {
@@ -43,7 +43,11 @@ const ResultRow = memo(function ResultRow({ poi, origin, isRough, opensOnMap }) 
     <PoiRow
       poi={poi}
       testID={`result-${poi.id}`}
-      trailing={origin ? <DistanceLabel poi={poi} origin={origin} isRough={isRough} /> : undefined}
+      trailing={
+        origin ? (
+          <DistanceLabel poi={poi} origin={origin} isOriginApproximate={isOriginApproximate} />
+        ) : undefined
+      }
       style={styles.row}
       {...(opensOnMap && { onPress: showOnMap })}
     />
@@ -111,7 +115,12 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
       data={pois}
       keyExtractor={(poi) => poi.id}
       renderItem={({ item }) => (
-        <ResultRow poi={item} origin={origin} isRough={Boolean(locality)} opensOnMap={opensOnMap} />
+        <ResultRow
+          poi={item}
+          origin={origin}
+          isOriginApproximate={Boolean(locality)}
+          opensOnMap={opensOnMap}
+        />
       )}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={

@@ -28,21 +28,26 @@ export function createSearchIndex(pois, categories = []) {
     const allWords = titleWords + localityWords + typeWords + categoryWords;
     return { poi, categoryId: poi.category_id, titleWords, localityWords, allWords };
   });
-  const wordLists = entries.map((entry) => entry.titleWords).concat(...getWordList.cache.values());
-  return { entries, vocabulary: createVocabulary(wordLists) };
+  const titleWordLists = entries.map((entry) => entry.titleWords);
+  // The cache holds each distinct locality, type and category once.
+  const otherWordLists = [...getWordList.cache.values()];
+  return { entries, vocabulary: createVocabulary(titleWordLists.concat(otherWordLists)) };
 }
 
 function findMatches({ entries, isByDistance }, prefixes, categoryIds) {
   const categoryIdSet = categoryIds.length > 0 ? new Set(categoryIds) : null;
-  const firstMatches = [];
-  const otherMatches = [];
+  const primaryMatches = [];
+  const secondaryMatches = [];
   for (const entry of entries) {
     if (categoryIdSet && !categoryIdSet.has(entry.categoryId)) continue;
     if (!hasEveryPrefix(entry.allWords, prefixes)) continue;
-    const isFirst = isByDistance || hasEveryPrefix(entry.titleWords, prefixes);
-    (isFirst ? firstMatches : otherMatches).push(entry.poi);
+    if (isByDistance || hasEveryPrefix(entry.titleWords, prefixes)) {
+      primaryMatches.push(entry.poi);
+    } else {
+      secondaryMatches.push(entry.poi);
+    }
   }
-  return firstMatches.concat(otherMatches);
+  return primaryMatches.concat(secondaryMatches);
 }
 
 /**
@@ -60,12 +65,12 @@ export function searchPois(searchIndex, { query, categoryIds }) {
  */
 export function searchNearLocality(searchIndex, { query, categoryIds }) {
   const prefixes = parseQuery(query, searchIndex.vocabulary);
-  const namesLocality = (entry, prefix) => entry.localityWords.includes(prefix);
+  const matchesLocality = (entry, prefix) => entry.localityWords.includes(prefix);
   const originEntry = searchIndex.entries.find((entry) =>
-    prefixes.some((prefix) => namesLocality(entry, prefix)),
+    prefixes.some((prefix) => matchesLocality(entry, prefix)),
   );
   if (!originEntry) return null;
-  const otherPrefixes = prefixes.filter((prefix) => !namesLocality(originEntry, prefix));
+  const otherPrefixes = prefixes.filter((prefix) => !matchesLocality(originEntry, prefix));
   const origin = originEntry.poi;
   const pois = findMatches(searchIndex, otherPrefixes, categoryIds);
   return pois.length > 0 ? { origin, pois: sortByDistance(pois, origin) } : null;

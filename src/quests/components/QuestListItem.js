@@ -25,7 +25,7 @@ export function QuestListItem({ item }) {
       return <OpenAttemptCard attempt={item.attempt} />;
     case 'quest':
       return <QuestCard quest={item.quest} trail={item.trail} best={item.best} />;
-    default:
+    case 'removedQuest':
       return (
         <Card isFlush>
           <ListRow

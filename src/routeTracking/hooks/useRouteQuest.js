@@ -2,8 +2,8 @@ import { useSummaries } from '../../content/useContent.js';
 import { useRouteTracking } from './useRouteTracking.js';
 
 // A cruise matches a water trail that has the same first and last poi.
-function isSameCourse(trail, { record, waypoints }) {
-  if (record.type) {
+function isSameCourse(trail, { isCruise, record, waypoints }) {
+  if (!isCruise) {
     return trail.id === record.id;
   }
   const hasSameEnd = (index) => trail.object_ids.at(index) === waypoints.at(index)?.id;

@@ -56,8 +56,10 @@ export function applyRoute(state, route) {
 export function applyFix(state, fix) {
   const tracker = updateTracker(state.route, state.tracker, fix);
   const canQueue = state.isNarrationEnabled && !tracker.isFar;
-  const previous = state.tracker.progress;
-  const isNewTrip = previous !== null && previous.originKm !== tracker.progress.originKm;
+  // `originKm` changes only when the tracker restarts a cruise, whose cues then play again.
+  const previousProgress = state.tracker.progress;
+  const isNewTrip =
+    previousProgress !== null && previousProgress.originKm !== tracker.progress.originKm;
   const startedIds = isNewTrip ? [] : state.startedIds;
   const queuedIds = canQueue
     ? updateQueue(state.route, tracker.progress, fix, { ...state, startedIds })

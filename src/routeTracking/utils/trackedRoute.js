@@ -35,16 +35,18 @@ function createCues(record, waypoints, line) {
 /** Gives a trail or a cruise one shape. `pois` includes the full records of its waypoints. */
 export function createTrackedRoute(record, pois) {
   const line = createLine(record.geometry);
-  const activity = record.activity ?? 'boat';
+  // Only a trail has a `type`.
+  const isCruise = !record.type;
+  const activity = isCruise ? 'boat' : record.activity;
   const isSchematic = record.is_schematic;
   const waypoints = createWaypoints(record, pois);
   return {
     record,
-    titleField: record.name_en ? 'name' : 'title',
+    titleField: isCruise ? 'title' : 'name',
     activity,
     line,
     isSchematic,
-    isCruise: !record.type,
+    isCruise,
     isOutAndBack: Boolean(record.is_round_trip) && !line.isLoop,
     hasOffTrailAlert: record.type === 'land' && !isSchematic,
     thresholds: getThresholds({ activity, isSchematic, lengthKm: line.lengthKm }),

@@ -48,7 +48,7 @@ function hasDeparted({ thresholds }, { minKm, maxKm }) {
 }
 
 /** Returns the `direction` and `farthestKm` that follow from the new `progress.km`. */
-function findHeading(route, progress, accuracyKm) {
+function findDirection(route, progress, accuracyKm) {
   const { line, thresholds } = route;
   const { km, farthestKm, direction } = progress;
   // Movement within an end zone does not count as a departure.
@@ -76,7 +76,7 @@ function advanceProgress(route, previous, km, { offsetKm, accuracyKm }) {
     minKm: Math.min(previous.minKm, km),
     maxKm: Math.max(previous.maxKm, km),
   };
-  const progress = { ...moved, ...findHeading(route, moved, accuracyKm) };
+  const progress = { ...moved, ...findDirection(route, moved, accuracyKm) };
   return { ...progress, isFinished: isAtFinish(route, progress, offsetKm) };
 }
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-/** Returns the waypoints of a route from `useRouteRecord` as `{ number, km, poi }`, or none without one. */
+/** Returns `[{ number, km, poi }]` for a route from `useRouteRecord`, or `[]` if it is missing. */
 export function useWaypoints(route) {
   return useMemo(
     () =>

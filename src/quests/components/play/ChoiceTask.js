@@ -108,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
+  // Disabled, but not dimmed, so that the first try stays readable.
   wrongOption: { opacity: 1 },
   mark: {
     width: 30,
