@@ -10,7 +10,7 @@ import { useNetworkRestriction } from '../shared/device/useDevice.js';
 import { useTranslation } from '../shared/i18n/useTranslation.js';
 import { useRuntime } from '../shared/runtime/useRuntime.js';
 import { useSetting } from '../shared/settings/useSetting.js';
-import { spacing } from '../shared/theme/tokens.js';
+import { SCROLL_EVENT_THROTTLE_MS, spacing } from '../shared/theme/tokens.js';
 import { createThemedStyles } from '../shared/theme/useTheme.js';
 import { DownloadChoices } from './components/DownloadChoices.js';
 import { WelcomeHero } from './components/WelcomeHero.js';
@@ -39,7 +39,7 @@ export function WelcomeScreen() {
     <View style={styles.screen}>
       <ScrollView
         bounces={false}
-        scrollEventThrottle={32}
+        scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > insets.top)}
         contentContainerStyle={styles.content}
       >

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens.js';
+import { MIN_TOUCH_SIZE, SCROLL_EVENT_THROTTLE_MS, spacing } from '../theme/tokens.js';
 import { createThemedStyles, ThemeContext, useTheme } from '../theme/useTheme.js';
 import { BackButton } from './BackButton.js';
 import { FocusedStatusBar } from './FocusedStatusBar.js';
@@ -81,7 +81,7 @@ export function DetailLayout({
           {actions}
         </ThemeContext>
       </View>
-      <ScrollView onScroll={handleScroll} scrollEventThrottle={32}>
+      <ScrollView onScroll={handleScroll} scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS}>
         <View style={[styles.hero, { height: heroHeight + top }]}>{hero}</View>
         <View style={styles.content}>
           <View style={styles.heading}>

@@ -23,3 +23,9 @@ test('a screen with a list renders no string outside a Text', () => {
 
   expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
 });
+
+test('a screen receives the last scroll event, which Android drops at a throttle of 17 ms', () => {
+  render(<Screen scrollProps={{ testID: 'content' }} />);
+
+  expect(screen.getByTestId('content').props.scrollEventThrottle).toBeLessThan(17);
+});

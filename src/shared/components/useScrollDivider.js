@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Animated } from 'react-native';
+import { SCROLL_EVENT_THROTTLE_MS } from '../theme/tokens.js';
 import { createThemedStyles } from '../theme/useTheme.js';
 
 /** Returns a line to put above a scroll view, and the props that show it once that has scrolled. */
@@ -10,7 +11,7 @@ export function useScrollDivider() {
   return {
     divider: <Animated.View style={[styles.divider, { opacity }]} />,
     dividerScrollProps: {
-      scrollEventThrottle: 32,
+      scrollEventThrottle: SCROLL_EVENT_THROTTLE_MS,
       onScroll: ({ nativeEvent }) => opacity.setValue(nativeEvent.contentOffset.y > 0 ? 1 : 0),
     },
   };
