@@ -98,6 +98,11 @@ export default defineConfig([
           selector: 'ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]',
           message: 'Metro does not tree-shake: import one function, as in es-toolkit/array/chunk.',
         },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=Literal])',
+          message: 'React Native reports an error for a string outside Text; a browser hides it.',
+        },
       ],
     },
   },
