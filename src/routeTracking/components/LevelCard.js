@@ -9,14 +9,19 @@ import { LevelProfile } from '../../trails/components/LevelProfile.js';
 import { getLevelAtKilometer } from '../../trails/utils/levelProfile.js';
 import { useRouteTracking } from '../hooks/useRouteTracking.js';
 
+// A trip finishes a little before the end of its line.
+function getPositionKm({ line }, progress) {
+  if (!progress) return undefined;
+  const endKm = progress.direction > 0 ? line.lengthKm : 0;
+  return round(progress.isFinished ? endKm : progress.farthestKm, 2);
+}
+
 /** The position on the water-level profile, whose levels count from the route's lowest water. */
 export function LevelCard({ route }) {
   const { t } = useTranslation('routeTracking');
   const { formatMeters } = useLocale();
   const profile = route.record.level_profile;
-  const positionKm = useRouteTracking(({ tracker: { progress } }) =>
-    progress ? round(progress.farthestKm, 2) : undefined,
-  );
+  const positionKm = useRouteTracking(({ tracker }) => getPositionKm(route, tracker.progress));
   const topLevel = Math.max(...profile.map((point) => point.level_m));
   return (
     <Card accessible style={styles.card}>

@@ -16,6 +16,7 @@ const storedSessionSchema = v.object({
       maxKm: v.number(),
       direction: v.picklist([1, -1]),
       isFinished: v.boolean(),
+      timestamp: v.optional(v.number()),
     }),
   ),
   startedIds: v.array(v.string()),

@@ -1,3 +1,4 @@
+import { offsetPosition } from '../../../dev/simulation/routePositions.js';
 import { getShippedRoute } from '../../../tests/support/routeFixtures.js';
 import { getPositionAtKm } from './routeLine.js';
 import { applyFix, IDLE_STATE, isFinished } from './sessionState.js';
@@ -6,12 +7,12 @@ const HOUR_MS = 60 * 60 * 1000;
 const cruise = getShippedRoute('elblag-buczyniec-cruise');
 const trail = getShippedRoute('elblag-buczyniec');
 
-/** Returns the state after one fix at each of `kms`, with an hour between two fixes. */
-function applyFixesAt(route, kms) {
+/** Returns the state after one fix at each of `kms`, with `gapHours` between two fixes. */
+function applyFixesAt(route, kms, gapHours = 1) {
   return kms.reduce(
     (state, km, index) => {
       const position = getPositionAtKm(route.line, km);
-      const fix = { ...position, accuracyMeters: 8, timestamp: index * HOUR_MS };
+      const fix = { ...position, accuracyMeters: 8, timestamp: index * gapHours * HOUR_MS };
       return { ...state, ...applyFix(state, fix) };
     },
     { ...IDLE_STATE, route, startedIds: ['buczyniec-plane'] },
@@ -29,6 +30,20 @@ describe('a cruise that was tried at its last port', () => {
     });
   });
 
+  test('begins when the user walks to the first port from afar', () => {
+    const port = getPositionAtKm(cruise.line, 0);
+    const state = [3000, 0].reduce(
+      (previous, northMeters, index) => {
+        const position = offsetPosition(port, { northMeters });
+        const fix = { ...position, accuracyMeters: 8, timestamp: HOUR_MS + index * 1000 };
+        return { ...previous, ...applyFix(previous, fix) };
+      },
+      applyFixesAt(cruise, [cruise.line.lengthKm]),
+    );
+
+    expect(state.tracker.progress).toMatchObject({ direction: 1, isFinished: false });
+  });
+
   test('plays again what was heard there', () => {
     expect(applyFixesAt(cruise, [cruise.line.lengthKm, 0]).startedIds).toEqual([]);
   });
@@ -40,4 +55,14 @@ test('a cruise with no fix between its ports finishes', () => {
 
 test('a trail with no fix between its ends finishes in reverse too', () => {
   expect(isFinished(applyFixesAt(trail, [trail.line.lengthKm, 0]))).toBe(true);
+});
+
+test('a trail that was tried at its far end begins on the next day', () => {
+  const { progress } = applyFixesAt(trail, [trail.line.lengthKm, 27, 0], 14).tracker;
+
+  expect(progress).toMatchObject({ direction: 1, maxKm: expect.closeTo(0), isFinished: false });
+});
+
+test('a trip goes on after a night in one place', () => {
+  expect(applyFixesAt(trail, [10, 10.1], 14).startedIds).toEqual(['buczyniec-plane']);
 });

@@ -3,6 +3,7 @@ import { median } from 'es-toolkit/math/median';
 import { matchPosition } from './matchPosition.js';
 
 const MAX_FIX_INTERVAL_MS = 30_000;
+const MAX_TRAVEL_GAP_MS = 6 * 60 * 60 * 1000;
 const SAMPLE_COUNT = 3;
 const OFF_TRAIL_KM = 0.05;
 const ON_TRAIL_KM = 0.025;
@@ -13,6 +14,7 @@ const ON_TRAIL_KM = 0.025;
  * - `direction`: 1 or -1, which on an out-and-back route is also the leg;
  * - `farthestKm`: the farthest `km` in `direction`, which jitter never moves back;
  * - `minKm`, `maxKm`: the interval travelled;
+ * - `timestamp`: the time of the last fix near the route;
  * - `isFinished`.
  *
  * `trailStatus` is 'unknown' until the user has been on a land trail's line, then 'on' or 'off'.
@@ -69,10 +71,11 @@ function isAtFinish(route, progress, offsetKm) {
   return hasDeparted(route, progress) && leftKm <= arrivalKm && offsetKm <= staleKm;
 }
 
-function advanceProgress(route, previous, km, { offsetKm, accuracyKm }) {
+function advanceProgress(route, previous, km, { offsetKm, accuracyKm, timestamp }) {
   const moved = {
     ...previous,
     km,
+    timestamp,
     minKm: Math.min(previous.minKm, km),
     maxKm: Math.max(previous.maxKm, km),
   };
@@ -109,21 +112,16 @@ function estimateKm(samples) {
 }
 
 /**
- * A cruise starts at km 0. If Follow was only tried further along, and a gap in the fixes ends
- * nearer to that start, the user has gone there by land and the trip has yet to begin.
+ * Tells whether the user came to `km` by another way during a gap, as when Follow was tried at the
+ * far end on the day before. Any other jump is travel along the route with the phone locked.
  */
-function hasReturnedToStart(route, progress, km) {
-  return (
-    route.isCruise &&
-    !route.line.isLoop &&
-    !hasDeparted(route, progress) &&
-    progress.km - km > 2 * route.thresholds.endZoneKm
-  );
-}
-
-function getPreviousProgress(route, progress, { km, isAfterGap }) {
-  const isNewTrip = !progress || (isAfterGap && hasReturnedToStart(route, progress, km));
-  return isNewTrip ? createProgress(km) : progress;
+function isNewTrip(route, progress, km, timestamp) {
+  const gapMs = timestamp - progress.timestamp;
+  const hasJumped =
+    !route.line.isLoop && Math.abs(km - progress.km) > 2 * route.thresholds.endZoneKm;
+  // A cruise starts at km 0, so before its departure it can only jump forward.
+  const isBackAtStart = route.isCruise && km < progress.km && !hasDeparted(route, progress);
+  return hasJumped && gapMs > (isBackAtStart ? MAX_FIX_INTERVAL_MS : MAX_TRAVEL_GAP_MS);
 }
 
 /** Returns the tracker's state after `fix`, a `{ lat, lon, accuracyMeters, timestamp }`. */
@@ -142,10 +140,8 @@ export function updateTracker(route, tracker, fix) {
     return { progress: tracker.progress, samples, isFar, trailStatus };
   }
   const km = estimateKm(nearSamples);
-  const previous = getPreviousProgress(route, tracker.progress, {
-    km,
-    isAfterGap: samples.length === 1,
-  });
+  const isContinued = tracker.progress && !isNewTrip(route, tracker.progress, km, fix.timestamp);
+  const previous = isContinued ? tracker.progress : createProgress(km);
   const progress = advanceProgress(route, previous, km, nearSamples.at(-1));
   return { progress, samples, isFar, trailStatus };
 }
