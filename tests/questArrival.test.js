@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeClock } from '../dev/fakes/clock.js';
 import { launchApp, pressControl, restartApp } from './support/launchApp.js';
 import { seedAttempts } from './support/questRecords.js';
-import { completeStop, resumeQuest } from './support/questSteps.js';
+import { answerQuestion, completeStop, resumeQuest } from './support/questSteps.js';
 import { BUCZYNIEC_QUEST } from './support/shippedContent.js';
 import { createTestServices } from './support/testServices.js';
 
@@ -41,6 +41,28 @@ test('an arrival earns full points after the boat has moved on', async () => {
   location.setPosition(AT_STOP);
   location.setPosition(SOUTH_OF_STOP);
   await pressControl("We're here, for 10 points");
+
+  expect(await screen.findByText('+10 points')).toBeOnTheScreen();
+});
+
+test('a stop that is passed during the outcome of the one before earns full points', async () => {
+  const { location } = await launchAtFirstStop({ accessMode: 'granted', position: SOUTH_OF_STOP });
+  await answerQuestion(FIRST_STOP);
+  await screen.findByRole('button', { name: 'Next stop', disabled: false });
+
+  location.setPosition(AT_STOP);
+  location.setPosition(SOUTH_OF_STOP);
+  await pressControl('Next stop');
+
+  expect(await screen.findByText("We're here, for 10 points")).toBeOnTheScreen();
+});
+
+test('an arrival detected while a manual one is being confirmed earns full points', async () => {
+  const { location } = await launchAtArriveStop('granted', SOUTH_OF_STOP);
+  await pressControl('Confirm without GPS');
+
+  location.setPosition(AT_STOP);
+  await pressControl("We're here, for 5 points");
 
   expect(await screen.findByText('+10 points')).toBeOnTheScreen();
 });

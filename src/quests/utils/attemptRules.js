@@ -1,4 +1,10 @@
-import { calculateTimeBonus, isFinalAnswer, scoreAnswer, sumPoints } from './scoring.js';
+import {
+  ARRIVAL_ANSWERS,
+  calculateTimeBonus,
+  isFinalAnswer,
+  scoreAnswer,
+  sumPoints,
+} from './scoring.js';
 
 // An attempt has the fields of its row, `quest` (the snapshot) and `answers` (in the stops' order).
 // `current_stop` is an index. A rule that does not apply returns the same attempt object.
@@ -61,7 +67,9 @@ export function applyAnswer(attempt, { stopId, answer, time }) {
   if (attempt.state !== 'in_progress' || stop.id !== stopId || firstTry?.answer === answer) {
     return attempt;
   }
-  const stopAnswer = scoreAnswer(stop, answer, firstTry ? firstTry.tries + 1 : 1);
+  // A fix can arrive while the team is asked to confirm a manual arrival.
+  const scoredAnswer = attempt.arrived_stop_id === stopId ? ARRIVAL_ANSWERS.byLocation : answer;
+  const stopAnswer = scoreAnswer(stop, scoredAnswer, firstTry ? firstTry.tries + 1 : 1);
   const answers = [...attempt.answers.slice(0, attempt.current_stop), stopAnswer];
   const answeredAttempt = {
     ...attempt,

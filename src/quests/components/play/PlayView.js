@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Screen } from '../../../shared/components/Screen.js';
 import { useKeepAwake } from '../../../shared/device/useKeepAwake.js';
 import { useLocationWatch } from '../../../shared/location/useLocation.js';
+import { useArrivalDetection } from '../../hooks/useArrivalDetection.js';
 import { useStopTask } from '../../hooks/useStopTask.js';
 import { ArriveTask } from './ArriveTask.js';
 import { ChoiceTask } from './ChoiceTask.js';
@@ -37,6 +38,7 @@ export function PlayView({ attempt }) {
   const isFinished = attempt.state === 'finished';
   useKeepAwake(attempt.state === 'in_progress');
   useLocationWatch(!isFinished);
+  useArrivalDetection(attempt);
 
   function continuePlay() {
     if (isFinished) {
