@@ -1,15 +1,15 @@
-import { debounce } from 'es-toolkit/function/debounce';
+import { throttle } from 'es-toolkit/function/throttle';
 import { useMemo } from 'react';
 import { usePoiSummaries } from '../../content/useContent.js';
 import { CardList } from '../../shared/components/CardList.js';
 import { EmptyState } from '../../shared/components/EmptyState.js';
 import { QueryState } from '../../shared/components/QueryState.js';
 import { ScrollContent } from '../../shared/components/ScrollContent.js';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../shared/theme/tokens.js';
 import { SavedRow } from './SavedRow.js';
 
 // The first frame waits for these rows, whose swipe gesture is costly to mount.
 const ROWS_PER_SCREEN = 6;
+const MIN_DELETE_INTERVAL_MS = 700;
 
 /** Lists the favourite or note rows of `rowsQuery`, each with its poi. */
 export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
@@ -17,7 +17,7 @@ export function SavedList({ rowsQuery, emptyState, deleteLabel, onDelete }) {
   const poisQuery = usePoiSummaries(useMemo(() => rows?.map((row) => row.object_id), [rows]));
   // The next row moves under the finger, so the second half of a double tap would delete it too.
   const handleDeletePress = useMemo(
-    () => debounce(onDelete, DOUBLE_TAP_INTERVAL_MS, { edges: ['leading'] }),
+    () => throttle(onDelete, MIN_DELETE_INTERVAL_MS, { edges: ['leading'] }),
     [onDelete],
   );
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens.js';
 import { Button } from './Button.js';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Ignores the rest of a double tap that began on it, or on the button that it replaces. */
 export function GuardedButton({ onPress, ...buttonProps }) {

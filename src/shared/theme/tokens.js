@@ -3,7 +3,6 @@ export const spacing = { xs: 4, sm: 8, gap: 12, page: 16, lg: 24, xl: 32 };
 export const radii = { small: 10, control: 14, card: 16, chip: 20, round: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
-export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 // From 17 ms Android drops scroll events, including the last, which has the final offset.
 export const SCROLL_EVENT_THROTTLE_MS = 16;
