@@ -8,7 +8,7 @@
   color: orange
   kind: monument
   artwork: canal
-  search_terms: [canal, boat lift, slipway]
+  search_terms: [kanał elbląski, canal, boat lift, slipway]
 
 - id: heritage
   name_pl: Historia
@@ -62,7 +62,7 @@
   color: blue
   kind: service
   artwork: port
-  search_terms: [rejsy, statek, statki, cruises, boat]
+  search_terms: [rejsy, statek, statki, bilety, cruises, boat trips, tickets]
 
 - id: marina
   name_pl: Mariny

@@ -252,11 +252,22 @@ describe('a map opened from a trail', () => {
     expect(await screen.findByTestId('poi-sheet')).toHaveTextContent(/Elbląg passenger port/);
   });
 
-  test('shows the places of a selected chip', async () => {
+  test('adds the places of a selected chip', async () => {
     await pressControl('Campsites', 'checkbox');
 
     await waitFor(() => expect(getMapProps(services).pins).not.toHaveLength(0));
+    expect(getMapProps(services).markers).toHaveLength(trail.waypoints.length);
   });
+});
+
+test('the map shows the nearest matches of a town that has none', async () => {
+  const { services } = await openMap();
+  await typeIntoField('Search places', 'campsites near milomlyn');
+
+  await pressControl('Show map');
+
+  const campsiteCount = pois.filter((poi) => poi.category_id === 'campsite').length;
+  await waitFor(() => expect(getMapProps(services).pins).toHaveLength(campsiteCount));
 });
 
 test('a search in a town without a match lists the nearest ones, and says so', async () => {
@@ -264,7 +275,7 @@ test('a search in a town without a match lists the nearest ones, and says so', a
 
   await typeIntoField('Search places', 'campsites near milomlyn');
 
-  expect(await screen.findByText(/lists none in Miłomłyn/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Miłomłyn: the guide lists none here/)).toBeOnTheScreen();
   expect(getListedIds()[0]).toMatch(/campsite/);
 });
 

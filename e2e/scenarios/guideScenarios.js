@@ -37,6 +37,9 @@ export const GUIDE_SCENARIOS = [
       await app.press(t('map:showMap'));
       await selectPoi(app, 'buczyniec-plane');
       await app.capture('sheet');
+      await app.press(t('favourites:favourites.add'));
+      await app.press(t('favourites:favourites.remove'));
+      await app.capture('sheet with a toast');
     },
   },
   {

@@ -22,7 +22,7 @@ function ActivityBars() {
 
 export function TabBar(tabBarProps) {
   return (
-    <ToastObstacle bottomInset={tabBarProps.insets.bottom}>
+    <ToastObstacle extraHeight={-tabBarProps.insets.bottom}>
       <FontScaleLimit>
         <ActivityBars />
       </FontScaleLimit>

@@ -38,7 +38,7 @@ export function LocationButton({ bottom, onLocate }) {
       onLocate(fix);
     } else {
       const distance = formatKilometers(Math.round(meters / 1000));
-      showToast({ message: t('location.outsideRegion', { distance }) });
+      showToast({ message: t('location.outsideRegion', { distance }), tone: 'accent' });
     }
   }
 
@@ -61,7 +61,7 @@ export function LocationButton({ bottom, onLocate }) {
     if (fix) {
       showFix();
     } else if (status === 'searching') {
-      showToast({ message: t('location.searching') });
+      showToast({ message: t('location.searching'), tone: 'accent' });
     } else if (canRequest || (await confirmOpeningSettings())) {
       await enableLocation();
     }

@@ -33,7 +33,7 @@ function MapControls({ baseLayer, isOverMap }) {
 }
 
 /** The controls above the map or the list. Over the map, which is always light, they are light. */
-export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLayout }) {
+export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onShowMap, onLayout }) {
   const { t } = useTranslation('map');
   const theme = useTheme();
   const { top } = useSafeAreaInsets();
@@ -42,7 +42,11 @@ export function MapHeader({ baseLayer, isPushed, isOverMap, onSubmitSearch, onLa
 
   function toggleView() {
     Keyboard.dismiss();
-    showView(isOverMap ? 'list' : 'map');
+    if (isOverMap) {
+      showView('list');
+    } else {
+      onShowMap();
+    }
   }
 
   return (

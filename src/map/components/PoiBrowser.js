@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../shared/theme/useTheme.js';
 import { useBaseLayer } from '../hooks/useBaseLayer.js';
 import { useMapCamera } from '../hooks/useMapCamera.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
-import { createSearchIndex, searchPois } from '../utils/poiSearch.js';
+import { createSearchIndex, searchWithFallback } from '../utils/poiSearch.js';
 import { LocationButton } from './LocationButton.js';
 import { MapHeader } from './MapHeader.js';
 import { PoiList } from './PoiList.js';
@@ -47,15 +47,23 @@ export function PoiBrowser({ pois, isPushed }) {
   const padding = { top: headerHeight, bottom: isSheetOpen ? sheetHeight : 0 };
   const { mapRef, camera } = useMapCamera(padding);
 
-  function showResultsOnMap() {
+  function findResults() {
     const { categoryIds } = categoryFilter.store.getState();
-    const results = searchPois(searchIndex, { query: store.getState().query, categoryIds });
-    if (!baseLayer || view !== 'search' || results.length === 0) return;
+    return searchWithFallback(searchIndex, { query: store.getState().query, categoryIds }).pois;
+  }
+
+  function showMap() {
+    const results = store.getState().query ? findResults() : [];
+    showView('map');
+    if (results.length > 0) camera.fitBounds(calculateBounds(results));
+  }
+
+  function submitSearch() {
+    const results = baseLayer && view === 'search' ? findResults() : [];
     if (results.length === 1) {
       showPoi(results[0].id);
-    } else {
-      showView('map');
-      camera.fitBounds(calculateBounds(results));
+    } else if (results.length > 1) {
+      showMap();
     }
   }
 
@@ -70,7 +78,8 @@ export function PoiBrowser({ pois, isPushed }) {
         baseLayer={baseLayer}
         isPushed={isPushed}
         isOverMap={isMapShown}
-        onSubmitSearch={showResultsOnMap}
+        onSubmitSearch={submitSearch}
+        onShowMap={showMap}
         onLayout={handleHeaderLayout}
       />
       {baseLayer && (

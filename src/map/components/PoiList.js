@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit/math/round';
 import { memo, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { PoiRow } from '../../pois/components/PoiRow.js';
@@ -11,21 +12,23 @@ import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { useEnableLocation } from '../../shared/location/useLocation.js';
 import { useServices } from '../../shared/runtime/useRuntime.js';
 import { spacing } from '../../shared/theme/tokens.js';
-import { calculateDistanceMeters } from '../../shared/utils/geo.js';
+import { calculateDistanceMeters, roundApproximateMeters } from '../../shared/utils/geo.js';
 import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { useSearchResults } from '../hooks/useSearchResults.js';
 
 function DistanceLabel({ poi, origin, isOriginApproximate }) {
   const { t } = useTranslation('map');
-  const { formatDistance, formatKilometers } = useLocale();
+  const { formatDistance } = useLocale();
   const meters = calculateDistanceMeters(origin, poi);
-  const roundedDistance = formatKilometers(Math.max(1, Math.round(meters / 1000)));
+  const roundedMeters = meters < 5000 ? roundApproximateMeters(meters) : round(meters, -3);
+  const approximateText =
+    roundedMeters === 0
+      ? t('list.nearby')
+      : t('list.approximateDistance', { distance: formatDistance(roundedMeters) });
   return (
     <Text variant="label" color="accentText" maxFontSizeMultiplier={1.3}>
-      {isOriginApproximate || poi.is_approximate
-        ? t('list.approximateDistance', { distance: roundedDistance })
-        : formatDistance(meters)}
+      {isOriginApproximate || poi.is_approximate ? approximateText : formatDistance(meters)}
     </Text>
   );
 }
@@ -101,7 +104,7 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
   const query = useMapState((state) => state.query);
   const { categoryIds } = useCategoryFilter();
   const opensOnMap = useMapState((state) => hasMap && state.view === 'search');
-  const { pois, origin, locality } = useSearchResults(searchIndex, { query, categoryIds });
+  const { pois, origin, originName } = useSearchResults(searchIndex, { query, categoryIds });
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -118,7 +121,7 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
         <ResultRow
           poi={item}
           origin={origin}
-          isOriginApproximate={Boolean(locality)}
+          isOriginApproximate={Boolean(originName)}
           opensOnMap={opensOnMap}
         />
       )}
@@ -126,10 +129,10 @@ export function PoiList({ searchIndex, hasMap, onRetryMap }) {
       ListHeaderComponent={
         <>
           {!hasMap && query === '' && <MapFailureNotice onRetry={onRetryMap} />}
-          {locality ? (
+          {originName ? (
             <Notice
               icon="location-outline"
-              message={t('list.noneInLocality', { locality })}
+              message={t('list.noneAtOrigin', { originName })}
               style={styles.notice}
             />
           ) : (

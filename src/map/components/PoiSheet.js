@@ -4,6 +4,7 @@ import { PoiRow } from '../../pois/components/PoiRow.js';
 import { FontScaleLimit } from '../../shared/components/FontScaleLimit.js';
 import { IconButton } from '../../shared/components/IconButton.js';
 import { Text } from '../../shared/components/Text.js';
+import { ToastObstacle } from '../../shared/components/ToastObstacle.js';
 import { useTranslation } from '../../shared/i18n/useTranslation.js';
 import { radii, shadows, spacing } from '../../shared/theme/tokens.js';
 import { createThemedStyles } from '../../shared/theme/useTheme.js';
@@ -70,15 +71,22 @@ export function PoiSheet({ pois, selectedPoi, onHeightChange }) {
       accessibilityLabel={null}
     >
       <BottomSheetScrollView>
-        <View testID="poi-sheet" aria-live="polite" onLayout={reportHeight} style={styles.content}>
-          <FontScaleLimit maxScale={1.5}>
-            {selectedPoi ? (
-              <PoiPreview poi={selectedPoi} onClose={goBack} />
-            ) : (
-              <PoiGroup pois={pois} />
-            )}
-          </FontScaleLimit>
-        </View>
+        <ToastObstacle extraHeight={HANDLE_HEIGHT}>
+          <View
+            testID="poi-sheet"
+            aria-live="polite"
+            onLayout={reportHeight}
+            style={styles.content}
+          >
+            <FontScaleLimit maxScale={1.5}>
+              {selectedPoi ? (
+                <PoiPreview poi={selectedPoi} onClose={goBack} />
+              ) : (
+                <PoiGroup pois={pois} />
+              )}
+            </FontScaleLimit>
+          </View>
+        </ToastObstacle>
       </BottomSheetScrollView>
     </BottomSheet>
   );

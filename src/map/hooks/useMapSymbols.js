@@ -4,7 +4,7 @@ import { useLocale } from '../../shared/i18n/useLocale.js';
 import { getFillColor } from '../../shared/theme/tokens.js';
 import { indexById } from '../../shared/utils/indexBy.js';
 import { useWaypoints } from '../../trails/hooks/useWaypoints.js';
-import { searchPois } from '../utils/poiSearch.js';
+import { searchWithFallback } from '../utils/poiSearch.js';
 import { createWaypointMarker } from '../utils/routeMarkers.js';
 import { useCategoryFilter } from './useCategoryFilter.js';
 import { useMapState } from './useMapSession.js';
@@ -32,20 +32,20 @@ function usePins(pois, selectedPoi) {
 }
 
 /**
- * Returns the map view's `{ pins, markers }`. Until the user filters, `trail` shows its numbered
- * stops in place of the pins, whose cluster counts would read as more numbers of stops.
+ * Returns the map view's `{ pins, markers }`. `trail` shows its numbered stops. Other places then
+ * show only if the user filters, since cluster counts would read as more numbers of stops.
  */
 export function useMapSymbols({ searchIndex, selectedPoi, trail }) {
   const { localize } = useLocale();
   const { categoryIds } = useCategoryFilter();
   // While a list covers the map, keystrokes do not recluster it.
   const query = useMapState((state) => (state.view === 'map' ? state.query : ''));
-  const waypoints = useWaypoints(query === '' && categoryIds.length === 0 ? trail : null);
-  const hasWaypoints = waypoints.length > 0;
-  const pois = useMemo(
-    () => (hasWaypoints ? [] : searchPois(searchIndex, { query, categoryIds })),
-    [hasWaypoints, searchIndex, query, categoryIds],
-  );
+  const waypoints = useWaypoints(trail);
+  const pois = useMemo(() => {
+    if (trail && query === '' && categoryIds.length === 0) return [];
+    const matches = searchWithFallback(searchIndex, { query, categoryIds }).pois;
+    return matches.filter(({ id }) => !waypoints.some(({ poi }) => poi.id === id));
+  }, [trail, waypoints, searchIndex, query, categoryIds]);
   const markers = useMemo(
     () =>
       waypoints

@@ -25,8 +25,9 @@ export function createSearchIndex(pois, categories = []) {
     const localityWords = getWordList(poi.locality);
     const typeWords = getWordList(`${poi.type_pl} ${poi.type_en}`);
     const categoryWords = categoryWordsById.get(poi.category_id) ?? '';
-    const allWords = titleWords + localityWords + typeWords + categoryWords;
-    return { poi, categoryId: poi.category_id, titleWords, localityWords, allWords };
+    const kindWords = typeWords + categoryWords;
+    const allWords = titleWords + localityWords + kindWords;
+    return { poi, categoryId: poi.category_id, titleWords, localityWords, kindWords, allWords };
   });
   const titleWordLists = entries.map((entry) => entry.titleWords);
   // The cache holds each distinct locality, type and category once.
@@ -59,19 +60,41 @@ export function searchPois(searchIndex, { query, categoryIds }) {
   return findMatches(searchIndex, parseQuery(query, searchIndex.vocabulary), categoryIds);
 }
 
-/**
- * For a query such as "campsite Miłomłyn" that has no result. Returns `{ origin, pois }`: a poi in
- * the named locality, and the matches of the other words, nearest first. Otherwise returns null.
- */
-export function searchNearLocality(searchIndex, { query, categoryIds }) {
-  const prefixes = parseQuery(query, searchIndex.vocabulary);
-  const matchesLocality = (entry, prefix) => entry.localityWords.includes(prefix);
-  const originEntry = searchIndex.entries.find((entry) =>
-    prefixes.some((prefix) => matchesLocality(entry, prefix)),
+function findOriginIn(entries, fieldName, namePrefixes, prefixes) {
+  const entry = entries.find((candidate) =>
+    namePrefixes.some((prefix) => candidate[fieldName].includes(prefix)),
   );
-  if (!originEntry) return null;
-  const otherPrefixes = prefixes.filter((prefix) => !matchesLocality(originEntry, prefix));
-  const origin = originEntry.poi;
-  const pois = findMatches(searchIndex, otherPrefixes, categoryIds);
-  return pois.length > 0 ? { origin, pois: sortByDistance(pois, origin) } : null;
+  return (
+    entry && {
+      poi: entry.poi,
+      isLocality: fieldName === 'localityWords',
+      otherPrefixes: prefixes.filter((prefix) => !entry[fieldName].includes(prefix)),
+    }
+  );
+}
+
+/** Returns `{ poi, isLocality, otherPrefixes }` for the locality or poi that `prefixes` name. */
+function findOrigin({ entries }, prefixes) {
+  // A word such as "castle" asks for a kind of place, though titles contain it too.
+  const namePrefixes = prefixes.filter(
+    (prefix) => !entries.some(({ kindWords }) => kindWords.includes(prefix)),
+  );
+  return (
+    findOriginIn(entries, 'localityWords', namePrefixes, prefixes) ??
+    findOriginIn(entries, 'titleWords', namePrefixes, prefixes)
+  );
+}
+
+/**
+ * Returns `{ pois }` as `searchPois` finds them. If it finds none for a query such as "campsite
+ * Miłomłyn", they are the campsites by distance from there, with `origin` as `{ poi, isLocality }`.
+ */
+export function searchWithFallback(searchIndex, { query, categoryIds }) {
+  const prefixes = parseQuery(query, searchIndex.vocabulary);
+  const pois = findMatches(searchIndex, prefixes, categoryIds);
+  const origin = pois.length === 0 && findOrigin(searchIndex, prefixes);
+  const nearbyPois = origin ? findMatches(searchIndex, origin.otherPrefixes, categoryIds) : [];
+  return nearbyPois.length > 0
+    ? { pois: sortByDistance(nearbyPois, origin.poi), origin }
+    : { pois };
 }

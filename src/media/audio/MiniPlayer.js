@@ -101,7 +101,7 @@ export function MiniPlayerLayout({ children }) {
         {children}
       </SafeAreaInsetsContext>
       {narration && (
-        <ToastObstacle bottomInset={insets.bottom}>
+        <ToastObstacle extraHeight={-insets.bottom}>
           <FontScaleLimit>
             <NarrationBar narration={narration} bottomInset={insets.bottom} />
           </FontScaleLimit>

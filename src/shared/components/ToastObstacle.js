@@ -10,11 +10,14 @@ function addClearance(height) {
   useToastClearance.setState((clearance) => clearance + height, true);
 }
 
-/** A view at the bottom of the screen, such as a footer or the tab bar, that toasts stay above. */
-export function ToastObstacle({ bottomInset = 0, ...viewProps }) {
+/**
+ * A view at the bottom of the screen, such as a footer or the tab bar, that toasts stay above.
+ * `extraHeight` is added to its own height, and may be negative.
+ */
+export function ToastObstacle({ extraHeight = 0, ...viewProps }) {
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
-  const clearance = isFocused ? Math.max(0, Math.round(height - bottomInset)) : 0;
+  const clearance = isFocused ? Math.max(0, Math.round(height + extraHeight)) : 0;
 
   useEffect(() => {
     addClearance(clearance);

@@ -35,7 +35,10 @@ export function NearestMunicipalityRow({ municipalities, onSelect }) {
     const meters = calculateDistanceMeters(fix, nearest);
     if (meters > MAX_LOCAL_DISTANCE_METERS) {
       const distance = formatKilometers(Math.round(meters / 1000));
-      showToast({ message: t('nearest.outsideRegion', { name: nearest.name, distance }) });
+      showToast({
+        message: t('nearest.outsideRegion', { name: nearest.name, distance }),
+        tone: 'accent',
+      });
     }
     onSelect(nearest.id);
   });
