@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../shared/components/Screen.js';
 import { BackHeader } from '../shared/components/ScreenHeader.js';
@@ -12,14 +12,16 @@ import { useDeleteNote, useNotes } from './hooks/useNotes.js';
 export function FavouritesScreen({ navigation }) {
   const { t } = useTranslation('favourites');
   const [segmentName, setSegmentName] = useState('favourites');
+  // The notes are read after the first frame, so that the favourites do not wait behind them.
+  const notesQuery = useNotes({ enabled: useDeferredValue(true, false) });
   const segments = {
     favourites: { icon: 'heart-outline', query: useFavourites(), mutation: useDeleteFavourite() },
-    notes: { icon: 'create-outline', query: useNotes(), mutation: useDeleteNote() },
+    notes: { icon: 'create-outline', query: notesQuery, mutation: useDeleteNote() },
   };
   const segment = segments[segmentName];
   // A note can be written without a favourite, and must not look lost.
   const emptyAction =
-    segments.notes.query.data?.length > 0
+    notesQuery.data?.length > 0
       ? { label: t('showNotes'), onPress: () => setSegmentName('notes') }
       : { label: t('openMap'), onPress: () => navigation.navigate('MapTab') };
 

@@ -11,8 +11,8 @@ import {
 import { NOTES_KEY, SAVED_KEY } from './queryKeys.js';
 import { useUndoableDelete } from './useUndoableDelete.js';
 
-export function useNotes() {
-  return useUserQuery(NOTES_KEY, listNotes);
+export function useNotes(options) {
+  return useUserQuery(NOTES_KEY, listNotes, options);
 }
 
 /** The query's data is the poi's note, or null if it has none. */
