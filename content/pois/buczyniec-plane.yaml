@@ -17,7 +17,7 @@ description_pl: >-
   poziomów.
 
   To najwyżej położona z pięciu pochylni, które na odcinku niespełna dziesięciu kilometrów
-  pokonują prawie sto metrów wysokości. Rok otwarcia 1860 roku i do dziś napędza ją wyłącznie woda.
+  pokonują prawie sto metrów wysokości. Działa od 1860 roku i do dziś napędza ją wyłącznie woda.
   Koło wodne obraca bęben z liną, a po dwóch równoległych torach suną dwa wózki: gdy jeden jedzie
   w górę, drugi zjeżdża w dół.
 
