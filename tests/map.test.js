@@ -234,6 +234,8 @@ describe('a map opened from a trail', () => {
   });
 
   test('can switch its line off', async () => {
+    expect(getMapProps(services).lines).toHaveLength(1);
+
     fireEvent.press(await screen.findByRole('switch', { checked: true }));
 
     await waitFor(() => expect(getMapProps(services).lines).toHaveLength(0));
