@@ -52,8 +52,7 @@ export function PoiBrowser({ pois, isPushed }) {
     return searchWithFallback(searchIndex, { query: store.getState().query, categoryIds }).pois;
   }
 
-  function showMap() {
-    const results = store.getState().query ? findResults() : [];
+  function showResultsOnMap(results) {
     showView('map');
     if (results.length > 0) camera.fitBounds(calculateBounds(results));
   }
@@ -63,7 +62,7 @@ export function PoiBrowser({ pois, isPushed }) {
     if (results.length === 1) {
       showPoi(results[0].id);
     } else if (results.length > 1) {
-      showMap();
+      showResultsOnMap(results);
     }
   }
 
@@ -79,7 +78,7 @@ export function PoiBrowser({ pois, isPushed }) {
         isPushed={isPushed}
         isOverMap={isMapShown}
         onSubmitSearch={submitSearch}
-        onShowMap={showMap}
+        onShowMap={() => showResultsOnMap(store.getState().query ? findResults() : [])}
         onLayout={handleHeaderLayout}
       />
       {baseLayer && (
