@@ -40,6 +40,9 @@ export const GUIDE_SCENARIOS = [
       await app.press(t('favourites:favourites.add'));
       await app.press(t('favourites:favourites.remove'));
       await app.capture('sheet with a toast');
+      await moveTo(app, { lat: 52.23, lon: 21.01 });
+      await app.press(t('map:location.show'));
+      await app.capture('position outside the region');
     },
   },
   {
@@ -98,6 +101,8 @@ export const GUIDE_SCENARIOS = [
       await app.captureScrolling('water trail');
       await app.press(app.t('pois:showOnMap'));
       await app.capture('on the map');
+      await app.press(app.localize(getRecord('categories', 'heritage'), 'name'), 'checkbox');
+      await app.capture('on the map, with a filter');
       await app.goBack();
       await app.goBack();
       await openRecord(app, 'trails', 'elblag-old-town-walk');

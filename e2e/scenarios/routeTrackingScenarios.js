@@ -1,7 +1,8 @@
 import { offsetPosition } from '../../dev/simulation/routePositions.js';
 import { getPositionAtKm } from '../../src/routeTracking/utils/routeLine.js';
 import { getShippedRoute } from '../../tests/support/routeFixtures.js';
-import { moveTo, openRecord } from './steps.js';
+import { matchPart } from '../support/appDriver.js';
+import { getRecord, moveTo, openRecord } from './steps.js';
 
 export const CRUISE_ID = 'elblag-buczyniec-cruise';
 const TRAIL_ID = 'green-velo-elblag';
@@ -85,6 +86,11 @@ export const ROUTE_TRACKING_SCENARIOS = [
       await app.press(t('quests:briefing.start'));
       await app.scrollTo(t('quests:play.pause'));
       await app.capture('player in a quest');
+      await app.press(t('quests:play.place'));
+      await app.press(matchPart(app.localize(getRecord('trails', 'elblag-buczyniec'), 'name')));
+      await app.press(t('quests:playQuest'));
+      await app.scrollTo(matchPart(t('quests:runningTeam', { team: 'Blue' })));
+      await app.capture('quest page with the clock running');
     },
   },
 ];

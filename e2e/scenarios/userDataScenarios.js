@@ -41,6 +41,13 @@ export const USER_DATA_SCENARIOS = [
       await app.capture('full disk');
       await app.goBack();
       await app.capture('discard dialog');
+      await app.setDatabaseFault(null);
+      await app.press(t('favourites:editor.keepEditing'));
+      await app.press(t('favourites:editor.save'));
+      await app.waitForText(t('favourites:notes.edit'));
+      await app.goBack();
+      await app.press(matchPart(t('favourites:title')));
+      await app.capture('no favourites, but a note');
     },
   },
   {
