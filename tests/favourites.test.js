@@ -94,7 +94,7 @@ test('without favourites, the empty state leads to the notes', async () => {
   expect(await screen.findByText('Visit at 10')).toBeOnTheScreen();
 });
 
-test('a double tap on the bin deletes one favourite', async () => {
+test('a double tap on a delete button deletes one favourite', async () => {
   const services = await createTestServices();
   const { userDatabase } = await launchApp(services);
   for (const { id, title_pl, title_en } of readShippedContent().pois.slice(0, 2)) {

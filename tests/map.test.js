@@ -241,7 +241,7 @@ describe('a map opened from a trail', () => {
     await waitFor(() => expect(getMapProps(services).lines).toHaveLength(0));
   });
 
-  test('shows its numbered stops in place of the pins', () => {
+  test('shows its numbered waypoints instead of the pins', () => {
     const { pins, markers } = getMapProps(services);
 
     expect(pins).toEqual([]);
@@ -254,7 +254,7 @@ describe('a map opened from a trail', () => {
     expect(await screen.findByTestId('poi-sheet')).toHaveTextContent(/Elbląg passenger port/);
   });
 
-  test('adds the places of a selected chip', async () => {
+  test('adds the pins of a selected category', async () => {
     await pressControl('Campsites', 'checkbox');
 
     await waitFor(() => expect(getMapProps(services).pins).not.toHaveLength(0));
@@ -262,7 +262,7 @@ describe('a map opened from a trail', () => {
   });
 });
 
-test('the map shows the nearest matches of a town that has none', async () => {
+test('the map shows the nearest matches of a locality that has none', async () => {
   const { services } = await openMap();
   await typeIntoField('Search places', 'campsites near milomlyn');
 
@@ -272,7 +272,7 @@ test('the map shows the nearest matches of a town that has none', async () => {
   await waitFor(() => expect(getMapProps(services).pins).toHaveLength(campsiteCount));
 });
 
-test('a search in a town without a match lists the nearest ones, and says so', async () => {
+test('a search in a locality without a match lists the nearest ones, and says so', async () => {
   await openMap();
 
   await typeIntoField('Search places', 'campsites near milomlyn');

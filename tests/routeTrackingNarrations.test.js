@@ -81,7 +81,7 @@ test('a story that has started does not repeat after a restart', async () => {
   expect(narrationPlayer.store.getState().status).toBe('idle');
 });
 
-test('a story keeps its controls after a change of language', async () => {
+test('a narration keeps its controls after a change of language', async () => {
   const { runtime, moveTo } = await launchRouteTracking();
   moveTo(0);
 

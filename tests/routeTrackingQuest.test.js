@@ -40,7 +40,7 @@ test('stopping Follow from the quest also closes the Follow screen beneath the q
   expect(await screen.findByTestId('tab-Home')).toBeOnTheScreen();
 });
 
-test('Follow returns to the game that is being played', async () => {
+test('route tracking returns to the running attempt', async () => {
   await launchQuestOnBoard();
   await pressControl('Follow');
 
@@ -49,7 +49,7 @@ test('Follow returns to the game that is being played', async () => {
   expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
 
-test('the card of a game whose clock runs says so', async () => {
+test('the card of a running attempt reads "Clock running"', async () => {
   await launchQuestOnBoard();
 
   const labels = await screen.findAllByText('Clock running · Blue', {

@@ -17,11 +17,14 @@ import { useCategoryFilter } from '../hooks/useCategoryFilter.js';
 import { useMapActions, useMapState } from '../hooks/useMapSession.js';
 import { useSearchResults } from '../hooks/useSearchResults.js';
 
+const MIN_METERS_FOR_WHOLE_KILOMETERS = 5000;
+
 function DistanceLabel({ poi, origin, isOriginApproximate }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useLocale();
   const meters = calculateDistanceMeters(origin, poi);
-  const roundedMeters = meters < 5000 ? roundApproximateMeters(meters) : round(meters, -3);
+  const roundedMeters =
+    meters < MIN_METERS_FOR_WHOLE_KILOMETERS ? roundApproximateMeters(meters) : round(meters, -3);
   const approximateText =
     roundedMeters === 0
       ? t('list.nearby')

@@ -14,7 +14,7 @@ import { createRouteLines } from '../utils/routeLines.js';
 // Keeps the end of a fitted trail from under the location button.
 const LOCATION_BUTTON_CLEARANCE = 56;
 
-/** Zooms out to the places of the chosen categories when a chip would leave the map empty. */
+/** Zooms out to the pois of the chosen categories when a chip would leave the map empty. */
 function useFitToFilter(searchIndex, camera) {
   const { store } = useRuntime().categoryFilter;
   useEffect(

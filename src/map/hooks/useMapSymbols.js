@@ -32,7 +32,7 @@ function usePins(pois, selectedPoi) {
 }
 
 /**
- * Returns the map view's `{ pins, markers }`. `trail` shows its numbered stops. Other places then
+ * Returns the map view's `{ pins, markers }`. `trail` shows its numbered stops. Other pois then
  * show only if the user filters, since cluster counts would read as more numbers of stops.
  */
 export function useMapSymbols({ searchIndex, selectedPoi, trail }) {

@@ -25,9 +25,16 @@ export function createSearchIndex(pois, categories = []) {
     const localityWords = getWordList(poi.locality);
     const typeWords = getWordList(`${poi.type_pl} ${poi.type_en}`);
     const categoryWords = categoryWordsById.get(poi.category_id) ?? '';
-    const kindWords = typeWords + categoryWords;
-    const allWords = titleWords + localityWords + kindWords;
-    return { poi, categoryId: poi.category_id, titleWords, localityWords, kindWords, allWords };
+    const classificationWords = typeWords + categoryWords;
+    const allWords = titleWords + localityWords + classificationWords;
+    return {
+      poi,
+      categoryId: poi.category_id,
+      titleWords,
+      localityWords,
+      classificationWords,
+      allWords,
+    };
   });
   const titleWordLists = entries.map((entry) => entry.titleWords);
   // The cache holds each distinct locality, type and category once.
@@ -75,9 +82,9 @@ function findOriginIn(entries, fieldName, namePrefixes, prefixes) {
 
 /** Returns `{ poi, isLocality, otherPrefixes }` for the locality or poi that `prefixes` name. */
 function findOrigin({ entries }, prefixes) {
-  // A word such as "castle" asks for a kind of place, though titles contain it too.
+  // A word such as "castle" names a type or category, though titles contain it too.
   const namePrefixes = prefixes.filter(
-    (prefix) => !entries.some(({ kindWords }) => kindWords.includes(prefix)),
+    (prefix) => !entries.some(({ classificationWords }) => classificationWords.includes(prefix)),
   );
   return (
     findOriginIn(entries, 'localityWords', namePrefixes, prefixes) ??

@@ -43,7 +43,7 @@ export function PoiDetails({ poi }) {
   const { t } = useTranslation('pois');
   const { localize } = useLocale();
   const municipality = useCatalog().municipalities.find(({ id }) => id === poi.municipality_id);
-  const placeNames = uniq([poi.locality, municipality?.name ?? poi.locality]);
+  const areaNames = uniq([poi.locality, municipality?.name ?? poi.locality]);
   const figures = poi.key_figures.map((figure) => ({
     value: localize(figure, 'value'),
     label: localize(figure, 'label'),
@@ -52,7 +52,7 @@ export function PoiDetails({ poi }) {
   return (
     <DetailLayout
       hero={<PoiHero poi={poi} />}
-      eyebrow={`${localize(poi, 'type')} · ${placeNames.join(', ')}`}
+      eyebrow={`${localize(poi, 'type')} · ${areaNames.join(', ')}`}
       eyebrowColor={useCategoryTextColor(poi.category_id)}
       title={localize(poi, 'title')}
       actions={

@@ -56,7 +56,7 @@ export function applyRoute(state, route) {
 export function applyFix(state, fix) {
   const tracker = updateTracker(state.route, state.tracker, fix);
   const canQueue = state.isNarrationEnabled && !tracker.isFar;
-  // `originKm` changes only when the tracker restarts a cruise, whose cues then play again.
+  // `originKm` changes only when the tracker starts a new trip, whose cues then play again.
   const previousProgress = state.tracker.progress;
   const isNewTrip =
     previousProgress !== null && previousProgress.originKm !== tracker.progress.originKm;

@@ -19,7 +19,7 @@ function applyFixesAt(route, kms, gapHours = 1) {
   );
 }
 
-describe('a cruise that was tried at its last port', () => {
+describe('a cruise whose first fix was at its last port', () => {
   test.each([0, 1.5])('begins when the next fix is at km %d', (km) => {
     const { progress } = applyFixesAt(cruise, [cruise.line.lengthKm, km]).tracker;
 
@@ -30,7 +30,7 @@ describe('a cruise that was tried at its last port', () => {
     });
   });
 
-  test('begins when the user walks to the first port from afar', () => {
+  test('begins when a far fix precedes the one at its first port', () => {
     const port = getPositionAtKm(cruise.line, 0);
     const state = [3000, 0].reduce(
       (previous, northMeters, index) => {
@@ -44,7 +44,7 @@ describe('a cruise that was tried at its last port', () => {
     expect(state.tracker.progress).toMatchObject({ direction: 1, isFinished: false });
   });
 
-  test('plays again what was heard there', () => {
+  test('clears its started cues when it begins', () => {
     expect(applyFixesAt(cruise, [cruise.line.lengthKm, 0]).startedIds).toEqual([]);
   });
 });
@@ -57,12 +57,12 @@ test('a trail with no fix between its ends finishes in reverse too', () => {
   expect(isFinished(applyFixesAt(trail, [trail.line.lengthKm, 0]))).toBe(true);
 });
 
-test('a trail that was tried at its far end begins on the next day', () => {
+test('a trail whose first fixes were at its far end begins after a gap of 14 hours', () => {
   const { progress } = applyFixesAt(trail, [trail.line.lengthKm, 27, 0], 14).tracker;
 
   expect(progress).toMatchObject({ direction: 1, maxKm: expect.closeTo(0), isFinished: false });
 });
 
-test('a trip goes on after a night in one place', () => {
+test('a gap of 14 hours without a jump keeps the started cues', () => {
   expect(applyFixesAt(trail, [10, 10.1], 14).startedIds).toEqual(['buczyniec-plane']);
 });

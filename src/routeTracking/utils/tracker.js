@@ -112,7 +112,7 @@ function estimateKm(samples) {
 }
 
 /**
- * Tells whether the user came to `km` by another way during a gap, as when Follow was tried at the
+ * Tells whether the user came to `km` by another way during a gap, as when tracking began at the
  * far end on the day before. Any other jump is travel along the route with the phone locked.
  */
 function isNewTrip(route, progress, km, timestamp) {
